@@ -1,0 +1,23 @@
+@font-face {
+  font-family: 'RoundedMplus1c-Medium';
+  src: url('../assets/fonts/RoundedMplus1c-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'RoundedMplus1c-ExtraBold';
+  src: url('../assets/fonts/RoundedMplus1c-ExtraBold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #1e1b4b;
+  user-select: none;
+}
+
+#root {
+  display: flex;
+}

@@ -1,0 +1,142 @@
+import {memo, useEffect} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import {SETTLE_SPRING} from '../../config/motion';
+import {COLORS, MIN_TARGET_SIZE, RADII} from '../../config/tokens';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useIsMotionEnabled} from '../../hooks/useIsMotionEnabled';
+import {useMessages} from '../../hooks/useMessages';
+import {useMetrics} from '../../hooks/useMetrics';
+import {useSpokenLine} from '../../hooks/useSpokenLine';
+import type {VoiceKey} from '../../types/message';
+import {CharacterPortrait} from '../art/cast/CharacterPortrait';
+import {Icon} from '../common/Icon';
+import {MathText} from '../common/MathText';
+import {getToneStyle} from '../common/toneStyle';
+
+const RISE_DISTANCE = 36;
+
+const APPEARANCE_BY_KIND = {
+  instruction: {
+    tone: 'lilac',
+    expression: 'happy',
+    icon: 'speaker',
+    iconColor: COLORS.primaryDark,
+  },
+  unfinished: {
+    tone: 'lilac',
+    expression: 'surprised',
+    icon: 'pencil',
+    iconColor: COLORS.primaryDark,
+  },
+  hint: {
+    tone: 'retry',
+    expression: 'thinking',
+    icon: 'bulb',
+    iconColor: COLORS.goldDark,
+  },
+  cheer: {
+    tone: 'right',
+    expression: 'laughing',
+    icon: 'check',
+    iconColor: COLORS.greenDark,
+  },
+  caption: {
+    tone: 'paper',
+    expression: 'neutral',
+    icon: 'pencil',
+    iconColor: COLORS.primaryDark,
+  },
+} as const;
+
+export interface CoachLine {
+  /** Also the card's testID. */
+  kind: keyof typeof APPEARANCE_BY_KIND;
+  text: string;
+  voiceKey: VoiceKey | null;
+}
+
+interface CoachCardProps extends CoachLine {
+  /** Puts Lumi above the text, for the narrow side panel. */
+  isStacked?: boolean;
+  /** When false, a voiced line waits for a tap. */
+  isAutoplayEnabled?: boolean;
+}
+
+/** Lumi's current line. A tap repeats a voiced one. */
+export const CoachCard = memo(function CoachLineCard({
+  kind,
+  text,
+  voiceKey,
+  isStacked = false,
+  isAutoplayEnabled,
+}: CoachCardProps) {
+  const {translate} = useMessages();
+  const {scaleSize, spacing} = useMetrics();
+  const isMotionEnabled = useIsMotionEnabled();
+  const {isSpeaking, replayLine} = useSpokenLine(voiceKey, {isAutoplayEnabled});
+  useAnnouncement(kind === 'instruction' ? null : text);
+
+  const offsetY = useSharedValue(0);
+  const riseStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: offsetY.get()}],
+  }));
+  useEffect(() => {
+    if (isMotionEnabled && kind !== 'instruction') {
+      offsetY.set(RISE_DISTANCE);
+      offsetY.set(withSpring(0, SETTLE_SPRING));
+    }
+  }, [isMotionEnabled, kind, offsetY]);
+
+  const {tone, expression, icon, iconColor} = APPEARANCE_BY_KIND[kind];
+  const iconElement = (
+    <Icon name={icon} color={iconColor} size={scaleSize(20, 36)} />
+  );
+  return (
+    <Animated.View
+      aria-live="polite"
+      style={[styles.card, getToneStyle(tone), riseStyle]}>
+      <Pressable
+        role="button"
+        testID={kind}
+        accessibilityHint={
+          voiceKey ? translate('common.listenAgain') : undefined
+        }
+        onPress={replayLine}
+        style={[
+          styles.content,
+          isStacked ? {paddingVertical: spacing} : styles.row,
+          {paddingHorizontal: spacing, columnGap: spacing},
+        ]}>
+        <View style={[styles.row, styles.portraitRow]}>
+          <CharacterPortrait
+            characterId="lumi"
+            expression={expression}
+            isSpeaking={isSpeaking}
+            size={scaleSize(40, 84)}
+          />
+          {isStacked && iconElement}
+        </View>
+        <View style={!isStacked && styles.text}>
+          <MathText
+            text={text}
+            variant={kind === 'cheer' ? 'heading' : 'body'}
+          />
+        </View>
+        {!isStacked && iconElement}
+      </Pressable>
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1, borderRadius: RADII.card},
+  content: {flexGrow: 1, minHeight: MIN_TARGET_SIZE},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  portraitRow: {justifyContent: 'space-between'},
+  text: {flex: 1},
+});

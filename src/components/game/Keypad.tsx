@@ -1,0 +1,130 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAudio} from '../../hooks/useAudio';
+import {useKeypadSize} from '../../hooks/useKeypadSize';
+import {useMessages} from '../../hooks/useMessages';
+import type {DigitKey, InputKey, OptionalKey} from '../../types/keypad';
+import {NOTATION} from '../../utils/notation';
+import {IconButton} from '../common/IconButton';
+import {ActionButton} from '../common/ActionButton';
+import {SpringButton} from '../common/SpringButton';
+import {getToneStyle} from '../common/toneStyle';
+import {Typography} from '../common/Typography';
+
+const DIGIT_ROWS: DigitKey[][] = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
+
+interface KeypadProps {
+  /** Must keep its identity between renders, as must `onKey`: a key press should not re-render the keys. */
+  optionalKeys?: OptionalKey[];
+  onKey(key: InputKey): void;
+}
+
+export const Keypad = memo(function KeypadKeys({
+  optionalKeys = [],
+  onKey,
+}: KeypadProps) {
+  const {language, translate} = useMessages();
+  const {keySize, gap} = useKeypadSize();
+  const audio = useAudio();
+
+  function getKeyProps(key: InputKey) {
+    return {
+      testID: `key-${key}`,
+      isRepeatable: true,
+      onPress() {
+        onKey(key);
+        audio.playEffect('key');
+      },
+    };
+  }
+
+  function renderTextKey(key: InputKey, text: string, label?: string) {
+    const shapeStyle = {
+      width: keySize,
+      height: keySize,
+      borderRadius: keySize / 2,
+    };
+    return (
+      <SpringButton
+        key={key}
+        aria-label={label}
+        {...getKeyProps(key)}
+        style={[getToneStyle('paper'), shapeStyle]}>
+        <Typography size={keySize * 0.5}>{text}</Typography>
+      </SpringButton>
+    );
+  }
+
+  const hasSeparator = optionalKeys.includes('separator');
+  return (
+    <View style={{gap}}>
+      <View style={[styles.row, {gap}]}>
+        <View style={{gap}}>
+          {DIGIT_ROWS.map(digits => (
+            <View key={digits[0]} style={[styles.row, {gap}]}>
+              {digits.map(digit => renderTextKey(digit, digit))}
+            </View>
+          ))}
+        </View>
+        <View style={{gap}}>
+          <IconButton
+            icon="erase"
+            tone="gold"
+            size={keySize}
+            label={translate('keys.erase')}
+            {...getKeyProps('erase')}
+            style={styles.stretched}
+          />
+          {hasSeparator &&
+            renderTextKey(
+              'separator',
+              NOTATION[language].decimalSeparator,
+              translate('keys.separator'),
+            )}
+          {renderTextKey('0', '0')}
+        </View>
+      </View>
+      {optionalKeys.includes('next') && (
+        <View style={[styles.row, {gap}]}>
+          {optionalKeys.includes('previous') && (
+            <IconButton
+              icon="left"
+              tone="lilac"
+              size={keySize}
+              label={translate('keys.previous')}
+              {...getKeyProps('previous')}
+              style={styles.stretched}
+            />
+          )}
+          {optionalKeys.includes('carry') && (
+            <ActionButton
+              isSmall
+              tone="lilac"
+              label={translate('keys.carry')}
+              {...getKeyProps('carry')}
+              style={[styles.carry, {width: keySize * 2 + gap}]}
+            />
+          )}
+          <IconButton
+            icon="right"
+            tone="lilac"
+            size={keySize}
+            label={translate('keys.next')}
+            {...getKeyProps('next')}
+            style={styles.stretched}
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  stretched: {flexGrow: 1},
+  carry: {paddingHorizontal: 0, borderRadius: 999},
+});

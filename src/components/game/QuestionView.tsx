@@ -1,0 +1,163 @@
+import {useCallback, useMemo, useState, type ReactNode} from 'react';
+import {CHEER_KEYS} from '../../config/coachLines';
+import {getRules} from '../../engine/gameRules';
+import {countCorrect} from '../../engine/round/scoring';
+import {
+  getCurrentQuestion,
+  isRoundFinished,
+} from '../../engine/round/transitions';
+import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {useHardwareKeys} from '../../hooks/useHardwareKeys';
+import {useMessages} from '../../hooks/useMessages';
+import {useMetrics} from '../../hooks/useMetrics';
+import {useVerdictEffect} from '../../hooks/useVerdictEffect';
+import {
+  changeDraft,
+  pressKey,
+  showNextQuestion,
+  submitDraft,
+} from '../../store/roundThunks';
+import {selectActiveUnits} from '../../store/selectors';
+import type {Draft} from '../../types/games';
+import type {InputKey} from '../../types/keypad';
+import type {Round} from '../../types/round';
+import {ObstacleView} from '../art/obstacles/ObstacleView';
+import {ActionButton} from '../common/ActionButton';
+import {CoachCard} from '../feedback/CoachCard';
+import {getCoachLine} from '../feedback/coachLine';
+import {WorkedAnswerPanel} from '../feedback/WorkedAnswerPanel';
+import {BoardView} from './BoardView';
+import {Keypad} from './Keypad';
+import {QuestionPrompt} from './QuestionPrompt';
+import {Workspace} from './Workspace';
+
+interface QuestionViewProps {
+  round: Round;
+  toolbar: ReactNode;
+  onFinish(): void;
+}
+
+export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
+  const {unitId, questionIndex, phase, draft, marking} = round;
+  const dispatch = useAppDispatch();
+  const {translate} = useMessages();
+  const {isPortrait} = useMetrics();
+  const isFirstRound = useAppSelector(
+    state => selectActiveUnits(state)[unitId - 1].attempts === 0,
+  );
+  const [stepIndex, setStepIndex] = useState(0);
+
+  const question = getCurrentQuestion(round);
+  const rules = getRules(question.gameType);
+  const hasKeypad = rules.keypad !== undefined;
+  const optionalKeys = useMemo(
+    () => rules.keypad?.listOptionalKeys(question),
+    [rules, question],
+  );
+  const explanation =
+    phase === 'explaining' ? rules.explainAnswer(question, draft) : null;
+
+  const handleKey = useCallback(
+    (key: InputKey) => dispatch(pressKey(key)),
+    [dispatch],
+  );
+  const handleChangeDraft = useCallback(
+    (nextDraft: Draft) => dispatch(changeDraft(nextDraft)),
+    [dispatch],
+  );
+  const handleCheck = () => dispatch(submitDraft());
+
+  function handleNext() {
+    if (isRoundFinished(round)) {
+      onFinish();
+    } else {
+      setStepIndex(0);
+      dispatch(showNextQuestion());
+    }
+  }
+
+  useVerdictEffect(marking);
+  useHardwareKeys({
+    isEnabled: true,
+    onKey: hasKeypad ? handleKey : undefined,
+    onEnter: phase === 'answering' ? handleCheck : handleNext,
+  });
+
+  const coachLine = getCoachLine(
+    {
+      marking,
+      caption: explanation?.captions[stepIndex],
+      instructionKey: `lessons.${unitId}.instruction`,
+      cheerKey: CHEER_KEYS[(unitId * 3 + questionIndex) % CHEER_KEYS.length],
+    },
+    translate,
+  );
+
+  return (
+    <Workspace
+      toolbar={toolbar}
+      hasKeypad={hasKeypad}
+      coach={
+        <CoachCard
+          {...coachLine}
+          isAutoplayEnabled={
+            coachLine.kind !== 'instruction' || questionIndex === 0
+          }
+          isStacked={!hasKeypad && !isPortrait}
+        />
+      }
+      illustration={
+        <ObstacleView
+          unitId={unitId}
+          correctCount={countCorrect(round.outcomes)}
+          verdict={marking?.verdict ?? null}
+        />
+      }
+      controls={
+        <>
+          {explanation && (
+            <WorkedAnswerPanel
+              answer={explanation.answer}
+              stepIndex={stepIndex}
+              stepCount={explanation.captions.length}
+              onSelectStep={setStepIndex}
+            />
+          )}
+          {!explanation && hasKeypad && (
+            <Keypad optionalKeys={optionalKeys} onKey={handleKey} />
+          )}
+          {phase === 'answering' ? (
+            <ActionButton
+              key="check"
+              testID="check"
+              icon="check"
+              label={translate('round.check')}
+              onPress={handleCheck}
+            />
+          ) : (
+            <ActionButton
+              key="next"
+              testID="next"
+              tone="green"
+              icon="forward"
+              label={translate('round.next')}
+              onPress={handleNext}
+            />
+          )}
+        </>
+      }>
+      <QuestionPrompt testID="question" question={question} />
+      <BoardView
+        question={question}
+        draft={draft}
+        marking={marking}
+        explanationIndex={explanation ? stepIndex : null}
+        isLocked={phase !== 'answering'}
+        isExample={false}
+        isFirstUse={isFirstRound && questionIndex === 0}
+        onChangeDraft={handleChangeDraft}
+      />
+    </Workspace>
+  );
+}

@@ -1,0 +1,84 @@
+import {useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {getUnit} from '../../config/units';
+import {useMessages} from '../../hooks/useMessages';
+import {useMusic} from '../../hooks/useMusic';
+import {useRoundLifecycle} from '../../hooks/useRoundLifecycle';
+import type {Round} from '../../types/round';
+import {ActionButton} from '../common/ActionButton';
+import {Overlay} from '../common/Overlay';
+import {Screen} from '../layout/Screen';
+import {MethodCard} from './MethodCard';
+import {QuestionView} from './QuestionView';
+import {AbandonedDialog, PauseDialog} from './RoundDialogs';
+import {RoundToolbar} from './RoundToolbar';
+
+interface RoundViewProps {
+  round: Round;
+  onFinish(): void;
+}
+
+export function RoundView({round, onFinish}: RoundViewProps) {
+  const {translate} = useMessages();
+  const {regionId} = getUnit(round.unitId);
+  const {handlePause, restartIdleTimeout} = useRoundLifecycle(round);
+  const [isMethodOpen, setIsMethodOpen] = useState(false);
+  const openMethod = useCallback(() => setIsMethodOpen(true), []);
+  useMusic(regionId);
+
+  function renderOverlay() {
+    if (round.status === 'paused') {
+      return <PauseDialog />;
+    }
+    if (round.status === 'abandoned') {
+      return <AbandonedDialog />;
+    }
+    return (
+      isMethodOpen && (
+        <Overlay label={translate('round.method')}>
+          <MethodCard unitId={round.unitId}>
+            <ActionButton
+              testID="method-close"
+              tone="green"
+              icon="play"
+              label={translate('round.resume')}
+              onPress={() => setIsMethodOpen(false)}
+            />
+          </MethodCard>
+        </Overlay>
+      )
+    );
+  }
+
+  const overlay = renderOverlay();
+  const unitTitle = translate(`units.${round.unitId}`);
+  return (
+    <View style={styles.container} onTouchStart={restartIdleTimeout}>
+      <Screen testID="screen-activity" backdropId={regionId} overlay={overlay}>
+        {!overlay && (
+          <QuestionView
+            round={round}
+            onFinish={onFinish}
+            toolbar={
+              <RoundToolbar
+                title={
+                  round.mode === 'review'
+                    ? translate('round.reviewTitle', {unitTitle})
+                    : unitTitle
+                }
+                questionIndex={round.questionIndex}
+                triesLeft={round.triesLeft}
+                onPause={handlePause}
+                onOpenMethod={openMethod}
+              />
+            }
+          />
+        )}
+      </Screen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+});

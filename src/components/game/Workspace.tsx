@@ -1,0 +1,86 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {useKeypadSize} from '../../hooks/useKeypadSize';
+import {useMetrics} from '../../hooks/useMetrics';
+import {selectSettings} from '../../store/selectors';
+import {PaperSheet} from './PaperSheet';
+
+interface WorkspaceProps {
+  /** A row above the paper, or a 44 pt column beside it on a landscape phone. */
+  toolbar: ReactNode;
+  /** The content of the paper. */
+  children: ReactNode;
+  /** A CoachCard. */
+  coach: ReactNode;
+  /** Without a keypad the coach moves to the side panel and the paper gets its height. */
+  hasKeypad: boolean;
+  /** Fills the space that the controls leave in the side panel. */
+  illustration: ReactNode;
+  controls: ReactNode;
+}
+
+/** The layout of every screen on which something is worked out. */
+export function Workspace({
+  toolbar,
+  children,
+  coach,
+  hasKeypad,
+  illustration,
+  controls,
+}: WorkspaceProps) {
+  const {isPhone, isPortrait, scaleSize, spacing: gap} = useMetrics();
+  const {width: controlsWidth} = useKeypadSize();
+  const isLeftHanded = useAppSelector(
+    state => selectSettings(state).keypadHand === 'left',
+  );
+  const rowStyle = isLeftHanded ? styles.reversedRow : styles.row;
+  const hasVerticalToolbar = isPhone && !isPortrait;
+  const isCoachBelowPaper = hasKeypad || isPortrait;
+
+  return (
+    <View style={[styles.flexible, !isPortrait && rowStyle, {gap}]}>
+      <View style={[styles.flexible, hasVerticalToolbar && rowStyle, {gap}]}>
+        <View
+          style={[styles.toolbar, !hasVerticalToolbar && styles.row, {gap}]}>
+          {toolbar}
+        </View>
+        <View style={[styles.flexible, {gap}]}>
+          <PaperSheet>{children}</PaperSheet>
+          {isCoachBelowPaper && (
+            <View style={{height: scaleSize(58, 100)}}>
+              <View style={styles.coachAnchor}>{coach}</View>
+            </View>
+          )}
+        </View>
+      </View>
+      <View
+        style={[
+          isPortrait && [rowStyle, {minHeight: scaleSize(110, 220)}],
+          {gap},
+        ]}>
+        <View style={styles.flexible}>{illustration}</View>
+        <View style={[styles.controls, {width: controlsWidth, gap}]}>
+          {!isCoachBelowPaper && coach}
+          {controls}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: {flex: 1},
+  row: {flexDirection: 'row'},
+  reversedRow: {flexDirection: 'row-reverse'},
+  toolbar: {alignItems: 'center'},
+  // A long text grows upwards over the paper, so that the board never moves.
+  coachAnchor: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    minHeight: '100%',
+  },
+  controls: {justifyContent: 'flex-end', flexShrink: 1},
+});

@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {COLORS} from '../../config/tokens';
+import {useMessages} from '../../hooks/useMessages';
+import {useMetrics} from '../../hooks/useMetrics';
+import {IconButton} from '../common/IconButton';
+import {Typography} from '../common/Typography';
+
+interface ScreenHeaderProps {
+  title: string;
+  /** Controls at the end of the row. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({title, children}: ScreenHeaderProps) {
+  const navigation = useNavigation();
+  const {translate} = useMessages();
+  const {spacing} = useMetrics();
+  return (
+    <View style={[styles.header, {gap: spacing}]}>
+      <IconButton
+        testID="back"
+        icon="back"
+        label={translate('common.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <Typography
+        variant="title"
+        role="heading"
+        color={COLORS.white}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.title}>
+        {title}
+      </Typography>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'center'},
+  title: {flex: 1},
+});

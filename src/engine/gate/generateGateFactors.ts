@@ -1,0 +1,10 @@
+import type {Random} from 'random';
+
+// A units digit of 0 or 1 would let a child do the product mentally.
+function generateFactor(random: Random): number {
+  return random.int(1, 4) * 10 + random.int(2, 9);
+}
+
+export function generateGateFactors(random: Random): [number, number] {
+  return [generateFactor(random), generateFactor(random)];
+}

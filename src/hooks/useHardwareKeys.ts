@@ -1,0 +1,49 @@
+import {useEffect, useEffectEvent} from 'react';
+import type {DigitKey, InputKey} from '../types/keypad';
+import {useServices} from './useServices';
+
+const INPUT_KEY_BY_NAME: Record<string, InputKey | undefined> = {
+  ',': 'separator',
+  '.': 'separator',
+  Backspace: 'erase',
+  Delete: 'erase',
+  Tab: 'next',
+};
+
+interface HardwareKeyHandlers {
+  isEnabled: boolean;
+  /** Absent where nothing can be typed, so that Tab keeps moving the focus. */
+  onKey?(key: InputKey): void;
+  onEnter(): void;
+}
+
+export function useHardwareKeys({
+  isEnabled,
+  onKey,
+  onEnter,
+}: HardwareKeyHandlers) {
+  const {subscribeToHardwareKeys} = useServices();
+
+  const handleKeyName = useEffectEvent((keyName: string) => {
+    if (keyName === 'Enter') {
+      onEnter();
+      return true;
+    }
+    const key = /^\d$/.test(keyName)
+      ? (keyName as DigitKey)
+      : INPUT_KEY_BY_NAME[keyName];
+    if (!key || !onKey) {
+      return false;
+    }
+    onKey(key);
+    return true;
+  });
+
+  useEffect(
+    () =>
+      isEnabled
+        ? subscribeToHardwareKeys(keyName => handleKeyName(keyName))
+        : undefined,
+    [isEnabled, subscribeToHardwareKeys],
+  );
+}

@@ -1,0 +1,12 @@
+import {useContext, type Context} from 'react';
+
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  contextName: string,
+): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(`${contextName} is read outside its provider.`);
+  }
+  return value;
+}

@@ -1,0 +1,7 @@
+import type {QuestionBase} from '../question';
+
+export interface KeypadQuestion extends QuestionBase {
+  gameType: 'keypad';
+}
+
+export type KeypadDraft = null;

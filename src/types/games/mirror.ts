@@ -1,0 +1,7 @@
+import type {QuestionBase} from '../question';
+
+export interface MirrorQuestion extends QuestionBase {
+  gameType: 'mirror';
+}
+
+export type MirrorDraft = null;

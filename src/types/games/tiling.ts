@@ -1,0 +1,7 @@
+import type {QuestionBase} from '../question';
+
+export interface TilingQuestion extends QuestionBase {
+  gameType: 'tiling';
+}
+
+export type TilingDraft = null;

@@ -1,0 +1,7 @@
+import type {QuestionBase} from '../question';
+
+export interface TracingQuestion extends QuestionBase {
+  gameType: 'tracing';
+}
+
+export type TracingDraft = null;

@@ -1,0 +1,6 @@
+export type Language = 'el' | 'en';
+
+export interface DeviceLocale {
+  languageCodes: string[];
+  regionCode: string;
+}

@@ -1,0 +1,69 @@
+import type {Locator, Page} from 'playwright-core';
+import type {Point} from '../../src/types/geometry';
+
+const MOVES_PER_SEGMENT = 6;
+
+/** Finds by testID on the screen in front. Covered screens stay in the document, hidden. */
+export function findVisible(page: Page, testID: string | RegExp): Locator {
+  return page.getByTestId(testID).filter({visible: true});
+}
+
+export function tapElement(page: Page, testID: string): Promise<void> {
+  return findVisible(page, testID).first().tap();
+}
+
+export async function readLabel(page: Page, testID: string): Promise<string> {
+  return (await findVisible(page, testID).getAttribute('aria-label')) ?? '';
+}
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  const box = await locator.boundingBox();
+  if (!box) {
+    throw new Error(`${locator} has no bounding box.`);
+  }
+  return {x: box.x + box.width / 2, y: box.y + box.height / 2};
+}
+
+/** Drags one finger through `points` with real touch events. */
+export async function dragThrough(
+  page: Page,
+  points: Point[],
+  beforeRelease?: () => Promise<unknown>,
+) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [points[0]],
+  });
+  for (const [index, end] of points.slice(1).entries()) {
+    const start = points[index];
+    for (let move = 1; move <= MOVES_PER_SEGMENT; move++) {
+      const ratio = move / MOVES_PER_SEGMENT;
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: [
+          {
+            x: start.x + (end.x - start.x) * ratio,
+            y: start.y + (end.y - start.y) * ratio,
+          },
+        ],
+      });
+    }
+  }
+  await beforeRelease?.();
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await session.detach();
+}
+
+/** Taps the keypad key of each character; "," and "." are the separator key. */
+export async function typeOnKeypad(page: Page, text: string) {
+  for (const character of text) {
+    await tapElement(
+      page,
+      /\d/.test(character) ? `key-${character}` : 'key-separator',
+    );
+  }
+}
