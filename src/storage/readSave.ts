@@ -2,13 +2,13 @@ import type {ProfileList, ProfileRecords, SaveData} from '../types/save';
 import type {KeyValueStorage} from '../types/services';
 import {DEFAULT_SETTINGS, EMPTY_RECORDS} from './defaults';
 import {getRecordKey, PROFILES_KEY, SETTINGS_KEY} from './keys';
+import type {RecordSchema} from './primitiveSchemas';
 import {decodeRecord} from './recordCodec';
 import {
   attemptLogSchema,
   profileListSchema,
   progressSchema,
   settingsSchema,
-  type RecordSchema,
 } from './schemas';
 
 const READ_RETRY_COUNT = 2;

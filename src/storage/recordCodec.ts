@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
-import type {RecordSchema} from './schemas';
+import type {RecordSchema} from './primitiveSchemas';
 
 const FORMAT_VERSION = 1;
 

@@ -3,31 +3,19 @@ import {AVATAR_IDS, MAX_STARS, QUESTIONS_PER_ROUND} from '../config/limits';
 import {UNITS} from '../config/units';
 import type {AttemptLog, ProfileList, Progress, Settings} from '../types/save';
 import {createUnitProgress, DEFAULT_SETTINGS} from './defaults';
-
-export type RecordSchema<Value> = v.GenericSchema<unknown, Value>;
-
-function createIntegerSchema(min: number, max = Number.MAX_SAFE_INTEGER) {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
-}
-
-/** An array schema that drops invalid items and keeps the valid ones. */
-function createListSchema<Item>(itemSchema: RecordSchema<Item>) {
-  return v.pipe(
-    v.fallback(v.array(v.fallback(v.nullable(itemSchema), null)), []),
-    v.transform(items => items.filter((item): item is Item => item !== null)),
-  );
-}
+import {
+  countSchema,
+  createIntegerSchema,
+  createListSchema,
+  factSchema,
+  timestampSchema,
+  unitIdSchema,
+  type RecordSchema,
+} from './primitiveSchemas';
 
 const idSchema = v.pipe(v.string(), v.nonEmpty());
-const countSchema = createIntegerSchema(0);
 const scoreSchema = createIntegerSchema(0, QUESTIONS_PER_ROUND);
-const factorSchema = createIntegerSchema(1, 10);
 const volumeSchema = createIntegerSchema(0, 100);
-const timestampSchema = v.pipe(
-  v.string(),
-  v.check(text => !Number.isNaN(Date.parse(text))),
-);
-const unitIdSchema = v.picklist(UNITS.map(unit => unit.id));
 
 export const profileListSchema: RecordSchema<ProfileList> = v.object({
   profiles: createListSchema(
@@ -83,7 +71,7 @@ export const attemptLogSchema: RecordSchema<AttemptLog> = v.object({
         v.object({
           level: createIntegerSchema(1, 5),
           result: v.picklist(['firstTry', 'secondTry', 'wrong']),
-          fact: v.optional(v.tuple([factorSchema, factorSchema])),
+          fact: v.optional(factSchema),
         }),
       ),
     }),
