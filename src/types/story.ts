@@ -1,4 +1,8 @@
-import type {UnitId} from './unit';
+import type {MusicTrack} from './audio';
+import type {BackdropId} from './backdrop';
+import type {CharacterId} from './cast';
+import type {VoiceKey} from './message';
+import type {RegionId, UnitId} from './unit';
 
 export type SceneId =
   | 'intro'
@@ -6,3 +10,54 @@ export type SceneId =
   | `before${UnitId}`
   | `after${UnitId}`
   | `encourage${1 | 2 | 3 | 4 | 5}`;
+
+/** A stage direction, which the player maps to a pose and an expression. */
+export type Action =
+  | 'talk'
+  | 'point'
+  | 'cheer'
+  | 'worry'
+  | 'think'
+  | 'wave'
+  | 'laugh'
+  | 'gasp'
+  | 'insist'
+  | 'sigh';
+
+/** The camera's target: the whole stage, the cast or the shot's subject. */
+export type Framing = 'wide' | 'cast' | 'prop';
+
+export interface Line {
+  key: VoiceKey;
+  speaker: CharacterId;
+  action: Action;
+  framing: Framing;
+  /** The listeners' actions. A listener without one stands and smiles. */
+  reactions?: Partial<Record<CharacterId, Action>>;
+}
+
+export type FlightPhase = 'cruise' | 'breakdown' | 'landing' | 'liftOff';
+
+/** What stands on the ground beside the cast. */
+export type GroundSubject =
+  | {kind: 'obstacle'; unitId: UnitId; isCleared: boolean}
+  | {kind: 'repair'; regionId: RegionId}
+  | {kind: 'camp'; regionId: RegionId}
+  | {kind: 'box'; isBuried: boolean}
+  | {kind: 'wreck'}
+  | {kind: 'ship'};
+
+export interface Shot {
+  backdropId: BackdropId;
+  /** In a flight the cast is aboard the ship. */
+  subject: GroundSubject | {kind: 'flight'; phase: FlightPhase};
+  cast: CharacterId[];
+  /** The members of `cast` who walk in when the shot starts. */
+  entering?: CharacterId[];
+  lines: Line[];
+}
+
+export interface Scene {
+  music: MusicTrack;
+  shots: Shot[];
+}

@@ -1,0 +1,58 @@
+import type {CharacterId} from '../../types/cast';
+import type {Line, Scene, Shot} from '../../types/story';
+import type {RegionId, UnitId} from '../../types/unit';
+import {getUnit} from '../units';
+
+export const FULL_CAST: CharacterId[] = ['lumi', 'orestis', 'danae'];
+
+function createRegionScene(
+  regionId: RegionId,
+  shots: Omit<Shot, 'backdropId' | 'cast'>[],
+): Scene {
+  return {
+    music: regionId,
+    shots: shots.map(shot => ({
+      ...shot,
+      backdropId: regionId,
+      cast: FULL_CAST,
+    })),
+  };
+}
+
+export function createBeforeScene(unitId: UnitId, lines: Line[]): Scene {
+  return createRegionScene(getUnit(unitId).regionId, [
+    {
+      subject: {kind: 'obstacle', unitId, isCleared: false},
+      entering: FULL_CAST,
+      lines,
+    },
+  ]);
+}
+
+export function createAfterScene(unitId: UnitId, lines: Line[]): Scene {
+  return createRegionScene(getUnit(unitId).regionId, [
+    {subject: {kind: 'obstacle', unitId, isCleared: true}, lines},
+  ]);
+}
+
+/** The scene after a region's last unit: the cleared obstacle, then the part is fitted to the ship. */
+export function createRepairScene(
+  unitId: UnitId,
+  obstacleLines: Line[],
+  repairLines: Line[],
+): Scene {
+  const {regionId} = getUnit(unitId);
+  return createRegionScene(regionId, [
+    ...createAfterScene(unitId, obstacleLines).shots,
+    {subject: {kind: 'repair', regionId}, lines: repairLines},
+  ]);
+}
+
+export function createEncouragingScene(
+  regionId: RegionId,
+  lines: Line[],
+): Scene {
+  return createRegionScene(regionId, [
+    {subject: {kind: 'camp', regionId}, lines},
+  ]);
+}
