@@ -1,5 +1,12 @@
-import {useEffect, useEffectEvent} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {use, useCallback, useEffect, useRef, useState} from 'react';
+import {selectSettings} from '../store/selectors';
 import type {VoiceKey} from '../types/message';
+import {estimateReadingTimeMs} from '../voice/readingTime';
+import {findVoiceClip} from '../voice/voiceClips';
+import {useAppSelector} from './useAppSelector';
+import {useAudio} from './useAudio';
+import {useMessages} from './useMessages';
 
 interface SpokenLine {
   isSpeaking: boolean;
@@ -18,12 +25,73 @@ interface SpokenLineOptions {
 /** Speaks `key` whenever it changes, and stops on null, blur or unmount. */
 export function useSpokenLine(
   key: VoiceKey | null,
-  {onEnd}: SpokenLineOptions = {},
+  {isAutoplayEnabled = true, onEnd}: SpokenLineOptions = {},
 ): SpokenLine {
-  const notifyEnd = useEffectEvent(() => onEnd?.());
+  const audio = useAudio();
+  // Undefined outside a screen, where there is no focus to lose.
+  const navigation = use(NavigationContext);
+  const {language, translate} = useMessages();
+  const isSubtitleRequired = useAppSelector(state => {
+    const {subtitles, voiceVolume} = selectSettings(state);
+    return subtitles || voiceVolume === 0;
+  });
+  const [speakingKey, setSpeakingKey] = useState<VoiceKey | null>(null);
+  const [failedKey, setFailedKey] = useState<VoiceKey | null>(null);
+  const stopLineRef = useRef<() => void>(null);
+  const onEndRef = useRef(onEnd);
   useEffect(() => {
-    const timeout = key ? setTimeout(notifyEnd, 5000) : undefined;
-    return () => clearTimeout(timeout);
-  }, [key]);
-  return {isSpeaking: key !== null, isSubtitleVisible: true, replayLine() {}};
+    onEndRef.current = onEnd;
+  });
+
+  const playLine = useCallback(() => {
+    if (key === null) {
+      return;
+    }
+    stopLineRef.current = audio.playLine({
+      clip: findVoiceClip(key, language),
+      readingTimeMs: estimateReadingTimeMs(translate(key)),
+      onClipFailure: () => setFailedKey(key),
+      onEnd(result) {
+        setSpeakingKey(null);
+        if (result !== 'stopped') {
+          onEndRef.current?.();
+        }
+      },
+    });
+    setSpeakingKey(key);
+  }, [audio, key, language, translate]);
+
+  useEffect(() => {
+    function autoplayLine() {
+      if (isAutoplayEnabled && (navigation?.isFocused() ?? true)) {
+        playLine();
+      }
+    }
+    function stopLine() {
+      stopLineRef.current?.();
+      stopLineRef.current = null;
+    }
+    function handleFocus() {
+      // A screen also receives "focus" just after it mounts, with the line started.
+      if (!stopLineRef.current) {
+        autoplayLine();
+      }
+    }
+
+    autoplayLine();
+    const removeFocusListener = navigation?.addListener('focus', handleFocus);
+    const removeBlurListener = navigation?.addListener('blur', stopLine);
+    return () => {
+      removeFocusListener?.();
+      removeBlurListener?.();
+      stopLine();
+    };
+  }, [isAutoplayEnabled, navigation, playLine]);
+
+  return {
+    isSpeaking: key !== null && key === speakingKey,
+    isSubtitleVisible:
+      isSubtitleRequired || (key !== null && key === failedKey),
+    replayLine: playLine,
+  };
 }
