@@ -1,16 +1,36 @@
-import type {UnitGenerator} from '../../types/generator';
+import type {QuestionRequest, UnitGenerator} from '../../types/generator';
+import type {Level} from '../../types/question';
+import {gradeFacts, selectFact} from '../keypad/generators/selectFact';
+import {selectStory} from '../keypad/generators/selectStory';
+import {createChoiceQuestion} from './createChoiceQuestion';
 
-const generator: UnitGenerator = {
-  generateQuestion: ({index}) => ({
-    gameType: 'choice',
-    key: String(index),
-    prompt: {key: 'common.empty'},
-  }),
-  createExample: () => ({
-    gameType: 'choice',
-    key: 'example',
-    prompt: {key: 'common.empty'},
-  }),
+const STORIES = ['jumps', 'frogs', 'jars', 'pebbles'] as const;
+
+// prettier-ignore
+const LEVEL_BY_DIVISOR: Record<number, Level> = {
+  1: 1, 2: 1, 5: 1, 10: 1, 3: 2, 4: 2, 6: 3, 9: 4, 7: 5, 8: 5,
 };
 
-export const choiceGenerators = {exactDivision: generator};
+// The level ignores the quotient, so that no stone is a better guess than another.
+const GRADED_FACTS = gradeFacts(([divisor]) => LEVEL_BY_DIVISOR[divisor]);
+
+function generateQuestion(request: QuestionRequest) {
+  const [table, factor] = selectFact(GRADED_FACTS, request);
+  if (!request.isStory || table * factor === 1) {
+    return createChoiceQuestion(table, factor);
+  }
+  // The stories put a plural noun after the divisor.
+  const [divisor, quotient] = table === 1 ? [factor, table] : [table, factor];
+  return createChoiceQuestion(
+    divisor,
+    quotient,
+    `choice.stories.${selectStory(STORIES, request)}`,
+  );
+}
+
+const exactDivision: UnitGenerator = {
+  generateQuestion,
+  createExample: () => createChoiceQuestion(4, 6),
+};
+
+export const choiceGenerators = {exactDivision};

@@ -1,23 +1,15 @@
-import type {UnitGenerator} from '../../types/generator';
-
-const generator: UnitGenerator = {
-  generateQuestion: ({index}) => ({
-    gameType: 'keypad',
-    key: String(index),
-    prompt: {key: 'common.empty'},
-  }),
-  createExample: () => ({
-    gameType: 'keypad',
-    key: 'example',
-    prompt: {key: 'common.empty'},
-  }),
-};
+import {decimalsGenerator} from './generators/decimalsGenerator';
+import {
+  remainderByOneDigitGenerator,
+  remainderByTwoDigitsGenerator,
+} from './generators/remainderGenerators';
+import {tablesGenerator} from './generators/tablesGenerator';
 
 export const keypadGenerators = {
-  tables: generator,
-  remainderByOneDigit: generator,
-  addSubtractDecimals: generator,
-  remainderByTwoDigits: generator,
-  addSubtractFractions: generator,
-  compoundQuantities: generator,
+  tables: tablesGenerator,
+  remainderByOneDigit: remainderByOneDigitGenerator,
+  addSubtractDecimals: decimalsGenerator,
+  remainderByTwoDigits: remainderByTwoDigitsGenerator,
+  addSubtractFractions: decimalsGenerator,
+  compoundQuantities: decimalsGenerator,
 };

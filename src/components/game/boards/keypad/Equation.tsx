@@ -1,0 +1,76 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {BORDER_WIDTH, COLORS, RADII} from '../../../../config/tokens';
+import {Typography} from '../../../common/Typography';
+import {
+  getWordSize,
+  TERM_GAP_RATIO,
+  TERM_PADDING_RATIO,
+  type EquationLayout,
+} from './equationLayout';
+import type {BoxTerm, EquationTerms, Term} from './equationTerms';
+
+interface EquationProps {
+  terms: EquationTerms;
+  layout: EquationLayout;
+  /** The ids of the terms that a hint points at. */
+  highlights: string[];
+  renderBox(term: BoxTerm): ReactNode;
+}
+
+export function Equation({
+  terms,
+  layout,
+  highlights,
+  renderBox,
+}: EquationProps) {
+  const {fontSize, isWrapped, height} = layout;
+  const columnGap = fontSize * TERM_GAP_RATIO;
+
+  function renderTerm(term: Term, index: number) {
+    if (term.type === 'box') {
+      return <View key={index}>{renderBox(term)}</View>;
+    }
+    const size = term.type === 'word' ? getWordSize(fontSize) : fontSize;
+    const isHighlighted = term.id !== undefined && highlights.includes(term.id);
+    return (
+      <View key={index} style={{paddingHorizontal: size * TERM_PADDING_RATIO}}>
+        {isHighlighted && <View testID="highlight" style={styles.highlight} />}
+        <Typography
+          size={size}
+          align="center"
+          color={term.type === 'word' ? COLORS.inkMuted : COLORS.ink}>
+          {term.text}
+        </Typography>
+      </View>
+    );
+  }
+
+  return (
+    <View
+      style={[styles.equation, !isWrapped && styles.line, {columnGap, height}]}>
+      <View style={[styles.line, {columnGap}]}>
+        {terms.task.map(renderTerm)}
+      </View>
+      <View style={[styles.line, {columnGap}]}>
+        {terms.answer.map(renderTerm)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  equation: {alignItems: 'center', justifyContent: 'center'},
+  line: {flexDirection: 'row', alignItems: 'center'},
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -1,
+    right: -1,
+    backgroundColor: COLORS.goldTint,
+    borderColor: COLORS.gold,
+    borderBottomWidth: BORDER_WIDTH,
+    borderRadius: RADII.small / 2,
+  },
+});

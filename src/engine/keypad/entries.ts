@@ -1,0 +1,22 @@
+import type {InputKey} from '../../types/keypad';
+import {formatHundredths} from '../../utils/notation';
+import {editDigits} from '../digitEntry';
+
+/** A second separator is kept, so that the box shows exactly what was typed. */
+export function editDecimal(entry: string, key: InputKey, maxLength: number) {
+  return key === 'separator' && entry.length < maxLength
+    ? `${entry}.`
+    : editDigits(entry, key, maxLength);
+}
+
+/** Gives equal numbers equal text: "007" becomes "7" and ".50" becomes "0.5". */
+export function normalizeEntry(entry: string): string {
+  const [integerDigits, decimalDigits = ''] = entry.split('.');
+  const integerPart = integerDigits.replace(/^0+/, '') || '0';
+  const decimalPart = decimalDigits.replace(/0+$/, '');
+  return decimalPart ? `${integerPart}.${decimalPart}` : integerPart;
+}
+
+export function convertHundredthsToEntry(hundredths: number): string {
+  return formatHundredths(hundredths, 'en').replace(/,/g, '');
+}

@@ -1,0 +1,40 @@
+import {ALL_TABLES} from '../../../config/limits';
+import type {QuestionRequest} from '../../../types/generator';
+import type {Level, TableFact} from '../../../types/question';
+import {selectPuzzle} from '../../round/selectPuzzle';
+
+interface GradedFact {
+  key: string;
+  level: Level;
+  /** The table, then the other factor. */
+  fact: TableFact;
+}
+
+export function createFactKey(fact: TableFact): string {
+  return `${Math.min(...fact)}x${Math.max(...fact)}`;
+}
+
+export function gradeFacts(getLevel: (fact: TableFact) => Level): GradedFact[] {
+  return ALL_TABLES.flatMap(table =>
+    ALL_TABLES.map(factor => {
+      const fact: TableFact = [table, factor];
+      return {key: createFactKey(fact), level: getLevel(fact), fact};
+    }),
+  );
+}
+
+/** Returns `request.fact`, or an unused fact of `request.tables` near the requested level. */
+export function selectFact(
+  gradedFacts: GradedFact[],
+  request: QuestionRequest,
+): TableFact {
+  if (request.fact) {
+    return request.fact;
+  }
+  // Levels 3–5 hold few facts each, so they also draw from the level below.
+  const levelOffset = request.level >= 3 ? request.random.int(0, 1) : 0;
+  return selectPuzzle(
+    gradedFacts.filter(({fact}) => request.tables.includes(fact[0])),
+    {...request, level: (request.level - levelOffset) as Level},
+  ).fact;
+}

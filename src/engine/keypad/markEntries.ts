@@ -1,0 +1,45 @@
+import type {BoxId, KeypadTask} from '../../types/games/keypad';
+import type {Marking} from '../../types/marking';
+import type {MessageKey} from '../../types/message';
+import {createWrongMarking} from '../diagnosis';
+import {normalizeEntry} from './entries';
+import {getForm} from './getForm';
+import {createAnswerKey} from './predictions';
+
+function findUnfinishedReason(
+  entry: string,
+  boxId: BoxId,
+): MessageKey | undefined {
+  if (entry === '') {
+    return `keypad.unfinished.${boxId}`;
+  }
+  if (entry.indexOf('.') !== entry.lastIndexOf('.')) {
+    return 'keypad.unfinished.extraSeparator';
+  }
+  return entry.endsWith('.') ? 'keypad.unfinished.decimalDigits' : undefined;
+}
+
+/** `entries` holds one text per box of the task. */
+export function markEntries(task: KeypadTask, entries: string[]): Marking {
+  const form = getForm(task.kind);
+  const reasonKey = form
+    .listBoxIds(task)
+    .map((boxId, index) => findUnfinishedReason(entries[index], boxId))
+    .find(key => key !== undefined);
+  if (reasonKey) {
+    return {verdict: 'unfinished', reasonKey};
+  }
+  const answerKey = createAnswerKey(entries.map(normalizeEntry));
+  if (
+    answerKey === createAnswerKey(form.solveTask(task)) ||
+    form.isEquivalent?.(task, entries)
+  ) {
+    return {verdict: 'right'};
+  }
+  return createWrongMarking(
+    form
+      .predictMistakes(task)
+      .filter(prediction => prediction.answerKey === answerKey),
+    {hintKey: form.getDefaultHintKey(task), highlights: []},
+  );
+}

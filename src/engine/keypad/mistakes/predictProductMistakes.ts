@@ -1,0 +1,43 @@
+import type {MistakePrediction} from '../../../types/marking';
+import {createPredictions, type MistakeCandidate} from '../predictions';
+
+/** Faulty recall of a table fact. Each answerKey is the wrong product in digits. */
+export function predictProductMistakes(
+  left: number,
+  right: number,
+): MistakePrediction[] {
+  const product = left * right;
+  const highlights = ['left', 'right'];
+  const neighbours = new Set(
+    [-left, left, -right, right].map(offset => product + offset),
+  );
+  return createPredictions(
+    [product],
+    [
+      {
+        mistakeId: 'tab-times-one',
+        answer: [1],
+        highlights,
+        isApplicable: left === 1 || right === 1,
+      },
+      {mistakeId: 'tab-adds', answer: [left + right], highlights: ['operator']},
+      {
+        mistakeId: 'tab-reversed',
+        answer: [[...String(product)].reverse().join('')],
+        highlights: ['answer'],
+        isApplicable: product % 10 !== 0,
+      },
+      {
+        mistakeId: 'tab-concatenates',
+        answer: [Number(`${left}${right}`)],
+        highlights: ['operator'],
+      },
+      ...[...neighbours].map((neighbour): MistakeCandidate => ({
+        mistakeId: 'tab-neighbour',
+        answer: [neighbour],
+        highlights,
+        isApplicable: neighbour > 0,
+      })),
+    ],
+  );
+}

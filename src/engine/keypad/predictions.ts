@@ -1,0 +1,35 @@
+import type {MistakePrediction} from '../../types/marking';
+import type {MistakeId, VoiceKey} from '../../types/message';
+
+type AnswerParts = (number | string)[];
+
+export interface MistakeCandidate {
+  mistakeId: MistakeId;
+  answer: AnswerParts;
+  highlights: string[];
+  /** False where the faulty method cannot be applied to the operands. */
+  isApplicable?: boolean;
+}
+
+/** Joins the parts of an answer with spaces: "56", "7 5", "3.12". */
+export function createAnswerKey(parts: AnswerParts): string {
+  return parts.join(' ');
+}
+
+/** Keeps the applicable candidates whose answer differs from `rightAnswer`. */
+export function createPredictions(
+  rightAnswer: AnswerParts,
+  candidates: MistakeCandidate[],
+  familyHintKey?: VoiceKey,
+): MistakePrediction[] {
+  const rightKey = createAnswerKey(rightAnswer);
+  return candidates
+    .filter(({isApplicable = true}) => isApplicable)
+    .map(({mistakeId, answer, highlights}) => ({
+      mistakeId,
+      answerKey: createAnswerKey(answer),
+      highlights,
+      familyHintKey,
+    }))
+    .filter(({answerKey}) => answerKey !== rightKey);
+}
