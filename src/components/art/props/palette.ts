@@ -1,0 +1,23 @@
+/** The colours of the ship and the story props. */
+export const PALETTE = {
+  outline: '#2A1B4D',
+  white: '#FFFFFF',
+  cream: '#FFF4DE',
+  creamShade: '#E6CDB8',
+  orange: '#FB8A3C',
+  orangeShade: '#DD5F24',
+  coral: '#F4657A',
+  blue: '#2F7FE0',
+  glass: '#B8ECFF',
+  teal: '#5EEAD4',
+  tealShade: '#1FA9A6',
+  green: '#7BE05A',
+  greenShade: '#3FAE4A',
+  gold: '#FFD54F',
+  goldShade: '#E9A125',
+  wood: '#C98A4B',
+  woodShade: '#94592F',
+  steel: '#C3CCE4',
+  steelShade: '#8590B8',
+  steelDark: '#4F5686',
+} as const;
