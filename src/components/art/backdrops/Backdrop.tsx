@@ -1,4 +1,6 @@
+import {Image, StyleSheet, View} from 'react-native';
 import type {BackdropId, BackdropLayer} from '../../../types/backdrop';
+import {BACKDROP_IMAGES} from './backdropImages';
 
 interface BackdropProps {
   backdropId: BackdropId;
@@ -7,6 +9,28 @@ interface BackdropProps {
 }
 
 /** Covers its parent, absolutely positioned. */
-export function Backdrop(_props: BackdropProps) {
-  return null;
+export function Backdrop({backdropId, layer}: BackdropProps) {
+  return (
+    <View aria-hidden style={styles.frame}>
+      <Image
+        source={BACKDROP_IMAGES[backdropId][layer ?? 'flat']}
+        resizeMode="cover"
+        fadeDuration={0}
+        style={styles.image}
+      />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'none',
+  },
+  // A bundled image takes its pixel size unless both dimensions are set.
+  image: {width: '100%', height: '100%'},
+});
