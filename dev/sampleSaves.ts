@@ -2,53 +2,77 @@ import {UNITS} from '../src/config/units';
 import {EMPTY_RECORDS} from '../src/storage/defaults';
 import {getRecordKey, PROFILES_KEY, RECORD_GROUPS} from '../src/storage/keys';
 import {encodeRecord} from '../src/storage/recordCodec';
-import {appendAttempt, endOpenAttempt} from '../src/store/profileRecords';
-import type {Profile, QuestionOutcome} from '../src/types/save';
+import type {
+  AvatarId,
+  Profile,
+  ProfileRecords,
+  QuestionOutcome,
+} from '../src/types/save';
 import {createRange} from '../src/utils/numbers';
+import {addFinishedRound} from '../test/simulation/addFinishedRound';
 
-const TIMESTAMP = '2027-01-04T09:00:00.000Z';
+const CHILDREN: [name: string, avatarId: AvatarId][] = [
+  ['Νεφέλη', 3],
+  ['Γιώργος', 2],
+  ['Άννα-Μαρία', 1],
+  ['Κωνσταντίνος', 7],
+  ['Μαΐα', 9],
+  ['Άρης', 4],
+  ['Ελένη', 11],
+  ['Ιάσονας', 12],
+];
 
-function createAllOpenSave(): Record<string, string> {
-  const profile: Profile = {
-    id: 'sample',
-    recordId: 'sample',
-    name: 'Νεφέλη',
-    avatarId: 3,
-    createdAt: TIMESTAMP,
-    introSeen: true,
-    finaleSeen: false,
-  };
-  let records = EMPTY_RECORDS;
-  for (const {id: unitId} of UNITS.slice(0, -1)) {
-    const correctCount = [6, 10, 8][unitId % 3];
-    const outcomes = createRange(10).map((index): QuestionOutcome => ({
-      level: 3,
-      result: index < correctCount ? 'firstTry' : 'wrong',
-    }));
-    records = appendAttempt(records, {
-      id: `attempt-${unitId}`,
-      unitId,
-      mode: 'unit',
-      startedAt: TIMESTAMP,
-    });
-    records = endOpenAttempt(records, {
-      status: 'finished',
-      finishedAt: TIMESTAMP,
-      outcomes,
-    });
-  }
+function encodeSave(childRecords: ProfileRecords[]): Record<string, string> {
+  const profiles = childRecords.map((_, index): Profile => {
+    const [name, avatarId] = CHILDREN[index];
+    const id = `sample-${index}`;
+    return {
+      id,
+      recordId: id,
+      name,
+      avatarId,
+      createdAt: '2026-12-01T09:00:00.000Z',
+      introSeen: true,
+      finaleSeen: false,
+    };
+  });
   return Object.fromEntries([
-    [PROFILES_KEY, encodeRecord({profiles: [profile], obsoleteRecordIds: []})],
-    ...RECORD_GROUPS.map(group => [
-      getRecordKey(group, profile.recordId),
-      encodeRecord(records[group]),
-    ]),
+    [PROFILES_KEY, encodeRecord({profiles, obsoleteRecordIds: []})],
+    ...profiles.flatMap(({recordId}, index) =>
+      RECORD_GROUPS.map(group => [
+        getRecordKey(group, recordId),
+        encodeRecord(childRecords[index][group]),
+      ]),
+    ),
   ]);
 }
 
+/** Completes units 1–22, cycling through `correctCounts`. */
+function completeUnits(correctCounts: number[]): ProfileRecords {
+  return UNITS.slice(0, -1).reduce((records, {id}) => {
+    const correctCount = correctCounts[id % correctCounts.length];
+    const outcomes = createRange(10).map((index): QuestionOutcome => ({
+      level: 5,
+      result: index < correctCount ? 'firstTry' : 'wrong',
+    }));
+    return addFinishedRound(records, id, outcomes);
+  }, EMPTY_RECORDS);
+}
+
+const SAMPLES: Record<string, (() => ProfileRecords[]) | undefined> = {
+  // Progress alone, so that every unit plays at its default levels.
+  'all-open': () => [
+    {...EMPTY_RECORDS, progress: completeUnits([6, 10, 8]).progress},
+  ],
+  expert: () => [completeUnits([10])],
+};
+
 export function createSampleSave(sampleName: string): Record<string, string> {
-  if (sampleName !== 'all-open') {
-    throw new Error(`Unknown sample save "${sampleName}".`);
+  const createRecords = SAMPLES[sampleName];
+  if (!createRecords) {
+    throw new Error(
+      `Unknown sample save "${sampleName}". Expected one of: ${Object.keys(SAMPLES).join(', ')}.`,
+    );
   }
-  return createAllOpenSave();
+  return encodeSave(createRecords());
 }

@@ -13,3 +13,16 @@ export const CHEER_KEYS: VoiceKey[] = [
   'coach.cheer.10',
   'coach.cheer.11',
 ];
+
+export const EXPLAIN_KEYS: VoiceKey[] = [
+  'coach.explain.1',
+  'coach.explain.2',
+  'coach.explain.3',
+];
+
+export const RESULT_KEY_BY_STARS: VoiceKey[] = [
+  'coach.results.0',
+  'coach.results.1',
+  'coach.results.2',
+  'coach.results.3',
+];

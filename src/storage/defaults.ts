@@ -30,4 +30,11 @@ export const EMPTY_RECORDS: ProfileRecords = {
     appliedSequence: 0,
     units: UNITS.map(unit => createUnitProgress(unit.id)),
   },
+  learning: {
+    appliedSequence: 0,
+    units: [],
+    facts: [],
+    days: [],
+    total: {questionCount: 0, firstTryCount: 0},
+  },
 };

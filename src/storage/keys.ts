@@ -8,7 +8,11 @@ export const SETTINGS_KEY = 'settings';
 export type RecordGroup = keyof ProfileRecords;
 
 /** In write order: the attempt log commits a round and the later groups derive from it. */
-export const RECORD_GROUPS: RecordGroup[] = ['attempts', 'progress'];
+export const RECORD_GROUPS: RecordGroup[] = [
+  'attempts',
+  'progress',
+  'learning',
+];
 
 export function getRecordKey(group: RecordGroup, recordId: string): string {
   return `${group}:${recordId}`;

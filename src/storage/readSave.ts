@@ -2,6 +2,7 @@ import type {ProfileList, ProfileRecords, SaveData} from '../types/save';
 import type {KeyValueStorage} from '../types/services';
 import {DEFAULT_SETTINGS, EMPTY_RECORDS} from './defaults';
 import {getRecordKey, PROFILES_KEY, SETTINGS_KEY} from './keys';
+import {learningSchema} from './learningSchema';
 import type {RecordSchema} from './primitiveSchemas';
 import {decodeRecord} from './recordCodec';
 import {
@@ -57,7 +58,7 @@ export async function readSave(storage: KeyValueStorage): Promise<StoredSave> {
   }
 
   async function readProfileRecords(recordId: string): Promise<ProfileRecords> {
-    const [attempts, progress] = await Promise.all([
+    const [attempts, progress, learning] = await Promise.all([
       readRecord(
         getRecordKey('attempts', recordId),
         attemptLogSchema,
@@ -68,8 +69,13 @@ export async function readSave(storage: KeyValueStorage): Promise<StoredSave> {
         progressSchema,
         EMPTY_RECORDS.progress,
       ),
+      readRecord(
+        getRecordKey('learning', recordId),
+        learningSchema,
+        EMPTY_RECORDS.learning,
+      ),
     ]);
-    return {attempts, progress};
+    return {attempts, progress, learning};
   }
 
   const [profileList, settings] = await Promise.all([

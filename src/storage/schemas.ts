@@ -1,5 +1,10 @@
 import * as v from 'valibot';
-import {AVATAR_IDS, MAX_STARS, QUESTIONS_PER_ROUND} from '../config/limits';
+import {
+  ALL_TABLES,
+  AVATAR_IDS,
+  MAX_STARS,
+  QUESTIONS_PER_ROUND,
+} from '../config/limits';
 import {UNITS} from '../config/units';
 import type {AttemptLog, ProfileList, Progress, Settings} from '../types/save';
 import {createUnitProgress, DEFAULT_SETTINGS} from './defaults';
@@ -7,6 +12,7 @@ import {
   countSchema,
   createIntegerSchema,
   createListSchema,
+  factorSchema,
   factSchema,
   timestampSchema,
   unitIdSchema,
@@ -27,6 +33,9 @@ export const profileListSchema: RecordSchema<ProfileList> = v.object({
       createdAt: timestampSchema,
       introSeen: v.fallback(v.boolean(), false),
       finaleSeen: v.fallback(v.boolean(), false),
+      tables: v.optional(
+        v.fallback(v.pipe(v.array(factorSchema), v.nonEmpty()), ALL_TABLES),
+      ),
     }),
   ),
   obsoleteRecordIds: createListSchema(idSchema),

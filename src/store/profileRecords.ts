@@ -1,4 +1,5 @@
 import {MAX_STORED_ATTEMPTS} from '../config/limits';
+import {updateLearning} from '../engine/learning/updateLearning';
 import {applyAttempt, openEarnedUnits} from '../engine/progress/applyAttempt';
 import {countCorrect} from '../engine/round/scoring';
 import type {Attempt, ProfileRecords} from '../types/save';
@@ -20,6 +21,7 @@ function applyEndedAttempts(records: ProfileRecords): ProfileRecords {
   return {
     ...records,
     progress: attempts.reduce(applyAttempt, records.progress),
+    learning: attempts.reduce(updateLearning, records.learning),
   };
 }
 
@@ -29,7 +31,12 @@ export function appendAttempt(
 ): ProfileRecords {
   const attempt: Attempt = {
     ...start,
-    sequence: records.progress.appliedSequence + 1,
+    // Either record may have been emptied by damage.
+    sequence:
+      Math.max(
+        records.progress.appliedSequence,
+        records.learning.appliedSequence,
+      ) + 1,
     status: 'in_progress',
     finishedAt: null,
     correct: 0,

@@ -1,6 +1,9 @@
 import {Random} from 'random';
 import {ALL_TABLES} from '../config/limits';
-import {DEFAULT_LEVELS, generateRound} from '../engine/round/generateRound';
+import {getUnit} from '../config/units';
+import {planReview} from '../engine/learning/planReview';
+import {estimateSkill, selectLevels} from '../engine/learning/skill';
+import {generateRound, type RoundRequest} from '../engine/round/generateRound';
 import {
   advanceQuestion,
   applyInputKey,
@@ -13,11 +16,13 @@ import {
 import type {Draft} from '../types/games';
 import type {InputKey} from '../types/keypad';
 import type {Round} from '../types/round';
+import type {RoundMode} from '../types/save';
 import type {UnitId} from '../types/unit';
 import type {AppThunk} from './createAppStore';
 import {appendAttempt, endOpenAttempt} from './profileRecords';
 import {setRound} from './roundSlice';
 import {setRecords} from './saveSlice';
+import {selectActiveRecords, selectActiveTables} from './selectors';
 
 function isOpen(round: Round): boolean {
   return round.status !== 'abandoned' && !isRoundFinished(round);
@@ -84,7 +89,12 @@ export function abandonRunningRound(): AppThunk {
   };
 }
 
-export function startRound(unitId: UnitId): AppThunk {
+type RoundContent = Pick<
+  RoundRequest,
+  'unitId' | 'tables' | 'facts' | 'targetMistakeIds'
+>;
+
+function beginRound(mode: RoundMode, content: RoundContent): AppThunk {
   return (dispatch, getState, {services}) => {
     dispatch(abandonRound());
     const {save, session} = getState();
@@ -92,15 +102,14 @@ export function startRound(unitId: UnitId): AppThunk {
     if (profileId === null) {
       return;
     }
+    const {unitId} = content;
     const previousRecords = save.recordsByProfileId[profileId];
     const items = generateRound({
-      unitId,
+      ...content,
       random: new Random(services.createSeed()),
-      levels: DEFAULT_LEVELS,
+      levels: selectLevels(estimateSkill(previousRecords.learning, unitId)),
       subtractionMethod: save.settings.subtractionMethod,
-      tables: ALL_TABLES,
     });
-    const mode = 'unit';
     const previousStars = previousRecords.progress.units[unitId - 1].stars;
     dispatch(
       setRound(createRound({mode, profileId, unitId, previousStars, items})),
@@ -116,6 +125,22 @@ export function startRound(unitId: UnitId): AppThunk {
   };
 }
 
+export function startRound(unitId: UnitId): AppThunk {
+  return (dispatch, getState) => {
+    const isTablesUnit = getUnit(unitId).generatorKey === 'tables';
+    const tables = isTablesUnit ? selectActiveTables(getState()) : ALL_TABLES;
+    dispatch(beginRound('unit', {unitId, tables}));
+  };
+}
+
+export function startReview(): AppThunk {
+  return (dispatch, getState) => {
+    const tables = selectActiveTables(getState());
+    const plan = planReview(selectActiveRecords(getState()), tables);
+    dispatch(beginRound('review', {...plan, tables}));
+  };
+}
+
 /** Starts another round of the same kind as the last one. */
 export function restartRound(): AppThunk {
   return (dispatch, getState) => {
@@ -127,5 +152,3 @@ export function restartRound(): AppThunk {
     }
   };
 }
-
-export const startReview = () => startRound(1);

@@ -1,14 +1,16 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {MAX_PROFILES} from '../config/limits';
+import {openUnit} from '../engine/progress/applyAttempt';
 import {DEFAULT_SETTINGS, EMPTY_RECORDS} from '../storage/defaults';
 import type {Profile, ProfileRecords, SaveData, Settings} from '../types/save';
+import type {UnitId} from '../types/unit';
 
 type ProfileAction<Payload = unknown> = PayloadAction<
   {profileId: string} & Payload
 >;
 
 type ProfileChanges = Partial<
-  Pick<Profile, 'name' | 'avatarId' | 'introSeen' | 'finaleSeen'>
+  Pick<Profile, 'name' | 'avatarId' | 'introSeen' | 'finaleSeen' | 'tables'>
 >;
 
 const initialState: SaveData = {
@@ -67,6 +69,13 @@ export const saveSlice = createSlice({
       }
     },
 
+    openUnits(save, {payload}: ProfileAction<{unitIds: UnitId[]}>) {
+      const {progress} = save.recordsByProfileId[payload.profileId];
+      progress.units = progress.units.map(unit =>
+        payload.unitIds.includes(unit.unitId) ? openUnit(unit) : unit,
+      );
+    },
+
     clearObsoleteRecordIds({profileList}, action: PayloadAction<string[]>) {
       profileList.obsoleteRecordIds = profileList.obsoleteRecordIds.filter(
         recordId => !action.payload.includes(recordId),
@@ -86,6 +95,7 @@ export const {
   deleteProfile,
   replaceRecords,
   setRecords,
+  openUnits,
   clearObsoleteRecordIds,
   updateSettings,
 } = saveSlice.actions;

@@ -1,3 +1,4 @@
+import {ALL_TABLES} from '../config/limits';
 import {UNITS} from '../config/units';
 import {countCompleted} from '../engine/progress/rewards';
 import {EMPTY_RECORDS} from '../storage/defaults';
@@ -20,8 +21,16 @@ export function selectRecords(state: RootState, profileId: string | null) {
   return state.save.recordsByProfileId[profileId ?? ''] ?? EMPTY_RECORDS;
 }
 
+export function selectActiveRecords(state: RootState) {
+  return selectRecords(state, state.session.activeProfileId);
+}
+
+export function selectActiveTables(state: RootState): number[] {
+  return selectActiveProfile(state)?.tables ?? ALL_TABLES;
+}
+
 export function selectActiveUnits(state: RootState) {
-  return selectRecords(state, state.session.activeProfileId).progress.units;
+  return selectActiveRecords(state).progress.units;
 }
 
 export function selectIsReviewAvailable(state: RootState): boolean {

@@ -1,4 +1,7 @@
+import type {Draft, Question} from './games';
 import type {Language} from './language';
+import type {Learning} from './learning';
+import type {MistakeId} from './message';
 import type {SubtractionMethod, TableFact} from './question';
 import type {UnitId} from './unit';
 
@@ -13,6 +16,8 @@ export interface Profile {
   createdAt: string;
   introSeen: boolean;
   finaleSeen: boolean;
+  /** The multiplication tables to practise; absent means all ten. */
+  tables?: number[];
 }
 
 export interface ProfileList {
@@ -41,10 +46,18 @@ export interface Progress {
 
 export type RoundMode = 'unit' | 'review';
 
+/** A wrong answer that at least one known mistake explains. */
+export interface DiagnosedAnswer {
+  mistakeIds: MistakeId[];
+  question: Question;
+  draft: Draft;
+}
+
 export interface QuestionOutcome {
   level: number;
   result: 'firstTry' | 'secondTry' | 'wrong';
   fact?: TableFact;
+  diagnosedAnswer?: DiagnosedAnswer;
 }
 
 export interface Attempt {
@@ -69,6 +82,7 @@ export interface AttemptLog {
 export interface ProfileRecords {
   attempts: AttemptLog;
   progress: Progress;
+  learning: Learning;
 }
 
 export interface Settings {

@@ -10,3 +10,16 @@ export function clampNumber(value: number, min: number, max: number): number {
 export function sumNumbers(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
+
+export function averageNumbers(values: number[]): number {
+  return sumNumbers(values) / values.length;
+}
+
+/** Returns the first item with the highest score. `items` must not be empty. */
+export function findMaxBy<Item>(
+  items: Item[],
+  getScore: (item: Item) => number,
+): Item {
+  const scores = items.map(getScore);
+  return items[scores.indexOf(Math.max(...scores))];
+}

@@ -6,7 +6,7 @@ import type {MistakeId} from '../../types/message';
 import type {Level, SubtractionMethod, TableFact} from '../../types/question';
 import type {RoundItem} from '../../types/round';
 import type {UnitId} from '../../types/unit';
-import {createRange} from '../../utils/numbers';
+import {createRange, findMaxBy} from '../../utils/numbers';
 import {filterUnambiguous} from '../diagnosis';
 import {getRules} from '../gameRules';
 import {getGenerator} from '../generators';
@@ -60,10 +60,9 @@ function selectQuestion(
   const candidates = createRange(
     targetMistakeIds.length > 0 ? TARGETED_CANDIDATE_COUNT : CANDIDATE_COUNT,
   ).map(() => drawUnusedQuestion(unitId, request));
-  const scores = candidates.map(question =>
+  return findMaxBy(candidates, question =>
     scoreQuestion(question, targetMistakeIds),
   );
-  return candidates[scores.indexOf(Math.max(...scores))];
 }
 
 export function generateRound({

@@ -8,3 +8,7 @@ export function countCorrect(outcomes: QuestionOutcome[]): number {
 export function countStars(correctCount: number): number {
   return STAR_THRESHOLDS.filter(threshold => correctCount >= threshold).length;
 }
+
+export function countFirstTries(outcomes: QuestionOutcome[]): number {
+  return outcomes.filter(outcome => outcome.result === 'firstTry').length;
+}

@@ -1,6 +1,7 @@
 import {QUESTIONS_PER_ROUND, TRIES_PER_QUESTION} from '../../config/limits';
 import type {Draft, Question} from '../../types/games';
 import type {InputKey} from '../../types/keypad';
+import type {Marking} from '../../types/marking';
 import type {Round, RoundItem} from '../../types/round';
 import type {QuestionOutcome} from '../../types/save';
 import {getRules} from '../gameRules';
@@ -25,10 +26,28 @@ function acceptsInput(round: Round): boolean {
   return round.status === 'running' && round.phase === 'answering';
 }
 
-function recordOutcome(round: Round, result: QuestionOutcome['result']) {
-  const {question, level} = round.items[round.questionIndex];
-  const outcome: QuestionOutcome = {level, result, fact: question.fact};
-  return [...round.outcomes.slice(0, round.questionIndex), outcome];
+function getResult(round: Round, marking: Marking): QuestionOutcome['result'] {
+  if (marking.verdict !== 'right') {
+    return 'wrong';
+  }
+  return round.triesLeft === TRIES_PER_QUESTION ? 'firstTry' : 'secondTry';
+}
+
+/** Sets the current question's outcome, which keeps its first diagnosed answer. */
+function recordOutcome(round: Round, marking: Marking): QuestionOutcome[] {
+  const {draft, outcomes, questionIndex} = round;
+  const {question, level} = round.items[questionIndex];
+  const mistakeIds = marking.verdict === 'wrong' ? marking.mistakeIds : [];
+  const diagnosedAnswer =
+    mistakeIds.length > 0 ? {mistakeIds, question, draft} : undefined;
+  const outcome = {
+    level,
+    result: getResult(round, marking),
+    fact: question.fact,
+    diagnosedAnswer:
+      outcomes.at(questionIndex)?.diagnosedAnswer ?? diagnosedAnswer,
+  };
+  return [...outcomes.slice(0, questionIndex), outcome];
 }
 
 export function createRound(setup: RoundSetup): Round {
@@ -82,21 +101,12 @@ export function markCurrentDraft(round: Round): Round {
   if (marking.verdict === 'unfinished') {
     return {...round, marking};
   }
+  const outcomes = recordOutcome(round, marking);
   if (marking.verdict === 'right') {
-    const isFirstTry = round.triesLeft === TRIES_PER_QUESTION;
-    const outcomes = recordOutcome(
-      round,
-      isFirstTry ? 'firstTry' : 'secondTry',
-    );
     return {...round, marking, outcomes, phase: 'solved'};
   }
   const triesLeft = round.triesLeft - 1;
-  const missed = {
-    ...round,
-    marking,
-    triesLeft,
-    outcomes: recordOutcome(round, 'wrong'),
-  };
+  const missed = {...round, marking, triesLeft, outcomes};
   return triesLeft === 0
     ? {...missed, phase: 'explaining'}
     : {...missed, draft: rules.prepareRetry(question, round.draft, marking)};
