@@ -18,13 +18,20 @@ import {getToneStyle} from '../common/toneStyle';
 import {Typography} from '../common/Typography';
 import {Screen} from '../layout/Screen';
 import {ProfileCard} from './ProfileCard';
+import {WelcomeCast} from './WelcomeCast';
+
+// With more profiles the cards need the whole width.
+const MAX_PROFILES_BESIDE_CAST = 3;
 
 export function PickerScreen({navigation}: ScreenProps<'Picker'>) {
   const store = useAppStore();
   const profiles = useAppSelector(selectProfiles);
   const {translate} = useMessages();
-  const {scaleSize, spacing} = useMetrics();
-  const cardSize = scaleSize(120, 210);
+  const {isPortrait, scaleSize, spacing: gap} = useMetrics();
+  const hasCast = profiles.length <= MAX_PROFILES_BESIDE_CAST;
+  const cardSize =
+    profiles.length === 0 ? scaleSize(160, 300) : scaleSize(124, 230);
+  const columnCount = hasCast ? 2 : 4;
   useMusic('menu');
 
   function openProfile(profileId: string) {
@@ -37,47 +44,59 @@ export function PickerScreen({navigation}: ScreenProps<'Picker'>) {
     }
   }
 
+  const logo = <Logo height={scaleSize(70, 180)} />;
   return (
     <Screen testID="screen-picker" backdropId="menu">
       <View style={styles.header}>
         <LanguageControl />
-        <Logo height={scaleSize(60, 150)} />
-        <IconButton
-          testID="adult-open"
-          icon="adult"
-          label={translate('picker.adults')}
-          onPress={() => navigation.navigate('Gate')}
-        />
-      </View>
-      <ScrollView contentContainerStyle={[styles.cards, {gap: spacing}]}>
-        {profiles.map(profile => (
-          <ProfileCard
-            key={profile.id}
-            profile={profile}
-            size={cardSize}
-            onPress={() => openProfile(profile.id)}
+        {!isPortrait && logo}
+        <View style={[styles.adultCorner, {flexBasis: scaleSize(160, 220)}]}>
+          <IconButton
+            testID="adult-open"
+            icon="adult"
+            label={translate('picker.adults')}
+            onPress={() => navigation.navigate('Gate')}
           />
-        ))}
-        {profiles.length < MAX_PROFILES && (
-          <SpringButton
-            testID="profile-add"
-            onPress={() => navigation.navigate('Profile', {})}
-            style={[
-              styles.addCard,
-              getToneStyle('primary'),
-              {width: cardSize, minHeight: cardSize},
-            ]}>
-            <Icon
-              name="plus"
-              color={COLORS.white}
-              size={cardSize * 0.5}
-              strokeWidth={3.4}
+        </View>
+      </View>
+      <ScrollView
+        contentContainerStyle={[styles.body, !isPortrait && styles.row, {gap}]}>
+        {isPortrait && logo}
+        {hasCast && <WelcomeCast isFirstLaunch={profiles.length === 0} />}
+        <View
+          style={[
+            styles.cards,
+            {gap, maxWidth: columnCount * (cardSize + gap)},
+          ]}>
+          {profiles.map(profile => (
+            <ProfileCard
+              key={profile.id}
+              profile={profile}
+              size={cardSize}
+              onPress={() => openProfile(profile.id)}
             />
-            <Typography isBold align="center" color={COLORS.white}>
-              {translate('picker.add')}
-            </Typography>
-          </SpringButton>
-        )}
+          ))}
+          {profiles.length < MAX_PROFILES && (
+            <SpringButton
+              testID="profile-add"
+              onPress={() => navigation.navigate('Profile', {})}
+              style={[
+                styles.addCard,
+                getToneStyle('gold'),
+                {width: cardSize, minHeight: cardSize},
+              ]}>
+              <Icon
+                name="plus"
+                color={COLORS.primaryDark}
+                size={cardSize * 0.55}
+                strokeWidth={3.6}
+              />
+              <Typography isBold align="center">
+                {translate('picker.add')}
+              </Typography>
+            </SpringButton>
+          )}
+        </View>
       </ScrollView>
     </Screen>
   );
@@ -89,11 +108,13 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     justifyContent: 'space-between',
   },
+  adultCorner: {flexShrink: 1, alignItems: 'flex-end'},
+  body: {flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly'},
+  row: {flexDirection: 'row'},
   cards: {
-    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
     justifyContent: 'center',
   },
   addCard: {borderRadius: RADII.large},

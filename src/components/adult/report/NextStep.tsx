@@ -1,0 +1,45 @@
+import {StyleSheet} from 'react-native';
+import {recommendNextStep} from '../../../engine/learning/recommendNextStep';
+import {countCompleted, sumStars} from '../../../engine/progress/rewards';
+import {useMessages} from '../../../hooks/useMessages';
+import type {UnitProgress} from '../../../types/save';
+import {sumNumbers} from '../../../utils/numbers';
+import {Card} from '../../common/Card';
+import {Typography} from '../../common/Typography';
+import {Section} from '../Section';
+
+interface NextStepProps {
+  units: UnitProgress[];
+}
+
+export function NextStep({units}: NextStepProps) {
+  const {translate} = useMessages();
+  const {kind, unit} = recommendNextStep(units);
+  return (
+    <Card tone={kind === 'stuck' ? 'retry' : 'lilac'} style={styles.card}>
+      <Section testID="next-step" title={translate('adult.nextStep.title')}>
+        <Typography>
+          {translate(`adult.nextStep.${kind}.advice`, {
+            unitTitle: translate(`units.${unit.unitId}`),
+            bestCorrect: unit.bestCorrect,
+          })}
+        </Typography>
+        <Typography testID="report-totals" variant="caption">
+          {translate('adult.totals', {
+            completedCount: countCompleted(units),
+            unitCount: units.length,
+            starCount: sumStars(units),
+            roundCount: sumNumbers(units.map(({attempts}) => attempts)),
+            abandonedCount: sumNumbers(
+              units.map(({abandonedCount}) => abandonedCount),
+            ),
+          })}
+        </Typography>
+      </Section>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1},
+});

@@ -1,0 +1,87 @@
+import {StyleSheet, View} from 'react-native';
+import {QUESTIONS_PER_ROUND} from '../../../config/limits';
+import {COLORS} from '../../../config/tokens';
+import {countCorrect, countStars} from '../../../engine/round/scoring';
+import {useMessages} from '../../../hooks/useMessages';
+import {useMetrics} from '../../../hooks/useMetrics';
+import {useSpokenLine} from '../../../hooks/useSpokenLine';
+import type {Round} from '../../../types/round';
+import {Character} from '../../art/cast/Character';
+import {Card} from '../../common/Card';
+import {Typography} from '../../common/Typography';
+import {EarnedStars} from './EarnedStars';
+import {RESULT_KEY_BY_STARS} from '../../../config/coachLines';
+
+interface ScoreCardProps {
+  round: Round;
+}
+
+export function ScoreCard({round}: ScoreCardProps) {
+  const {translate} = useMessages();
+  const {scaleSize} = useMetrics();
+  const correctCount = countCorrect(round.outcomes);
+  const starCount = countStars(correctCount);
+  const isReview = round.mode === 'review';
+  const voiceKey = isReview
+    ? 'coach.results.review'
+    : RESULT_KEY_BY_STARS[starCount];
+  const {isSpeaking} = useSpokenLine(voiceKey);
+  const isSuccess = isReview || starCount > 0;
+  const scoreText = translate('results.correct', {
+    count: correctCount,
+    total: QUESTIONS_PER_ROUND,
+  });
+  const castHeight = scaleSize(isReview ? 130 : 84, 250);
+
+  return (
+    <Card style={styles.card}>
+      <Typography
+        variant="caption"
+        role="heading"
+        isBold
+        align="center"
+        color={COLORS.inkMuted}>
+        {translate(`units.${round.unitId}`)}
+      </Typography>
+      {!isReview && <EarnedStars starCount={starCount} />}
+      <Typography
+        testID="result-correct"
+        variant="title"
+        role="heading"
+        aria-label={scoreText}
+        align="center">
+        {scoreText}
+      </Typography>
+      <Typography align="center">{translate(voiceKey)}</Typography>
+      <View style={styles.cast}>
+        <Character
+          characterId="danae"
+          pose={isSuccess ? 'cheer' : 'point'}
+          height={castHeight * 0.8}
+        />
+        <Character
+          characterId="lumi"
+          pose={isSuccess ? 'cheer' : 'wave'}
+          isSpeaking={isSpeaking}
+          height={castHeight}
+        />
+        <Character
+          characterId="orestis"
+          pose={isSuccess ? 'cheer' : 'think'}
+          facing="left"
+          height={castHeight * 0.8}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1.2,
+    flexBasis: 250,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  cast: {flexDirection: 'row', alignItems: 'flex-end'},
+});
