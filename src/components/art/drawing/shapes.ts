@@ -81,6 +81,13 @@ export function drawGlow(
   }));
 }
 
+/** Keeps the ink-outlined shapes of `drawing`, without halos and sparkles, and paints them in `color`. */
+export function drawSilhouette(drawing: Drawing, color: string): Drawing {
+  return drawing
+    .filter(shape => shape.stroke === INK)
+    .map(shape => ({...shape, fill: shape.fill && color, stroke: color}));
+}
+
 export function transformDrawing(
   drawing: Drawing,
   transform: PathTransform,
