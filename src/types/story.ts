@@ -25,7 +25,24 @@ export type Action =
   | 'sigh';
 
 /** The camera's target: the whole stage, the cast or the shot's subject. */
-export type Framing = 'wide' | 'cast' | 'prop';
+export type Framing = 'wide' | 'cast' | 'subject';
+
+export type ThoughtId =
+  | 'apple'
+  | 'boot'
+  | 'broccoli'
+  | 'bun'
+  | 'catapult'
+  | 'chart'
+  | 'cheesePie'
+  | 'heart'
+  | 'key'
+  | 'mushroom'
+  | 'notebook'
+  | 'pizza'
+  | 'radio'
+  | 'screws'
+  | 'television';
 
 export interface Line {
   key: VoiceKey;
@@ -34,6 +51,12 @@ export interface Line {
   framing: Framing;
   /** The listeners' actions. A listener without one stands and smiles. */
   reactions?: Partial<Record<CharacterId, Action>>;
+  /** Whom the speaker turns to. Defaults to the previous speaker. */
+  addressee?: CharacterId;
+  /** A picture in a cloud above the speaker. */
+  thought?: ThoughtId;
+  /** The numbers that the signal counts during the line. */
+  signal?: number[];
 }
 
 export type FlightPhase = 'cruise' | 'breakdown' | 'landing' | 'liftOff';
@@ -44,6 +67,7 @@ export type GroundSubject =
   | {kind: 'repair'; regionId: RegionId}
   | {kind: 'camp'; regionId: RegionId}
   | {kind: 'box'; isBuried: boolean}
+  | {kind: 'lid'}
   | {kind: 'wreck'}
   | {kind: 'ship'};
 
@@ -51,6 +75,7 @@ export interface Shot {
   backdropId: BackdropId;
   /** In a flight the cast is aboard the ship. */
   subject: GroundSubject | {kind: 'flight'; phase: FlightPhase};
+  /** From left to right. With no cast, the shot is a close-up of its subject. */
   cast: CharacterId[];
   /** The members of `cast` who walk in when the shot starts. */
   entering?: CharacterId[];
@@ -60,4 +85,11 @@ export interface Shot {
 export interface Scene {
   music: MusicTrack;
   shots: Shot[];
+}
+
+/** One step of a playing scene. */
+export interface Cue {
+  shot: Shot;
+  line: Line;
+  addressee?: CharacterId;
 }

@@ -1,14 +1,125 @@
-import type {ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
+import {SCENES} from '../../config/scenes/scenes';
+import {useMessages} from '../../hooks/useMessages';
+import {useMetrics} from '../../hooks/useMetrics';
+import {useSafePadding} from '../../hooks/useSafePadding';
+import {useSpokenLine} from '../../hooks/useSpokenLine';
+import {useStageViewport} from '../../hooks/useStageViewport';
+import {useTapGuard} from '../../hooks/useTapGuard';
 import type {SceneId} from '../../types/story';
+import {ActionButton} from '../common/ActionButton';
+import {listCues} from './cues';
+import {NextButton} from './NextButton';
+import {Stage} from './stage/Stage';
+import {Subtitle} from './Subtitle';
 
 interface ScenePlayerProps {
+  /** Constant for the life of the player. */
   sceneId: SceneId;
   canSkip: boolean;
   /** A button shown beside Skip. */
   extraControl?: ReactNode;
+  /** Runs once, after the last line or on Skip. */
   onEnd(): void;
 }
 
-export function ScenePlayer({extraControl}: ScenePlayerProps) {
-  return extraControl;
+/** Plays a scene over the whole window. */
+export function ScenePlayer({
+  sceneId,
+  canSkip,
+  extraControl,
+  onEnd,
+}: ScenePlayerProps) {
+  const {translate} = useMessages();
+  const {scaleSize, spacing} = useMetrics();
+  const safePadding = useSafePadding();
+  const blockTaps = useTapGuard();
+  const footerHeight = scaleSize(66, 104);
+  const viewport = useStageViewport(footerHeight);
+
+  const cues = useMemo(() => listCues(SCENES[sceneId]), [sceneId]);
+  const [cueIndex, setCueIndex] = useState(0);
+  // The player stays on screen while the navigator fades to the next one.
+  const [hasEnded, setHasEnded] = useState(false);
+  const cue = cues[cueIndex];
+  const {isSpeaking, isSubtitleVisible} = useSpokenLine(
+    hasEnded ? null : cue.line.key,
+    {onEnd: advanceLine},
+  );
+
+  function endScene() {
+    if (!hasEnded) {
+      setHasEnded(true);
+      onEnd();
+    }
+  }
+
+  function advanceLine() {
+    if (cueIndex < cues.length - 1) {
+      setCueIndex(cueIndex + 1);
+    } else {
+      endScene();
+    }
+  }
+
+  function handleStagePress({nativeEvent}: GestureResponderEvent) {
+    blockTaps?.({x: nativeEvent.pageX, y: nativeEvent.pageY});
+    advanceLine();
+  }
+
+  return (
+    <View style={styles.player}>
+      <Stage cue={cue} viewport={viewport} isSpeaking={isSpeaking} />
+      {/* Screen readers and keyboards use the Next button. */}
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={handleStagePress}
+      />
+      <View style={[styles.controls, safePadding]}>
+        <View style={[styles.row, {gap: spacing}]}>
+          {canSkip && (
+            <ActionButton
+              testID="scene-skip"
+              tone="panel"
+              icon="skip"
+              isSmall
+              label={translate('scene.skip')}
+              onPress={endScene}
+            />
+          )}
+          {extraControl}
+        </View>
+        <View style={[styles.row, {gap: spacing, minHeight: footerHeight}]}>
+          {isSubtitleVisible && (
+            <Subtitle line={cue.line} minHeight={footerHeight} />
+          )}
+          <NextButton onPress={advanceLine} />
+        </View>
+      </View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  player: {flex: 1},
+  controls: {
+    flex: 1,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+});

@@ -12,7 +12,7 @@ export const FINALE_SCENE: Scene = {
       entering: FULL_CAST,
       lines: [
         {key: 'story.finale.1', speaker: 'orestis', action: 'insist', framing: 'wide', reactions: {danae: 'gasp', lumi: 'gasp'}},
-        {key: 'story.finale.2', speaker: 'danae', action: 'point', framing: 'prop'},
+        {key: 'story.finale.2', speaker: 'danae', action: 'point', framing: 'wide', signal: [96, 98]},
       ],
     },
     {
@@ -20,11 +20,25 @@ export const FINALE_SCENE: Scene = {
       subject: {kind: 'box', isBuried: false},
       cast: FULL_CAST,
       lines: [
-        {key: 'story.finale.3', speaker: 'lumi', action: 'gasp', framing: 'wide', reactions: {danae: 'gasp', orestis: 'gasp'}},
-        {key: 'story.finale.4', speaker: 'danae', action: 'think', framing: 'cast'},
-        {key: 'story.finale.5', speaker: 'orestis', action: 'gasp', framing: 'prop'},
-        {key: 'story.finale.6', speaker: 'lumi', action: 'gasp', framing: 'prop'},
-        {key: 'story.finale.7', speaker: 'danae', action: 'think', framing: 'wide', reactions: {orestis: 'think', lumi: 'think'}},
+        {key: 'story.finale.3', speaker: 'lumi', action: 'gasp', framing: 'wide', reactions: {danae: 'gasp', orestis: 'gasp'}, signal: [100]},
+        {key: 'story.finale.4', speaker: 'danae', action: 'think', framing: 'subject'},
+      ],
+    },
+    {
+      backdropId: 'mountain',
+      subject: {kind: 'lid'},
+      cast: [],
+      lines: [
+        {key: 'story.finale.5', speaker: 'orestis', action: 'gasp', framing: 'subject'},
+      ],
+    },
+    {
+      backdropId: 'mountain',
+      subject: {kind: 'box', isBuried: false},
+      cast: FULL_CAST,
+      lines: [
+        {key: 'story.finale.6', speaker: 'lumi', action: 'gasp', framing: 'cast'},
+        {key: 'story.finale.7', speaker: 'danae', action: 'think', framing: 'wide', reactions: {orestis: 'think', lumi: 'think'}, thought: 'key'},
       ],
     },
     {
@@ -33,8 +47,8 @@ export const FINALE_SCENE: Scene = {
       cast: FULL_CAST,
       entering: FULL_CAST,
       lines: [
-        {key: 'story.finale.8', speaker: 'orestis', action: 'laugh', framing: 'wide'},
-        {key: 'story.finale.9', speaker: 'danae', action: 'point', framing: 'wide', reactions: {lumi: 'gasp'}},
+        {key: 'story.finale.8', speaker: 'orestis', action: 'laugh', framing: 'wide', thought: 'cheesePie'},
+        {key: 'story.finale.9', speaker: 'danae', action: 'wave', framing: 'wide', reactions: {lumi: 'gasp'}, addressee: 'lumi', thought: 'heart'},
         {key: 'story.finale.10', speaker: 'lumi', action: 'cheer', framing: 'cast', reactions: {danae: 'cheer', orestis: 'cheer'}},
       ],
     },
@@ -51,7 +65,7 @@ export const FINALE_SCENE: Scene = {
       subject: {kind: 'flight', phase: 'cruise'},
       cast: FULL_CAST,
       lines: [
-        {key: 'story.finale.12', speaker: 'orestis', action: 'talk', framing: 'prop'},
+        {key: 'story.finale.12', speaker: 'orestis', action: 'talk', framing: 'cast', thought: 'key'},
       ],
     },
   ],

@@ -10,10 +10,10 @@ export const INTRO_SCENE: Scene = {
       subject: {kind: 'flight', phase: 'cruise'},
       cast: ['orestis', 'danae'],
       lines: [
-        {key: 'story.intro.1', speaker: 'orestis', action: 'talk', framing: 'wide'},
-        {key: 'story.intro.2', speaker: 'danae', action: 'cheer', framing: 'prop'},
-        {key: 'story.intro.3', speaker: 'orestis', action: 'worry', framing: 'prop'},
-        {key: 'story.intro.4', speaker: 'danae', action: 'laugh', framing: 'prop', reactions: {orestis: 'gasp'}},
+        {key: 'story.intro.1', speaker: 'orestis', action: 'talk', framing: 'wide', thought: 'cheesePie'},
+        {key: 'story.intro.2', speaker: 'danae', action: 'cheer', framing: 'wide'},
+        {key: 'story.intro.3', speaker: 'orestis', action: 'worry', framing: 'cast'},
+        {key: 'story.intro.4', speaker: 'danae', action: 'laugh', framing: 'cast', reactions: {orestis: 'gasp'}, thought: 'screws'},
       ],
     },
     {
@@ -37,7 +37,7 @@ export const INTRO_SCENE: Scene = {
       subject: {kind: 'wreck'},
       cast: ['orestis', 'danae'],
       lines: [
-        {key: 'story.intro.7', speaker: 'orestis', action: 'worry', framing: 'wide', reactions: {danae: 'think'}},
+        {key: 'story.intro.7', speaker: 'orestis', action: 'worry', framing: 'wide', reactions: {danae: 'think'}, thought: 'cheesePie'},
       ],
     },
     {
@@ -49,7 +49,7 @@ export const INTRO_SCENE: Scene = {
         {key: 'story.intro.8', speaker: 'lumi', action: 'wave', framing: 'wide', reactions: {danae: 'gasp', orestis: 'worry'}},
         {key: 'story.intro.9', speaker: 'danae', action: 'laugh', framing: 'cast', reactions: {orestis: 'gasp'}},
         {key: 'story.intro.10', speaker: 'lumi', action: 'talk', framing: 'cast'},
-        {key: 'story.intro.11', speaker: 'orestis', action: 'think', framing: 'prop', reactions: {danae: 'think'}},
+        {key: 'story.intro.11', speaker: 'orestis', action: 'think', framing: 'wide', reactions: {danae: 'think'}, thought: 'radio', signal: [2, 4, 6]},
         {key: 'story.intro.12', speaker: 'lumi', action: 'point', framing: 'wide'},
         {key: 'story.intro.13', speaker: 'danae', action: 'cheer', framing: 'cast'},
         {key: 'story.intro.14', speaker: 'lumi', action: 'cheer', framing: 'wide', reactions: {danae: 'laugh', orestis: 'laugh'}},

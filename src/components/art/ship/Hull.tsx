@@ -1,5 +1,5 @@
 import {G, Path} from 'react-native-svg';
-import {createRange} from '../../../utils/numbers';
+import {traceMeander} from '../props/meander';
 import {PALETTE} from '../props/palette';
 
 const TANK =
@@ -9,11 +9,7 @@ const SHOWER_PIPE = 'M80 172C52 168 58 128 38 130';
 const WHEEL_STRUTS = 'M124 250L116 280M286 250L296 280';
 const HELM =
   'M292 146a12 12 0 1 0 24 0a12 12 0 1 0-24 0M304 128V166M286 146H322M291 133L317 159M317 133L291 159';
-const MEANDER = createRange(11)
-  .map(
-    index => `M${86 + index * 20} 188v-13h14v9h-8v-4M${86 + index * 20} 188h20`,
-  )
-  .join('');
+const MEANDER = traceMeander(86, 188, 11);
 const NAME_LETTERS =
   'M233 230L239 212L245 230M235 225H243M251 230V212H255a5 5 0 0 1 0 11H251M266 230V212H276M280 230H285V227C277 221 280 212 287 212C294 212 297 221 289 227V230H294';
 

@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import Animated, {type CSSTransitionProperties} from 'react-native-reanimated';
+import {useIsMotionEnabled} from '../../../hooks/useIsMotionEnabled';
+import type {Camera} from '../../../types/stage';
+
+const CAMERA_MOVE: CSSTransitionProperties = {
+  transitionProperty: 'transform',
+  transitionDuration: 1200,
+  transitionTimingFunction: 'ease-in-out',
+};
+
+interface CameraLayerProps {
+  camera: Camera;
+  /** The share of the camera's move that the layer follows: under 1 is distant, over 1 is near. */
+  parallax: number;
+  children: ReactNode;
+}
+
+export function CameraLayer({camera, parallax, children}: CameraLayerProps) {
+  const isMotionEnabled = useIsMotionEnabled();
+  const transform = [
+    {translateX: camera.x * parallax},
+    {translateY: camera.y * parallax},
+    {scale: 1 + (camera.zoom - 1) * parallax},
+  ];
+  return (
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        {transform},
+        isMotionEnabled && CAMERA_MOVE,
+      ]}>
+      {children}
+    </Animated.View>
+  );
+}

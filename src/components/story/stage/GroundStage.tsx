@@ -1,0 +1,81 @@
+import {StyleSheet, View} from 'react-native';
+import {useHasElapsed} from '../../../hooks/useHasElapsed';
+import {useIsMotionEnabled} from '../../../hooks/useIsMotionEnabled';
+import type {Viewport} from '../../../types/stage';
+import type {Cue, GroundSubject} from '../../../types/story';
+import {Actor} from './Actor';
+import {computeGroundCamera, WIDE_CAMERA} from './camera';
+import {getFrameStyle} from './frameStyle';
+import {computeGroundLayout} from './groundLayout';
+import {ParallaxView} from './ParallaxView';
+import {SubjectArt} from './SubjectArt';
+import {ThoughtBubble} from './ThoughtBubble';
+
+const OPENING_HOLD_MS = 600;
+
+interface GroundStageProps {
+  cue: Cue;
+  subject: GroundSubject;
+  viewport: Viewport;
+  isSpeaking: boolean;
+}
+
+export function GroundStage({
+  cue,
+  subject,
+  viewport,
+  isSpeaking,
+}: GroundStageProps) {
+  const {shot, line} = cue;
+  const isMotionEnabled = useIsMotionEnabled();
+  const hasOpened = useHasElapsed(isMotionEnabled ? OPENING_HOLD_MS : 0);
+  const layout = computeGroundLayout(viewport, shot.cast);
+
+  // The camera meets a cast that walks in, so that the move reveals what lies ahead.
+  const openingFraming = shot.entering ? 'cast' : 'wide';
+  const framing = hasOpened ? line.framing : openingFraming;
+  const camera = isMotionEnabled
+    ? computeGroundCamera(viewport, layout, {...line, framing})
+    : WIDE_CAMERA;
+
+  const enteringActors = layout.actors.filter(({characterId}) =>
+    shot.entering?.includes(characterId),
+  );
+  const walkDistance = Math.max(
+    ...enteringActors.map(({frame}) => frame.x + frame.width),
+  );
+  const speaker = layout.actors.find(
+    ({characterId}) => characterId === line.speaker,
+  );
+
+  return (
+    <ParallaxView
+      backdropId={shot.backdropId}
+      viewport={viewport}
+      camera={camera}>
+      <View style={[getFrameStyle(layout.subjectFrame), styles.subject]}>
+        <SubjectArt subject={subject} width={layout.subjectFrame.width} />
+      </View>
+      {layout.actors.map(actor => (
+        <Actor
+          key={actor.characterId}
+          {...actor}
+          cue={cue}
+          isSpeaking={isSpeaking && actor === speaker}
+          walkDistance={enteringActors.includes(actor) ? walkDistance : 0}
+        />
+      ))}
+      {line.thought && speaker && (
+        <ThoughtBubble
+          key={line.key}
+          thoughtId={line.thought}
+          speakerFrame={speaker.frame}
+        />
+      )}
+    </ParallaxView>
+  );
+}
+
+const styles = StyleSheet.create({
+  subject: {alignItems: 'center', justifyContent: 'flex-end'},
+});

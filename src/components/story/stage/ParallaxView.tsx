@@ -1,0 +1,45 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {BackdropId, BackdropLayer} from '../../../types/backdrop';
+import type {Camera, Viewport} from '../../../types/stage';
+import {Backdrop} from '../../art/backdrops/Backdrop';
+import {CameraLayer} from './CameraLayer';
+import {getFrameStyle} from './frameStyle';
+import {computeBackdropFrame} from './groundLayout';
+
+interface ParallaxViewProps {
+  backdropId: BackdropId;
+  viewport: Viewport;
+  camera: Camera;
+  /** Moves with the land, so that feet never slide on it. */
+  children: ReactNode;
+}
+
+export function ParallaxView({
+  backdropId,
+  viewport,
+  camera,
+  children,
+}: ParallaxViewProps) {
+  function renderBackdrop(layer: BackdropLayer) {
+    return (
+      <View style={getFrameStyle(computeBackdropFrame(viewport))}>
+        <Backdrop backdropId={backdropId} layer={layer} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <CameraLayer camera={camera} parallax={0.3}>
+        {renderBackdrop('sky')}
+      </CameraLayer>
+      <CameraLayer camera={camera} parallax={1}>
+        {renderBackdrop('land')}
+        {children}
+      </CameraLayer>
+      <CameraLayer camera={camera} parallax={1.5}>
+        {renderBackdrop('foreground')}
+      </CameraLayer>
+    </>
+  );
+}
