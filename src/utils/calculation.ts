@@ -1,5 +1,11 @@
 import {MAX_NUMBER} from '../config/limits';
-import type {Calculation, FinalAnswer} from '../types/games/column';
+import type {
+  Calculation,
+  ColumnOperator,
+  FinalAnswer,
+} from '../types/games/column';
+import type {Language} from '../types/language';
+import {NOTATION} from './notation';
 
 const MAX_MULTIPLIER = 999;
 const MAX_DIVISOR = 99;
@@ -54,4 +60,17 @@ export function findRangeError(calculation: Calculation): RangeErrorId | null {
     return 'multiplierTooLong';
   }
   return value < 0 ? 'negativeResult' : null;
+}
+
+export function getOperatorSign(
+  operator: ColumnOperator,
+  language: Language,
+): string {
+  const signs = {
+    add: '+',
+    subtract: '−',
+    multiply: '×',
+    divide: NOTATION[language].divisionSign,
+  };
+  return signs[operator];
 }

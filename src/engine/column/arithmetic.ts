@@ -50,8 +50,9 @@ export function createMultiplyRule(factor: number): ColumnRule {
 export function traceColumns(
   operands: number[],
   rule: ColumnRule,
+  minColumnCount = 1,
 ): ColumnTrace[] {
-  const columnCount = countDigits(Math.max(...operands));
+  const columnCount = Math.max(minColumnCount, ...operands.map(countDigits));
   const traces: ColumnTrace[] = [];
   let carryIn = 0;
   for (let exponent = 0; exponent < columnCount; exponent++) {

@@ -6,11 +6,28 @@ import {listAdditionFaults} from './additionFaults';
 import {listAlignmentFaults} from './alignmentFaults';
 import {listDivisionFaults} from './divisionFaults';
 import type {FaultyAnswer} from './faultyAnswer';
+import {
+  listDecimalFaults,
+  listRemainderFaults,
+  listTableFaults,
+} from './mentalFaults';
 import {listMultiplicationFaults} from './multiplicationFaults';
 import {listSubtractionFaults} from './subtractionFaults';
 
 export function formatAnswerKey({value, remainder = 0}: FinalAnswer): string {
   return `${value}r${remainder}`;
+}
+
+/** Appends the `general` faults, except those that a `specific` one already explains. */
+function mergeFaults(
+  specific: FaultyAnswer[],
+  general: FaultyAnswer[],
+): FaultyAnswer[] {
+  const specificKeys = specific.map(formatAnswerKey);
+  return [
+    ...specific,
+    ...general.filter(fault => !specificKeys.includes(formatAnswerKey(fault))),
+  ];
 }
 
 function listAdditiveFaults(calculation: Calculation): FaultyAnswer[] {
@@ -20,7 +37,10 @@ function listAdditiveFaults(calculation: Calculation): FaultyAnswer[] {
       ? listAdditionFaults([top, bottom])
       : listSubtractionFaults(top, bottom);
   return calculation.hasDecimals
-    ? faults.map(fault => ({...fault, value: fault.value * scale}))
+    ? mergeFaults(
+        listDecimalFaults(calculation),
+        faults.map(fault => ({...fault, value: fault.value * scale})),
+      )
     : [...faults, ...listAlignmentFaults(calculation)];
 }
 
@@ -28,23 +48,45 @@ function listFaults(calculation: Calculation): FaultyAnswer[] {
   const {operator, left, right} = calculation;
   switch (operator) {
     case 'multiply':
-      return listMultiplicationFaults(left, right);
+      return mergeFaults(
+        listTableFaults(left, right),
+        listMultiplicationFaults(left, right),
+      );
     case 'divide':
-      return listDivisionFaults(left, right);
+      return [
+        ...listDivisionFaults(left, right),
+        ...listRemainderFaults(left, right),
+      ];
     default:
       return listAdditiveFaults(calculation);
   }
+}
+
+/** The highlights stay empty: markDraft derives them from the first wrong cell. */
+export function createPrediction(fault: FaultyAnswer): MistakePrediction {
+  return {
+    mistakeId: fault.mistakeId,
+    answerKey: formatAnswerKey(fault),
+    highlights: [],
+    familyHintKey: fault.familyHintKey,
+  };
 }
 
 export function predictMistakes(calculation: Calculation): MistakePrediction[] {
   const rightKey = formatAnswerKey(calculateAnswer(calculation));
   return listFaults(calculation)
     .filter(fault => fault.value >= 0)
-    .map(fault => ({
-      mistakeId: fault.mistakeId,
-      answerKey: formatAnswerKey(fault),
-      highlights: [],
-      familyHintKey: fault.familyHintKey,
-    }))
+    .map(createPrediction)
     .filter(({answerKey}) => answerKey !== rightKey);
+}
+
+/** Lists the mistakes that end in `answer`. */
+export function diagnoseAnswer(
+  calculation: Calculation,
+  answer: FinalAnswer,
+): MistakePrediction[] {
+  const answerKey = formatAnswerKey(answer);
+  return predictMistakes(calculation).filter(
+    prediction => prediction.answerKey === answerKey,
+  );
 }

@@ -1,0 +1,146 @@
+import {memo} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {PRESSED_SCALE} from '../../../../config/motion';
+import {BORDER_WIDTH, COLORS, MIN_TARGET_SIZE} from '../../../../config/tokens';
+import {useMessages} from '../../../../hooks/useMessages';
+import type {GridCell} from '../../../../types/writtenMethod';
+import {clampNumber} from '../../../../utils/numbers';
+import {Icon} from '../../../common/Icon';
+import {Typography} from '../../../common/Typography';
+import {CellBadge} from './CellBadge';
+import {getFrame, type GridGeometry} from './gridGeometry';
+import type {CellTone} from './gridState';
+import {getPlaceValueKey} from './placeValues';
+
+const APPEARANCE_BY_TONE: Record<
+  CellTone,
+  {ink: string; fill?: string; border?: string}
+> = {
+  printed: {ink: COLORS.ink},
+  faint: {ink: COLORS.inkMuted},
+  worked: {ink: COLORS.primaryDark},
+  source: {ink: COLORS.blueDark, fill: COLORS.blueTint},
+  hint: {ink: COLORS.ink, fill: COLORS.goldTint},
+  empty: {ink: COLORS.ink, fill: COLORS.white, border: COLORS.disabledBorder},
+  written: {
+    ink: COLORS.primaryDark,
+    fill: COLORS.white,
+    border: COLORS.primaryLight,
+  },
+  cursor: {
+    ink: COLORS.primaryDark,
+    fill: COLORS.primaryTint,
+    border: COLORS.primary,
+  },
+  wrong: {ink: COLORS.ink, fill: COLORS.goldLight, border: COLORS.orange},
+  right: {ink: COLORS.greenDark, fill: COLORS.greenTint, border: COLORS.green},
+};
+
+function getBoxStyle(geometry: GridGeometry, cell: GridCell) {
+  const {rowHeight} = geometry;
+  const borderWidth = clampNumber(Math.round(rowHeight / 20), 1, BORDER_WIDTH);
+  if (cell.name !== 'carry') {
+    return {
+      ...getFrame(geometry, cell, rowHeight * 0.06),
+      borderRadius: rowHeight * 0.18,
+      borderWidth,
+    };
+  }
+  const {left, top, width, height} = getFrame(geometry, cell, rowHeight * 0.02);
+  return {
+    left: left + (width - height) / 2,
+    top,
+    width: height,
+    height,
+    borderRadius: height / 2,
+    borderWidth: Math.ceil(borderWidth / 2),
+  };
+}
+
+interface DigitCellProps {
+  cell: GridCell;
+  geometry: GridGeometry;
+  digit: number | undefined;
+  tone: CellTone;
+  hasCursor: boolean;
+  hasTick: boolean;
+  /** Makes the cell a button, if it is large enough to be one. */
+  onSelect?(cellId: string): void;
+}
+
+export const DigitCell = memo(function GridDigitCell({
+  cell,
+  geometry,
+  digit,
+  tone,
+  hasCursor,
+  hasTick,
+  onSelect,
+}: DigitCellProps) {
+  const {translate} = useMessages();
+  const {ink, fill, border = 'transparent'} = APPEARANCE_BY_TONE[tone];
+  const box = getBoxStyle(geometry, cell);
+  const style = [
+    styles.cell,
+    box,
+    {backgroundColor: fill, borderColor: border},
+    tone === 'empty' && styles.dashed,
+  ];
+  const label = [
+    translate(`column.numbers.${cell.name}`),
+    cell.exponent !== null &&
+      translate(getPlaceValueKey(cell.exponent, 'name')),
+    digit === undefined ? translate('common.empty') : String(digit),
+    tone === 'wrong' && translate('column.cellStates.wrong'),
+    hasCursor && translate('column.cellStates.cursor'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const sharedProps = {testID: `cell-${cell.id}`, 'aria-label': label};
+  const content = (
+    <>
+      {digit !== undefined && (
+        <Typography
+          size={box.height * 0.8}
+          color={ink}
+          isBold={tone !== 'faint'}
+          style={styles.digit}>
+          {digit}
+        </Typography>
+      )}
+      {digit === undefined && hasCursor && (
+        <Icon
+          name="pencil"
+          size={Math.min(box.width, box.height) * 0.55}
+          color={COLORS.primary}
+        />
+      )}
+      {(hasTick || tone === 'wrong') && (
+        <CellBadge isRight={hasTick} rowHeight={geometry.rowHeight} />
+      )}
+    </>
+  );
+
+  return onSelect && Math.min(box.width, box.height) >= MIN_TARGET_SIZE ? (
+    <Pressable
+      role="button"
+      {...sharedProps}
+      onPress={() => onSelect(cell.id)}
+      style={({pressed}) => [style, pressed && styles.pressed]}>
+      {content}
+    </Pressable>
+  ) : (
+    <View accessible role="img" {...sharedProps} style={[style, styles.inert]}>
+      {content}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: {position: 'absolute', alignItems: 'center', justifyContent: 'center'},
+  // The line box is taller than the cell; out of the flow, it is not cut to fit.
+  digit: {position: 'absolute'},
+  dashed: {borderStyle: 'dashed'},
+  pressed: {transform: [{scale: PRESSED_SCALE}]},
+  inert: {pointerEvents: 'none'},
+});

@@ -1,0 +1,48 @@
+import type {Calculation} from '../../../types/games/column';
+import {predictDecimalMistakes} from '../../keypad/mistakes/predictDecimalMistakes';
+import {predictProductMistakes} from '../../keypad/mistakes/predictProductMistakes';
+import {predictRemainderMistakes} from '../../keypad/mistakes/predictRemainderMistakes';
+import type {FaultyAnswer} from './faultyAnswer';
+
+// The keypad units own these rules. This module converts their answer keys to numbers.
+
+const WHOLE_HUNDREDTHS = /^\d+(\.\d\d?)?$/;
+
+export function listTableFaults(left: number, right: number): FaultyAnswer[] {
+  if (![left, right].every(factor => factor >= 1 && factor <= 10)) {
+    return [];
+  }
+  return predictProductMistakes(left, right).map(({mistakeId, answerKey}) => ({
+    mistakeId,
+    value: Number(answerKey),
+  }));
+}
+
+export function listRemainderFaults(
+  dividend: number,
+  divisor: number,
+): FaultyAnswer[] {
+  return predictRemainderMistakes(dividend, divisor).map(
+    ({mistakeId, answerKey}) => {
+      const [value, remainder] = answerKey.split(' ').map(Number);
+      return {mistakeId, value, remainder};
+    },
+  );
+}
+
+export function listDecimalFaults({
+  operator,
+  left,
+  right,
+}: Calculation): FaultyAnswer[] {
+  return predictDecimalMistakes(
+    operator === 'add' ? 'add' : 'subtract',
+    left,
+    right,
+  )
+    .filter(({answerKey}) => WHOLE_HUNDREDTHS.test(answerKey))
+    .map(({mistakeId, answerKey}) => ({
+      mistakeId,
+      value: Math.round(Number(answerKey) * 100),
+    }));
+}
