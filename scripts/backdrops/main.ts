@@ -1,5 +1,6 @@
 import {mkdir} from 'node:fs/promises';
 import {buildBackdrop} from './buildBackdrop';
+import {buildMap} from './map/buildMap';
 import {OUTPUT_DIRECTORY} from './output';
 import {drawCity} from './scenes/city';
 import {drawForest} from './scenes/forest';
@@ -17,6 +18,7 @@ const BUILDER_BY_NAME: Record<string, () => Promise<void>> = {
   city: () => buildBackdrop('city', drawCity),
   islands: () => buildBackdrop('islands', drawIslands),
   mountain: () => buildBackdrop('mountain', drawMountain),
+  map: buildMap,
 };
 
 /** Builds the named pictures, or all of them when `requestedNames` is empty. */

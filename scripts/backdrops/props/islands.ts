@@ -1,6 +1,6 @@
 import type {Random} from 'random';
 import {createRange} from '../../../src/utils/numbers';
-import {darkenColor, lightenColor} from '../svg/colors';
+import {darkenColor, lightenColor, mixColors} from '../svg/colors';
 import {applyClip, drawGlow, drawRimLit} from '../svg/effects';
 import {
   drawAt,
@@ -15,49 +15,73 @@ import {createCirclePath, createPolygon, type Vertex} from '../svg/paths';
 import {drawFoliage} from './forest';
 import {drawShadow} from './terrain';
 
+/** A hanging spur of rock, `depth` long, lit from the left. */
+function drawSpur(
+  random: Random,
+  halfWidth: number,
+  depth: number,
+  color: string,
+): Markup {
+  const tipX = random.float(-10, 10);
+  const listSide = (side: number) =>
+    [1, 0.94, 0.66, 0.56, 0.2].map((width, index): Vertex => [
+      side * halfWidth * width + (tipX * index) / 4,
+      index === 0 ? 0 : depth * (index * 0.22 + random.float(-0.05, 0.05)),
+    ]);
+  const rightSide: Vertex[] = [[tipX, depth], ...listSide(1).reverse()];
+  return [
+    drawRimLit(
+      createPolygon([...listSide(-1), ...rightSide]),
+      createGradient([color, mixColors(color, '#4A4FB0', 0.75)]),
+      lightenColor(color, 0.5),
+      3,
+      0,
+    ),
+    drawPath(createPolygon([...listSide(0.2), ...rightSide]), '#27286E', 0.26),
+  ];
+}
+
 /** An island 320 wide whose lawn is centred on the origin. `scenery` stands on it. */
 export function drawIsland(random: Random, scenery: Markup = ''): Markup {
-  const underside = createRange(13, -6).map((index): Vertex => [
-    index * 26,
-    (1 - Math.abs(index) / 6) ** 0.8 *
-      (index % 2 ? 128 : 190) *
-      random.float(0.88, 1.1),
-  ]);
-  const rock = createPolygon(underside);
-  const facets = underside
-    .filter((_, index) => index % 2 === 0)
-    .map(([x, y]) => `M${x} ${y}L${x * 1.15 + 4} 0h30L${x + 26} ${y}Z`);
-  const turf = createRange(13, -6).map(index =>
-    createCirclePath(
-      index * 24,
-      19 - index * index * 0.42,
-      18,
-      random.float(9, 17),
-    ),
-  );
+  const spurs = [
+    [0, 92, 205],
+    [-68, 62, 150],
+    [72, 60, 140],
+    [-120, 38, 84],
+    [122, 36, 76],
+    [-24, 48, 104],
+    [48, 38, 78],
+  ];
+  const turf = createRange(13, -6)
+    .map(index =>
+      createCirclePath(
+        index * 24,
+        19 - index * index * 0.42,
+        18,
+        random.float(9, 17),
+      ),
+    )
+    .join('');
   const vines = [-120, -74, 96].map(
     x => `M${x} 16q-8 24 0 ${random.float(34, 50)}t-2 ${random.float(16, 44)}`,
   );
   return [
-    drawRimLit(
-      rock,
-      createGradient(['#B98A9A', '#7566B4', '#4A4A9E']),
-      '#FFD9B8',
-      4,
-      0,
-    ),
-    applyClip(rock, [
-      drawPath(facets.join(''), '#27286E', 0.3),
-      drawStroke(
-        'M-160 44Q0 76 160 44M-160 84Q0 116 160 84',
-        '#FFD9C8',
-        5,
-        0.16,
+    spurs.map(([x, halfWidth, depth], index) =>
+      drawAt(
+        x,
+        0,
+        1,
+        drawSpur(
+          random,
+          halfWidth,
+          depth * random.float(0.9, 1.1),
+          mixColors('#7A62A8', '#DDA094', index / 6),
+        ),
       ),
-      drawEllipse(0, 16, 170, 32, '#27286E', 0.35),
-    ]),
+    ),
     drawStroke(vines.join(''), '#35A882', 3.5),
-    drawPath(turf.join(''), '#2C9C7C'),
+    drawAt(0, 8, 0.95, drawPath(turf, '#27286E', 0.3)),
+    drawPath(turf, '#2C9C7C'),
     drawEllipse(0, 0, 163, 21, createGradient(['#C4F2A0', '#56C68A'])),
     scenery,
   ];

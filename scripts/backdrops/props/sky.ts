@@ -14,6 +14,7 @@ import {
 import {
   createGradient,
   createRadialGradient,
+  type Direction,
   type Stop,
 } from '../svg/gradients';
 import {createCirclePath} from '../svg/paths';
@@ -26,10 +27,11 @@ const CRATERS = [[-38, -34, 21], [26, -56, 11], [38, 14, 27], [-22, 42, 14], [-7
 export function drawGradientBand(
   {x, y, width, height}: Rectangle,
   stops: Stop[],
+  direction?: Direction,
 ): Markup {
   return drawPath(
     `M${x},${y}h${width}v${height}h${-width}Z`,
-    createGradient(stops),
+    createGradient(stops, direction),
   );
 }
 
@@ -180,43 +182,39 @@ export function drawComet(color: string): Markup {
   ];
 }
 
-/** A cumulus about 400 wide that rests on the origin. */
+/** A cumulus about 440 wide whose base dissolves just below the origin. */
 export function drawCloud(
   random: Random,
   lightColor: string,
   shadeColor: string,
 ): Markup {
-  const drawRow = (height: number, puffCount: number, topColor: string) => {
-    const puffs = createRange(puffCount).map(index => {
-      const position = (index / (puffCount - 1)) * 2 - 1;
-      const radius =
-        14 + (1 - Math.abs(position)) * height * random.float(0.65, 1.1);
+  const drawRow = (height: number, topColor: string) => {
+    const puffs = createRange(13, -6).map(index => {
+      const fullness = 1 - Math.abs(index) / 6.5;
+      const radius = 12 + fullness * random.float(16, 40);
       return createCirclePath(
-        position * 170,
-        -radius * 0.55,
-        radius * 1.25,
+        index * 32,
+        -fullness * height * random.float(0.5, 1),
+        radius * 1.15,
         radius,
       );
     });
-    return drawRimLit(
-      puffs.join(''),
-      createGradient([topColor, [0.8, shadeColor]]),
-      lightenColor(topColor, 0.5),
-      2,
-      4,
+    return drawPath(
+      puffs.join('') + createCirclePath(0, 0, 225, 36),
+      createGradient([topColor, [0.68, shadeColor], `${shadeColor}00`]),
     );
   };
-  return applyClip('M-220-200H220V-20Q210 4 0 6Q-210 4-220-20Z', [
-    drawRow(70, 8, lightColor),
-    drawRow(26, 11, mixColors(lightColor, shadeColor, 0.25)),
-  ]);
+  return [
+    drawRow(66, lightColor),
+    drawAt(14, 16, 0.9, drawRow(24, mixColors(lightColor, shadeColor, 0.15))),
+  ];
 }
 
 /** Thin evening clouds, lit from below. */
 export function drawCirrus(random: Random, color: string): Markup {
   return createRange(4).map(index => {
     const halfWidth = random.float(90, 200);
-    const d = `M${random.float(-90, 90) - halfWidth} ${index * 13}q${halfWidth}-26 ${2 * halfWidth} 0q${-halfWidth} 8 ${-2 * halfWidth} 0Z`;
+    const d = `M${random.float(-150, 150) - halfWidth} ${index * 14}q${halfWidth}-18 ${2 * halfWidth} 0q${-halfWidth} 8 ${-2 * halfWidth} 0Z`;
     return drawPath(d, createGradient([`${color}11`, color]), 0.6);
   });
 }

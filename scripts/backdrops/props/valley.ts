@@ -1,5 +1,6 @@
 import type {Random} from 'random';
 import {createRange} from '../../../src/utils/numbers';
+import {darkenColor} from '../svg/colors';
 import {applyClip, drawGlow, drawRimLit} from '../svg/effects';
 import {drawCircle, drawPath, drawStroke, type Markup} from '../svg/elements';
 import {createGradient, createRadialGradient} from '../svg/gradients';
@@ -69,32 +70,44 @@ export function drawMesa(random: Random): Markup {
   );
 }
 
-/** A pool of the valley's glowing jelly, about 600 wide. */
-export function drawJellyPool(random: Random): Markup {
+/** A glowing, bubbling pool about 600 wide. `colors` runs from its far edge to its near one. */
+export function drawPool(
+  random: Random,
+  colors: [string, string, string],
+): Markup {
+  const [farColor, middleColor] = colors;
   const outline =
-    'M-300 0C-290-22-190-20-130-28S40-42 130-28S310-22 300 0S170 16 110 28S-80 36-140 22S-306 20-300 0Z';
-  const bubbleFill = createRadialGradient([[0.5, '#FFC4F522'], '#FFD9FACC']);
-  const ripples = createRange(12).map(
+    'M-300 0C-296-30-220-22-170-30C-130-54-20-58 40-42C110-30 150-50 220-36S320 0 270 16C230 28 190 20 150 34C90 58-30 56-90 38C-150 24-304 40-300 0Z';
+  const bubbleFill = createRadialGradient([
+    [0.5, `${farColor}22`],
+    `${farColor}DD`,
+  ]);
+  const ripples = createRange(14).map(
     () =>
-      `M${random.float(-230, 170)} ${random.float(-16, 18)}h${random.float(14, 70)}`,
+      `M${random.float(-230, 170)} ${random.float(-20, 22)}h${random.float(14, 60)}`,
   );
   return [
-    drawGlow(0, -10, 420, '#F472E6', 0.5, 100),
+    drawGlow(0, -10, 440, middleColor, 0.6, 130),
+    drawStroke(outline, middleColor, 16, 0.3),
     drawRimLit(
       outline,
-      createGradient(['#FFB3EC', '#D955E8', '#9B3BE0']),
-      '#3F1D7A',
+      createGradient(colors),
+      darkenColor(middleColor, 0.6),
       0,
-      6,
+      7,
     ),
-    drawStroke(ripples.join(''), '#FFF0FB', 2.5, 0.6),
+    drawStroke(ripples.join(''), '#FFF6F0', 2.5, 0.6),
     createRange(7).map(() =>
       drawCircle(
         random.float(-220, 220),
-        random.float(-60, 4),
+        random.float(-70, 4),
         random.float(4, 12),
         bubbleFill,
       ),
     ),
   ];
+}
+
+export function drawJellyPool(random: Random): Markup {
+  return drawPool(random, ['#FFB3EC', '#E060E8', '#9B3BE0']);
 }

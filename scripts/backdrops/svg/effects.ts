@@ -30,6 +30,10 @@ export function applyClip(d: string, content: Markup): Markup {
   return applyDefinition('clip-path', clipPath, content);
 }
 
+export function applyMask(mask: Markup, content: Markup): Markup {
+  return applyDefinition('mask', createDefinition('mask', {}, mask), content);
+}
+
 export function applyBlur(stdDeviation: number, content: Markup): Markup {
   const blur = createElement('feGaussianBlur', {stdDeviation});
   return applyDefinition(

@@ -9,6 +9,8 @@ const VECTOR_BY_DIRECTION = {
   diagonal: {x2: 1, y2: 1},
 };
 
+export type Direction = keyof typeof VECTOR_BY_DIRECTION;
+
 function createStops(stops: Stop[]): string[] {
   return stops.map((stop, index) => {
     const [offset, color] =
@@ -19,7 +21,7 @@ function createStops(stops: Stop[]): string[] {
 
 export function createGradient(
   stops: Stop[],
-  direction: keyof typeof VECTOR_BY_DIRECTION = 'down',
+  direction: Direction = 'down',
 ): Definition {
   return createDefinition(
     'linearGradient',

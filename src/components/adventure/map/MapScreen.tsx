@@ -1,43 +1,34 @@
-import {ScrollView} from 'react-native';
-import {useAppSelector} from '../../../hooks/useAppSelector';
-import {useMessages} from '../../../hooks/useMessages';
-import {selectActiveUnits} from '../../../store/selectors';
-import type {ScreenProps} from '../../../types/navigation';
-import {ActionButton} from '../../common/ActionButton';
-import {IconButton} from '../../common/IconButton';
+import {StyleSheet, View} from 'react-native';
+import {sumStars} from '../../../engine/progress/rewards';
+import {useJourney} from '../../../hooks/useJourney';
+import {useMusic} from '../../../hooks/useMusic';
+import {useSafePadding} from '../../../hooks/useSafePadding';
 import {Screen} from '../../layout/Screen';
-import {ScreenHeader} from '../../layout/ScreenHeader';
+import {MapToolbar} from './MapToolbar';
+import {MapTrail} from './MapTrail';
 
-export function MapScreen({navigation}: ScreenProps<'Map'>) {
-  const {translate} = useMessages();
-  const units = useAppSelector(selectActiveUnits);
+export function MapScreen() {
+  const journey = useJourney();
+  const safePadding = useSafePadding();
+  useMusic('menu');
   return (
-    <Screen testID="screen-map" backdropId="menu">
-      <ScreenHeader title={translate('common.map')}>
-        <IconButton
-          testID="notebook-open"
-          icon="notebook"
-          label=""
-          onPress={() => navigation.navigate('Notebook')}
-        />
-        <IconButton
-          testID="logbook-open"
-          icon="book"
-          label=""
-          onPress={() => navigation.navigate('Logbook')}
-        />
-      </ScreenHeader>
-      <ScrollView>
-        {units.map(({unitId, state}) => (
-          <ActionButton
-            key={unitId}
-            testID={`unit-${unitId}`}
-            disabled={state === 'locked'}
-            label={translate(`units.${unitId}`)}
-            onPress={() => navigation.navigate('Unit', {unitId})}
-          />
-        ))}
-      </ScrollView>
+    <Screen testID="screen-map">
+      <View style={[styles.toolbar, safePadding]}>
+        <MapToolbar starCount={sumStars(journey.records.progress.units)} />
+      </View>
+      <MapTrail journey={journey} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // First in reading order, but drawn over the trail.
+  toolbar: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    zIndex: 1,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,57 @@
+import {StyleSheet} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+import type {CharacterId, Pose} from '../../../types/cast';
+import {Character} from '../../art/cast/Character';
+import type {MapLayout} from './mapLayout';
+import {getTrailY} from './trailGeometry';
+
+/** Lengths are in node sizes. */
+export interface PartyMember {
+  characterId: CharacterId;
+  /** The distance ahead of the party's position. */
+  offset: number;
+  height: number;
+  restingFacing: 'left' | 'right';
+}
+
+interface TrailFigureProps {
+  layout: MapLayout;
+  member: PartyMember;
+  /** The party's position along the trail, in art units. */
+  partyX: SharedValue<number>;
+  pose: Pose;
+}
+
+export function TrailFigure({layout, member, partyX, pose}: TrailFigureProps) {
+  const {scale, artTop, nodeSize} = layout;
+  const height = Math.round(member.height * nodeSize);
+  const offset = member.offset * nodeSize;
+  const positionStyle = useAnimatedStyle(() => {
+    const x = partyX.get() * scale + offset;
+    return {
+      transform: [{translateX: x}, {translateY: getTrailY(x / scale) * scale}],
+    };
+  });
+  // Untranslated, the feet are at the origin of the art.
+  const frame = {left: -height / 2, top: artTop - height, width: height};
+  return (
+    <Animated.View
+      aria-hidden
+      testID={`map-${member.characterId}`}
+      style={[styles.figure, frame, positionStyle]}>
+      <Character
+        characterId={member.characterId}
+        height={height}
+        pose={pose}
+        facing={pose === 'walk' ? 'right' : member.restingFacing}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: {position: 'absolute', alignItems: 'center', pointerEvents: 'none'},
+});

@@ -1,0 +1,58 @@
+import {useEffect, useState} from 'react';
+import {Easing, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useIsMotionEnabled} from '../../../hooks/useIsMotionEnabled';
+import type {Pose} from '../../../types/cast';
+import type {MapLayout} from './mapLayout';
+import {TrailFigure, type PartyMember} from './TrailFigure';
+import {getStopPosition, STOP_SPACING, type StopId} from './trailGeometry';
+
+const WALK_PER_STOP_MS = 1600;
+const CHEER_DURATION_MS = 1500;
+
+// Lumi leads, so the node stands free between the children and their guide.
+const PARTY_MEMBERS: PartyMember[] = [
+  {characterId: 'orestis', offset: -1.2, height: 0.96, restingFacing: 'right'},
+  {characterId: 'danae', offset: -0.78, height: 0.96, restingFacing: 'right'},
+  {characterId: 'lumi', offset: 1, height: 1.2, restingFacing: 'left'},
+];
+
+interface TrailPartyProps {
+  layout: MapLayout;
+  /** Read on mount only: give the party a new key for each walk. */
+  startStopId: StopId;
+  endStopId: StopId;
+}
+
+export function TrailParty({layout, startStopId, endStopId}: TrailPartyProps) {
+  const isMotionEnabled = useIsMotionEnabled();
+  const endX = getStopPosition(endStopId).x;
+  const [startX] = useState(
+    isMotionEnabled ? getStopPosition(startStopId).x : endX,
+  );
+  const [pose, setPose] = useState<Pose>(startX === endX ? 'idle' : 'walk');
+  const partyX = useSharedValue(startX);
+
+  useEffect(() => {
+    if (startX === endX) {
+      return undefined;
+    }
+    const duration =
+      (Math.abs(endX - startX) / STOP_SPACING) * WALK_PER_STOP_MS;
+    partyX.set(withTiming(endX, {duration, easing: Easing.inOut(Easing.sin)}));
+    const timeouts = [
+      setTimeout(() => setPose('cheer'), duration),
+      setTimeout(() => setPose('idle'), duration + CHEER_DURATION_MS),
+    ];
+    return () => timeouts.forEach(timeout => clearTimeout(timeout));
+  }, [partyX, startX, endX]);
+
+  return PARTY_MEMBERS.map(member => (
+    <TrailFigure
+      key={member.characterId}
+      layout={layout}
+      member={member}
+      partyX={partyX}
+      pose={pose}
+    />
+  ));
+}

@@ -1,0 +1,40 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
+import {
+  advanceJourney,
+  createJourney,
+  type Journey,
+} from '../engine/progress/journey';
+import type {RootState} from '../store/createAppStore';
+import {selectRecords} from '../store/selectors';
+import {useAppStore} from './useAppStore';
+import {useAudio} from './useAudio';
+
+function selectJourneyRecords(state: RootState) {
+  return selectRecords(state, state.session.activeProfileId);
+}
+
+/** Reads progress on focus without subscribing, so a round never renders the map under it. */
+export function useJourney(): Journey {
+  const store = useAppStore();
+  const audio = useAudio();
+  const [journey, setJourney] = useState(() =>
+    createJourney(selectJourneyRecords(store.getState())),
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      const records = selectJourneyRecords(store.getState());
+      setJourney(previous => advanceJourney(previous, records));
+    }, [store]),
+  );
+
+  const {departureUnitId} = journey;
+  useEffect(() => {
+    if (departureUnitId !== null) {
+      audio.playEffect('unlock');
+    }
+  }, [audio, departureUnitId]);
+
+  return journey;
+}
