@@ -1,16 +1,134 @@
-import type {UnitGenerator} from '../../types/generator';
+import type {Random} from 'random';
+import {CATEGORY_INDICES} from '../../config/charts';
+import type {
+  ChartKind,
+  ChartQuestion,
+  ChartTask,
+  ChartTopic,
+} from '../../types/games/chart';
+import type {QuestionRequest, UnitGenerator} from '../../types/generator';
+import type {Level} from '../../types/question';
+import {createRange} from '../../utils/numbers';
+import {chooseItem} from '../../utils/random';
+import {getMaxCount} from './chartValues';
+
+/** Every round holds each task on each kind of chart. */
+const ROUND_PLAN: [ChartTask['kind'], ChartKind][] = [
+  ['read', 'bars'],
+  ['most', 'pictogram'],
+  ['difference', 'bars'],
+  ['read', 'pictogram'],
+  ['total', 'bars'],
+  ['difference', 'pictogram'],
+  ['most', 'bars'],
+  ['read', 'pictogram'],
+  ['difference', 'bars'],
+  ['total', 'pictogram'],
+];
+
+const ZERO_COUNT_INDEX = 4;
+
+const LEVEL_SETTINGS: Record<
+  Level,
+  {scales: number[]; categoryCount: number; hasHalves: boolean}
+> = {
+  1: {scales: [1], categoryCount: 3, hasHalves: false},
+  2: {scales: [2], categoryCount: 3, hasHalves: false},
+  3: {scales: [2], categoryCount: 4, hasHalves: true},
+  4: {scales: [2, 2, 5], categoryCount: 4, hasHalves: true},
+  5: {scales: [2, 4], categoryCount: 4, hasHalves: true},
+};
+
+const STORY_TOPICS: ChartTopic[] = ['days', 'flowers'];
+const PLAIN_TOPICS: ChartTopic[] = ['fish', 'sky', 'fish', 'kites', 'sky'];
+
+type ChartData = Pick<
+  ChartQuestion,
+  'chartKind' | 'topic' | 'counts' | 'scale' | 'task'
+>;
+
+function createChartQuestion(data: ChartData): ChartQuestion {
+  const {kind, ...indices} = data.task;
+  return {
+    gameType: 'chart',
+    key: `${data.chartKind} ${data.counts.join()}`,
+    prompt: {key: `chart.topics.${data.topic}.${kind}`, values: indices},
+    ...data,
+  };
+}
+
+/** Returns distinct positive counts in descending order, so "the most" never ties. */
+function generateCounts(random: Random, level: Level, scale: number): number[] {
+  const {categoryCount, hasHalves} = LEVEL_SETTINGS[level];
+  const counts = random
+    .sample(createRange(getMaxCount(scale) / scale, 1), categoryCount)
+    .map(symbolCount => symbolCount * scale)
+    .sort((first, second) => second - first);
+  if (hasHalves && scale % 2 === 0) {
+    // One of the two largest counts: halves in both would cancel in their difference.
+    counts[random.int(0, 1)] -= scale / 2;
+    counts[2] -= random.bool() ? scale / 2 : 0;
+  }
+  return counts;
+}
+
+function generateQuestion({
+  random,
+  level,
+  index,
+  isStory,
+}: QuestionRequest): ChartQuestion {
+  const [kind, chartKind] = ROUND_PLAN[index];
+  const scale = chooseItem(random, LEVEL_SETTINGS[level].scales);
+  const sortedCounts = generateCounts(random, level, scale);
+  if (index === ZERO_COUNT_INDEX) {
+    sortedCounts[sortedCounts.length - 1] = 0;
+  }
+  const counts = random.shuffle(sortedCounts);
+  const findIndex = (count: number) => CATEGORY_INDICES[counts.indexOf(count)];
+
+  function createTask(): ChartTask {
+    switch (kind) {
+      case 'read': {
+        const countWithHalf = sortedCounts.find(count => count % scale !== 0);
+        return {
+          kind,
+          index: findIndex(countWithHalf ?? sortedCounts[random.int(0, 1)]),
+        };
+      }
+      case 'difference':
+        return {
+          kind,
+          largerIndex: findIndex(sortedCounts[0]),
+          smallerIndex: findIndex(chooseItem(random, sortedCounts.slice(1))),
+        };
+      default:
+        return {kind};
+    }
+  }
+
+  const topic = isStory
+    ? chooseItem(random, STORY_TOPICS)
+    : PLAIN_TOPICS[index % PLAIN_TOPICS.length];
+  return createChartQuestion({
+    chartKind,
+    topic,
+    counts,
+    scale,
+    task: createTask(),
+  });
+}
 
 const generator: UnitGenerator = {
-  generateQuestion: ({index}) => ({
-    gameType: 'chart',
-    key: String(index),
-    prompt: {key: 'common.empty'},
-  }),
-  createExample: () => ({
-    gameType: 'chart',
-    key: 'example',
-    prompt: {key: 'common.empty'},
-  }),
+  generateQuestion,
+  createExample: () =>
+    createChartQuestion({
+      chartKind: 'pictogram',
+      topic: 'fish',
+      counts: [7, 12, 4],
+      scale: 2,
+      task: {kind: 'difference', largerIndex: 1, smallerIndex: 0},
+    }),
 };
 
 export const chartGenerators = {charts: generator};

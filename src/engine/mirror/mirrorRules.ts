@@ -1,10 +1,77 @@
-import type {MirrorDraft, MirrorQuestion} from '../../types/games/mirror';
+import type {
+  MirrorDraft,
+  MirrorQuestion,
+  MirrorStep,
+} from '../../types/games/mirror';
+import type {Marking} from '../../types/marking';
+import type {Message} from '../../types/message';
 import type {GameRules} from '../../types/rules';
+import {createWrongMarking} from '../diagnosis';
+import {
+  listHighlights,
+  matchMirrorMistakes,
+  predictMirrorMistakes,
+} from './mirrorMistakes';
+import {
+  countCellsFromAxis,
+  findUnmatchedSource,
+  listMirrorSteps,
+} from './mirrorSteps';
+import {EMPTY_MIRROR_DRAFT} from './painting';
+import {hasSlantedAxis, listSourceCells} from './reflection';
+
+function markDraft(question: MirrorQuestion, {cells}: MirrorDraft): Marking {
+  if (cells.length === 0) {
+    return {verdict: 'unfinished', reasonKey: 'mirror.unfinished.empty'};
+  }
+  const expectedCount = listSourceCells(question).length;
+  const hasEveryImage = findUnmatchedSource(question, cells) === undefined;
+  if (hasEveryImage && cells.length === expectedCount) {
+    return {verdict: 'right'};
+  }
+  const matches = matchMirrorMistakes(question, cells);
+  if (matches.length === 0 && cells.length < expectedCount) {
+    return {verdict: 'unfinished', reasonKey: 'mirror.unfinished.tooFew'};
+  }
+  return createWrongMarking(matches, {
+    hintKey: hasEveryImage ? 'hints.mirror.extra' : 'hints.mirror.unmatched',
+    highlights: listHighlights(question, cells),
+  });
+}
+
+function createCaption(
+  question: MirrorQuestion,
+  draft: MirrorDraft,
+  step: MirrorStep,
+): Message {
+  switch (step.kind) {
+    case 'fold':
+      return {key: 'mirror.steps.fold'};
+    case 'count':
+      return {
+        key: hasSlantedAxis(question)
+          ? 'mirror.steps.countAndTurn'
+          : 'mirror.steps.count',
+        values: {count: countCellsFromAxis(question, step.source)},
+      };
+    case 'complete':
+      return {
+        key:
+          draft.cells.length > 0
+            ? 'mirror.steps.compare'
+            : 'mirror.steps.complete',
+      };
+  }
+}
 
 export const mirrorRules: GameRules<MirrorQuestion, MirrorDraft> = {
-  createDraft: () => null,
-  markDraft: () => ({verdict: 'unfinished', reasonKey: 'common.empty'}),
-  prepareRetry: () => null,
-  explainAnswer: () => ({captions: [{key: 'common.empty'}]}),
-  predictMistakes: () => [],
+  createDraft: () => EMPTY_MIRROR_DRAFT,
+  markDraft,
+  prepareRetry: (_question, draft) => draft,
+  explainAnswer: (question, draft) => ({
+    captions: listMirrorSteps(question, draft).map(step =>
+      createCaption(question, draft, step),
+    ),
+  }),
+  predictMistakes: predictMirrorMistakes,
 };

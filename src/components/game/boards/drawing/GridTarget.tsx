@@ -1,0 +1,57 @@
+import {memo} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {COLORS, RADII} from '../../../../config/tokens';
+import {useMessages} from '../../../../hooks/useMessages';
+import type {Point} from '../../../../types/geometry';
+import type {MessageKey} from '../../../../types/message';
+
+interface GridTargetProps extends Point {
+  cellSize: number;
+  /** Describes what the cell holds, for screen readers. */
+  contentKey: MessageKey;
+  /** Absent for a cell that can only be read. */
+  onPress?(cell: Point): void;
+}
+
+/** The label and tap target of one cell. The SVG layers below it do the drawing. */
+export const GridTarget = memo(function GridCellTarget({
+  x,
+  y,
+  cellSize,
+  contentKey,
+  onPress,
+}: GridTargetProps) {
+  const {translate} = useMessages();
+  const testID = `cell-${x}-${y}`;
+  const label = translate('mirror.cell', {
+    row: y + 1,
+    column: x + 1,
+    content: translate(contentKey),
+  });
+  const frameStyle = [
+    styles.target,
+    {left: x * cellSize, top: y * cellSize, width: cellSize, height: cellSize},
+  ];
+  return onPress ? (
+    <Pressable
+      role="button"
+      testID={testID}
+      aria-label={label}
+      onPress={() => onPress({x, y})}
+      style={({pressed}) => [frameStyle, pressed && styles.pressed]}
+    />
+  ) : (
+    <View
+      accessible
+      role="img"
+      testID={testID}
+      aria-label={label}
+      style={frameStyle}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  target: {position: 'absolute'},
+  pressed: {backgroundColor: COLORS.panelBorder, borderRadius: RADII.small},
+});

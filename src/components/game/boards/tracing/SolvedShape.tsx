@@ -1,0 +1,31 @@
+import {Path} from 'react-native-svg';
+import {HUES} from '../../../../config/hues';
+import {STAR_GRID_SIZE} from '../../../../config/puzzles/shapes';
+import {COLORS} from '../../../../config/tokens';
+import type {ShapeProperty} from '../../../../types/games/tracing';
+import type {Point} from '../../../../types/geometry';
+import {formatPolygon} from '../../../../utils/pathData';
+import {GridLayer} from '../drawing/GridLayer';
+import {GlowLine} from './GlowLine';
+import {PropertyMarks} from './PropertyMarks';
+import {StarLayer} from './StarLayer';
+
+interface SolvedShapeProps {
+  corners: Point[];
+  /** The properties to mark on the shape. */
+  properties: ShapeProperty[];
+}
+
+export function SolvedShape({corners, properties}: SolvedShapeProps) {
+  const path = formatPolygon(corners);
+  return (
+    <>
+      <GridLayer gridSize={STAR_GRID_SIZE}>
+        <Path d={path} fill={COLORS.green} fillOpacity={0.3} />
+        <GlowLine path={path} color={HUES.green.fill} />
+        <PropertyMarks corners={corners} properties={properties} />
+      </GridLayer>
+      <StarLayer stars={corners} hasDiscs />
+    </>
+  );
+}

@@ -1,0 +1,136 @@
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {usePanGesture} from 'react-native-gesture-handler';
+import {useSharedValue} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import type {BoardProps} from '../types/board';
+import type {Point} from '../types/geometry';
+import type {StrokeRecorder} from '../types/stroke';
+import {createRange} from '../utils/numbers';
+import {getDistance, interpolatePoint} from '../utils/vectors';
+
+/** In points. A touch that moves less is a tap. */
+const ACTIVATION_DISTANCE = 10;
+/** In cells. A fast swipe is resampled at this interval, so it skips no cell. */
+const SAMPLE_INTERVAL = 0.15;
+
+interface GridStrokeOptions<Draft> {
+  board: BoardProps<unknown, Draft>;
+  cellSize: number;
+  startStroke(position: Point): StrokeRecorder<Draft>;
+  applyTap(cell: Point): Draft;
+  onCommit(draft: Draft): void;
+}
+
+/**
+ * Turns touches on a grid into taps and strokes, in grid coordinates (cell
+ * centres are integers). A stroke is a preview until the finger lifts. A second
+ * finger, or a change of the board's draft, marking, size or lock, discards it.
+ */
+export function useGridStroke<Draft>(options: GridStrokeOptions<Draft>) {
+  const {draft, marking, width, height, isLocked} = options.board;
+  const {cellSize} = options;
+  const [previewDraft, setPreviewDraft] = useState<Draft | null>(null);
+  const fingerPosition = useSharedValue<Point>({x: 0, y: 0});
+  const strokeRef = useRef<{
+    recorder: StrokeRecorder<Draft>;
+    position: Point;
+  } | null>(null);
+  const hasPannedRef = useRef(false);
+  const optionsRef = useRef(options);
+  useLayoutEffect(() => {
+    optionsRef.current = options;
+  });
+
+  const cancelStroke = useCallback(() => {
+    strokeRef.current = null;
+    setPreviewDraft(null);
+  }, []);
+  useLayoutEffect(cancelStroke, [
+    cancelStroke,
+    draft,
+    marking,
+    width,
+    height,
+    isLocked,
+  ]);
+
+  const beginStroke = (position: Point) => {
+    hasPannedRef.current = false;
+    const recorder = optionsRef.current.startStroke(position);
+    strokeRef.current = {recorder, position};
+  };
+
+  const extendStroke = (position: Point) => {
+    hasPannedRef.current = true;
+    const stroke = strokeRef.current;
+    if (!stroke) {
+      return;
+    }
+    const sampleCount = Math.ceil(
+      getDistance(stroke.position, position) / SAMPLE_INTERVAL,
+    );
+    for (const index of createRange(sampleCount, 1)) {
+      stroke.recorder.addSample(
+        interpolatePoint(stroke.position, position, index / sampleCount),
+      );
+    }
+    stroke.position = position;
+    setPreviewDraft(stroke.recorder.getPreview());
+  };
+
+  const finishStroke = (isCanceled: boolean) => {
+    const stroke = strokeRef.current;
+    cancelStroke();
+    if (stroke && !isCanceled) {
+      optionsRef.current.onCommit(stroke.recorder.finishStroke());
+    }
+  };
+
+  const convertToGrid = ({x, y}: Point) => {
+    'worklet';
+    return {x: x / cellSize - 0.5, y: y / cellSize - 0.5};
+  };
+
+  const trackFinger = (event: Point & {numberOfPointers: number}) => {
+    'worklet';
+    if (event.numberOfPointers > 1) {
+      scheduleOnRN(cancelStroke);
+    }
+    const position = convertToGrid(event);
+    fingerPosition.set(position);
+    scheduleOnRN(extendStroke, position);
+  };
+
+  // maxPointers is not used: on iOS it ignores a second finger and does not cancel.
+  const gesture = usePanGesture({
+    enabled: !isLocked,
+    minDistance: ACTIVATION_DISTANCE,
+    onBegin: event => {
+      'worklet';
+      scheduleOnRN(beginStroke, convertToGrid(event));
+    },
+    onTouchesDown: event => {
+      'worklet';
+      if (event.numberOfTouches > 1) {
+        scheduleOnRN(cancelStroke);
+      }
+    },
+    onActivate: trackFinger,
+    onUpdate: trackFinger,
+    onFinalize: event => {
+      'worklet';
+      scheduleOnRN(finishStroke, event.canceled);
+    },
+  });
+
+  // A short pan can end as a press on the cell where it began; it must count once.
+  const handlePress = useCallback((cell: Point) => {
+    const {board, applyTap, onCommit} = optionsRef.current;
+    if (!hasPannedRef.current && !board.isLocked) {
+      onCommit(applyTap(cell));
+    }
+    hasPannedRef.current = false;
+  }, []);
+
+  return {gesture, previewDraft, fingerPosition, handlePress};
+}

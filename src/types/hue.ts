@@ -1,0 +1,2 @@
+export type Hue =
+  'pink' | 'orange' | 'yellow' | 'green' | 'blue' | 'violet' | 'brown';
