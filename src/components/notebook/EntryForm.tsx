@@ -1,0 +1,71 @@
+import {StyleSheet, View} from 'react-native';
+import type {NotebookAction} from '../../engine/notebook/reduceNotebook';
+import {useMeasuredSize} from '../../hooks/useMeasuredSize';
+import {useMessages} from '../../hooks/useMessages';
+import type {Size} from '../../types/geometry';
+import type {Language} from '../../types/language';
+import type {CalculationEntry, OperandSide} from '../../types/notebook';
+import {formatInteger, NOTATION} from '../../utils/notation';
+import {Typography} from '../common/Typography';
+import {AnswerBox} from '../game/AnswerBox';
+import {OperatorPicker} from './OperatorPicker';
+
+const BOX_DIGIT_COUNT = 10;
+
+function formatEntry(text: string, language: Language): string {
+  const [integerDigits, ...decimalParts] = text.split('.');
+  return [formatInteger(integerDigits, language), ...decimalParts].join(
+    NOTATION[language].decimalSeparator,
+  );
+}
+
+interface EntryFormProps {
+  entry: CalculationEntry;
+  dispatch(action: NotebookAction): void;
+}
+
+export function EntryForm({entry, dispatch}: EntryFormProps) {
+  const {language, translate} = useMessages();
+  const [size, handleLayout] = useMeasuredSize();
+
+  function renderOperand(side: OperandSide, {width, height}: Size) {
+    return (
+      <AnswerBox
+        testID={`box-${side}`}
+        label={translate(`notebook.operands.${side}`)}
+        text={formatEntry(entry[side], language)}
+        state={side === entry.activeSide ? 'active' : 'idle'}
+        fontSize={Math.min(height * 0.155, width * 0.105)}
+        digitCount={BOX_DIGIT_COUNT}
+        onPress={() => dispatch({type: 'selectSide', side})}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Typography variant="heading" role="heading" align="center">
+        {translate('notebook.prompt')}
+      </Typography>
+      <View style={styles.area} onLayout={handleLayout}>
+        {size && (
+          <View style={[StyleSheet.absoluteFill, styles.form]}>
+            {renderOperand('left', size)}
+            <OperatorPicker
+              selectedOperator={entry.operator}
+              width={size.width}
+              height={size.height * 0.32}
+              dispatch={dispatch}
+            />
+            {renderOperand('right', size)}
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {flex: 1},
+  form: {alignItems: 'center', justifyContent: 'space-evenly'},
+});

@@ -1,0 +1,161 @@
+import type {ColumnDraft, ColumnOperator} from '../../types/games/column';
+import type {InputKey} from '../../types/keypad';
+import type {
+  CalculationEntry,
+  Exercise,
+  ExerciseMode,
+  NotebookState,
+  OperandSide,
+} from '../../types/notebook';
+import type {SubtractionMethod} from '../../types/question';
+import {columnRules} from '../column/columnRules';
+import {createColumnQuestion} from '../column/createColumnQuestion';
+import {editDecimal} from '../keypad/entries';
+import {parseEntry} from './parseEntry';
+
+/** Room for "1000000.00". An integer of this length is refused with a message, not by ignoring keys. */
+const MAX_ENTRY_LENGTH = 10;
+
+export const INITIAL_NOTEBOOK: NotebookState = {
+  entry: {left: '', right: '', operator: null, activeSide: 'left'},
+  errorId: null,
+  exercise: null,
+};
+
+export type NotebookAction =
+  | {type: 'pressKey'; key: InputKey}
+  | {type: 'selectSide'; side: OperandSide}
+  | {type: 'selectOperator'; operator: ColumnOperator}
+  | {
+      type: 'startExercise';
+      mode: ExerciseMode;
+      subtractionMethod: SubtractionMethod;
+    }
+  | {type: 'changeDraft'; draft: ColumnDraft}
+  | {type: 'checkDraft'}
+  | {type: 'selectStep'; stepIndex: number | null}
+  | {type: 'editEntry'}
+  | {type: 'clearPage'};
+
+function applyEntryKey(
+  entry: CalculationEntry,
+  key: InputKey,
+): CalculationEntry {
+  const {activeSide} = entry;
+  if (key === 'next') {
+    return {...entry, activeSide: activeSide === 'left' ? 'right' : 'left'};
+  }
+  if (key === 'erase' && entry[activeSide] === '') {
+    return {...entry, activeSide: 'left'};
+  }
+  return {
+    ...entry,
+    [activeSide]: editDecimal(entry[activeSide], key, MAX_ENTRY_LENGTH),
+  };
+}
+
+function startExercise(
+  entry: CalculationEntry,
+  mode: ExerciseMode,
+  subtractionMethod: SubtractionMethod,
+): NotebookState {
+  const result = parseEntry(entry);
+  if ('errorId' in result) {
+    return {entry, errorId: result.errorId, exercise: null};
+  }
+  const question = createColumnQuestion({
+    ...result.calculation,
+    subtractionMethod,
+  });
+  const draft = columnRules.createDraft(question);
+  const stepIndex = mode === 'watch' ? 0 : null;
+  return {
+    entry,
+    errorId: null,
+    exercise: {question, draft, marking: null, stepIndex},
+  };
+}
+
+function reduceEntry(
+  state: NotebookState,
+  action: NotebookAction,
+): NotebookState {
+  const {entry} = state;
+  switch (action.type) {
+    case 'pressKey':
+      return {...INITIAL_NOTEBOOK, entry: applyEntryKey(entry, action.key)};
+    case 'selectSide':
+      return {...INITIAL_NOTEBOOK, entry: {...entry, activeSide: action.side}};
+    case 'selectOperator': {
+      const activeSide = entry.left === '' ? 'left' : 'right';
+      return {
+        ...INITIAL_NOTEBOOK,
+        entry: {...entry, operator: action.operator, activeSide},
+      };
+    }
+    case 'startExercise':
+      return startExercise(entry, action.mode, action.subtractionMethod);
+    default:
+      return state;
+  }
+}
+
+function replaceDraft(exercise: Exercise, draft: ColumnDraft): Exercise {
+  const marking =
+    exercise.marking?.verdict === 'wrong' ? exercise.marking : null;
+  return {...exercise, draft, marking};
+}
+
+function checkDraft(exercise: Exercise): Exercise {
+  const {question, draft} = exercise;
+  const marking = columnRules.markDraft(question, draft);
+  return marking.verdict === 'wrong'
+    ? {
+        ...exercise,
+        marking,
+        draft: columnRules.prepareRetry(question, draft, marking),
+      }
+    : {...exercise, marking};
+}
+
+export function acceptsInput({stepIndex, marking}: Exercise): boolean {
+  return stepIndex === null && marking?.verdict !== 'right';
+}
+
+function reduceExercise(exercise: Exercise, action: NotebookAction): Exercise {
+  if (action.type === 'selectStep') {
+    return {...exercise, stepIndex: action.stepIndex};
+  }
+  if (!acceptsInput(exercise)) {
+    return exercise;
+  }
+  const {question, draft} = exercise;
+  switch (action.type) {
+    case 'pressKey':
+      return replaceDraft(
+        exercise,
+        columnRules.keypad.applyKey(question, draft, action.key),
+      );
+    case 'changeDraft':
+      return replaceDraft(exercise, action.draft);
+    case 'checkDraft':
+      return checkDraft(exercise);
+    default:
+      return exercise;
+  }
+}
+
+export function reduceNotebook(
+  state: NotebookState,
+  action: NotebookAction,
+): NotebookState {
+  if (action.type === 'clearPage') {
+    return INITIAL_NOTEBOOK;
+  }
+  if (action.type === 'editEntry') {
+    return {...state, exercise: null};
+  }
+  return state.exercise
+    ? {...state, exercise: reduceExercise(state.exercise, action)}
+    : reduceEntry(state, action);
+}
