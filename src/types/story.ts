@@ -79,6 +79,8 @@ export interface Shot {
   cast: CharacterId[];
   /** The members of `cast` who walk in when the shot starts. */
   entering?: CharacterId[];
+  /** Lights the left edge of the screen, where Lumi is about to enter. */
+  hasOffstageGlow?: boolean;
   lines: Line[];
 }
 

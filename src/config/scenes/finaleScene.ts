@@ -1,5 +1,9 @@
+import type {CharacterId} from '../../types/cast';
 import type {Scene} from '../../types/story';
 import {FULL_CAST} from './sceneFactories';
+
+// Orestis leads the way to the box.
+const BOX_CAST: CharacterId[] = ['lumi', 'danae', 'orestis'];
 
 // prettier-ignore
 export const FINALE_SCENE: Scene = {
@@ -8,7 +12,7 @@ export const FINALE_SCENE: Scene = {
     {
       backdropId: 'mountain',
       subject: {kind: 'box', isBuried: true},
-      cast: FULL_CAST,
+      cast: BOX_CAST,
       entering: FULL_CAST,
       lines: [
         {key: 'story.finale.1', speaker: 'orestis', action: 'insist', framing: 'wide', reactions: {danae: 'gasp', lumi: 'gasp'}},
@@ -18,7 +22,7 @@ export const FINALE_SCENE: Scene = {
     {
       backdropId: 'mountain',
       subject: {kind: 'box', isBuried: false},
-      cast: FULL_CAST,
+      cast: BOX_CAST,
       lines: [
         {key: 'story.finale.3', speaker: 'lumi', action: 'gasp', framing: 'wide', reactions: {danae: 'gasp', orestis: 'gasp'}, signal: [100]},
         {key: 'story.finale.4', speaker: 'danae', action: 'think', framing: 'subject'},
@@ -35,7 +39,7 @@ export const FINALE_SCENE: Scene = {
     {
       backdropId: 'mountain',
       subject: {kind: 'box', isBuried: false},
-      cast: FULL_CAST,
+      cast: BOX_CAST,
       lines: [
         {key: 'story.finale.6', speaker: 'lumi', action: 'gasp', framing: 'cast'},
         {key: 'story.finale.7', speaker: 'danae', action: 'think', framing: 'wide', reactions: {orestis: 'think', lumi: 'think'}, thought: 'key'},

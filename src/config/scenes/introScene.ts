@@ -36,6 +36,7 @@ export const INTRO_SCENE: Scene = {
       backdropId: 'valley',
       subject: {kind: 'wreck'},
       cast: ['orestis', 'danae'],
+      hasOffstageGlow: true,
       lines: [
         {key: 'story.intro.7', speaker: 'orestis', action: 'worry', framing: 'wide', reactions: {danae: 'think'}, thought: 'cheesePie'},
       ],

@@ -5,17 +5,22 @@ import {getUnit} from '../units';
 
 export const FULL_CAST: CharacterId[] = ['lumi', 'orestis', 'danae'];
 
+/** Moves whoever presents the subject to the right end of the row, next to it. */
+function orderCast(lines: Line[]): CharacterId[] {
+  const presenter = lines.find(line => line.framing === 'subject')?.speaker;
+  return presenter
+    ? [...FULL_CAST.filter(id => id !== presenter), presenter]
+    : FULL_CAST;
+}
+
 function createRegionScene(
   regionId: RegionId,
   shots: Omit<Shot, 'backdropId' | 'cast'>[],
 ): Scene {
+  const cast = orderCast(shots.flatMap(shot => shot.lines));
   return {
     music: regionId,
-    shots: shots.map(shot => ({
-      ...shot,
-      backdropId: regionId,
-      cast: FULL_CAST,
-    })),
+    shots: shots.map(shot => ({...shot, backdropId: regionId, cast})),
   };
 }
 

@@ -7,14 +7,22 @@ const TANK =
 const DOME = 'M168 166C164 96 200 58 250 58C300 58 336 96 332 166Z';
 const SHOWER_PIPE = 'M80 172C52 168 58 128 38 130';
 const WHEEL_STRUTS = 'M124 250L116 280M286 250L296 280';
+const CHILD_SEATS =
+  'M186 166V140Q186 128 198 128H212Q224 128 224 140V166ZM236 166V140Q236 128 248 128H262Q274 128 274 140V166ZM199 138V154M211 138V154M249 138V154M261 138V154';
+const LUMI_SEAT =
+  'M204 166V116Q204 98 222 98H244Q262 98 262 116V166ZM219 110V150M233 108V150M247 110V150';
 const HELM =
   'M292 146a12 12 0 1 0 24 0a12 12 0 1 0-24 0M304 128V166M286 146H322M291 133L317 159M317 133L291 159';
 const MEANDER = traceMeander(86, 188, 11);
 const NAME_LETTERS =
   'M233 230L239 212L245 230M235 225H243M251 230V212H255a5 5 0 0 1 0 11H251M266 230V212H276M280 230H285V227C277 221 280 212 287 212C294 212 297 221 289 227V230H294';
 
+interface HullBackProps {
+  hasThirdSeat: boolean;
+}
+
 /** What is behind the crew: the mast, the cockpit, the stern, the prow and the wheels. */
-export function HullBack() {
+export function HullBack({hasThirdSeat}: HullBackProps) {
   return (
     <G>
       <Path d="M108 4L76 9L108 17Z" fill={PALETTE.blue} strokeWidth={2} />
@@ -41,11 +49,9 @@ export function HullBack() {
       />
       <Path d="M250 58V48L258 42L250 36" />
       <Path d="M244 31a6 6 0 1 0 12 0a6 6 0 1 0-12 0" fill={PALETTE.coral} />
-      <Path d={DOME} fill={PALETTE.glass} fillOpacity={0.7} stroke="none" />
-      <Path
-        d="M186 166V140Q186 128 198 128H212Q224 128 224 140V166ZM236 166V140Q236 128 248 128H262Q274 128 274 140V166ZM199 142h.1M211 142h.1M249 142h.1M261 142h.1"
-        fill={PALETTE.coral}
-      />
+      <Path d={DOME} fill={PALETTE.glass} fillOpacity={0.88} stroke="none" />
+      {hasThirdSeat && <Path d={LUMI_SEAT} fill={PALETTE.gold} />}
+      <Path d={CHILD_SEATS} fill={PALETTE.coral} />
       <Path d={HELM} strokeWidth={7} />
       <Path d={HELM} stroke={PALETTE.wood} strokeWidth={3} />
     </G>

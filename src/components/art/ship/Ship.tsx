@@ -2,6 +2,7 @@ import {Fragment, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {CSSAnimationProperties} from 'react-native-reanimated';
 import {Path} from 'react-native-svg';
+import {REGION_IDS} from '../../../engine/progress/rewards';
 import type {RegionId} from '../../../types/unit';
 import {OutlinedSvg} from '../props/OutlinedSvg';
 import {PALETTE} from '../props/palette';
@@ -9,12 +10,7 @@ import {Sparkles} from '../props/Sparkles';
 import {HullBack, HullFront} from './Hull';
 import {MovingPart} from './MovingPart';
 import {PART_DRAWINGS} from './partDrawings';
-import {
-  getPartCenter,
-  PART_REGION_IDS,
-  PART_SILHOUETTES,
-  SHIP_BOUNDS,
-} from './shipGeometry';
+import {getPartCenter, PART_SILHOUETTES, SHIP_BOUNDS} from './shipGeometry';
 
 const FITTING_DURATION_MS = 1600;
 
@@ -50,6 +46,8 @@ interface ShipProps {
   hasOutlines?: boolean;
   /** The fitted part that flies into position on mount. */
   newRegionId?: RegionId;
+  /** Adds the seat that Danae builds for Lumi in the finale. */
+  hasThirdSeat?: boolean;
   /** Drawn inside the cockpit, absolutely positioned in the layout box. */
   crew?: ReactNode;
 }
@@ -59,16 +57,17 @@ export function Ship({
   regionIds,
   hasOutlines = false,
   newRegionId,
+  hasThirdSeat = false,
   crew,
 }: ShipProps) {
   const stillIds = regionIds.filter(regionId => regionId !== newRegionId);
   const outlinedIds = hasOutlines
-    ? PART_REGION_IDS.filter(regionId => !regionIds.includes(regionId))
+    ? REGION_IDS.filter(regionId => !regionIds.includes(regionId))
     : [];
   return (
     <View aria-hidden style={[styles.ship, {width}]}>
       <OutlinedSvg bounds={SHIP_BOUNDS} width={width}>
-        <HullBack />
+        <HullBack hasThirdSeat={hasThirdSeat} />
       </OutlinedSvg>
       {crew}
       <View style={StyleSheet.absoluteFill}>

@@ -4,15 +4,6 @@ import type {RegionId} from '../../../types/unit';
 /** The view box that the hull and every part are drawn in. The ship faces right. */
 export const SHIP_BOUNDS: Rectangle = {x: 0, y: 0, width: 400, height: 300};
 
-/** The parts, by region, in the order that they are lost and found. */
-export const PART_REGION_IDS: RegionId[] = [
-  'valley',
-  'forest',
-  'city',
-  'islands',
-  'mountain',
-];
-
 export const PART_BOUNDS: Record<RegionId, Rectangle> = {
   valley: {x: 78, y: 124, width: 88, height: 46},
   forest: {x: 44, y: 16, width: 130, height: 108},

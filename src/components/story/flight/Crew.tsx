@@ -7,9 +7,9 @@ import {getActing} from '../cues';
 
 /** The characters' layout boxes in the ship's coordinates. The hull hides their legs. */
 const SEATS: Record<CharacterId, {x: number; y: number; height: number}> = {
-  lumi: {x: 203, y: 54, height: 126},
-  orestis: {x: 168, y: 90, height: 122},
-  danae: {x: 240, y: 90, height: 122},
+  lumi: {x: 203, y: 40, height: 126},
+  orestis: {x: 166, y: 82, height: 130},
+  danae: {x: 235, y: 82, height: 130},
 };
 
 interface CrewProps {

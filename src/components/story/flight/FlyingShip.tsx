@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
+import {REGION_IDS} from '../../../engine/progress/rewards';
 import type {Cue, FlightPhase} from '../../../types/story';
 import {Flame} from '../../art/props/Flame';
 import {KeyframeView} from '../../art/props/KeyframeView';
 import {Smoke} from '../../art/props/Smoke';
 import {Sparkles} from '../../art/props/Sparkles';
 import {Ship} from '../../art/ship/Ship';
-import {PART_REGION_IDS} from '../../art/ship/shipGeometry';
 import {ThoughtBubble} from '../stage/ThoughtBubble';
 import {Crew} from './Crew';
 import {FLIGHT_MOTIONS, TOUCHDOWN_MS} from './flightMotion';
@@ -20,11 +20,11 @@ interface FlyingShipProps {
 
 export function FlyingShip({cue, phase, width, isSpeaking}: FlyingShipProps) {
   const {animation, stillStyle} = FLIGHT_MOTIONS[phase];
-  const {key, thought} = cue.line;
+  const {key, speaker, thought} = cue.line;
   const isIntact = phase === 'cruise' || phase === 'liftOff';
   const cockpitFrame = {
-    x: width * 0.5,
-    y: width * 0.15,
+    x: width * (speaker === 'orestis' ? 0.4 : 0.6),
+    y: width * 0.2,
     width: width * 0.36,
     height: width * 0.4,
   };
@@ -44,7 +44,7 @@ export function FlyingShip({cue, phase, width, isSpeaking}: FlyingShipProps) {
       )}
       <Ship
         width={width}
-        regionIds={isIntact ? PART_REGION_IDS : []}
+        regionIds={isIntact ? REGION_IDS : []}
         crew={<Crew cue={cue} shipWidth={width} isSpeaking={isSpeaking} />}
       />
       {phase === 'breakdown' && <LostParts shipWidth={width} />}

@@ -1,6 +1,6 @@
+import {REGION_IDS} from '../../../engine/progress/rewards';
 import type {RegionId} from '../../../types/unit';
 import {MovingPart} from '../../art/ship/MovingPart';
-import {PART_REGION_IDS} from '../../art/ship/shipGeometry';
 import {createOffset} from './flightMotion';
 
 /** About the time that Orestis takes to name one part. */
@@ -20,7 +20,7 @@ interface LostPartsProps {
 
 /** The five parts springing off the ship one after another. */
 export function LostParts({shipWidth}: LostPartsProps) {
-  return PART_REGION_IDS.map((regionId, index) => (
+  return REGION_IDS.map((regionId, index) => (
     <MovingPart
       key={regionId}
       regionId={regionId}

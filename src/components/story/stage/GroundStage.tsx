@@ -3,6 +3,8 @@ import {useHasElapsed} from '../../../hooks/useHasElapsed';
 import {useIsMotionEnabled} from '../../../hooks/useIsMotionEnabled';
 import type {Viewport} from '../../../types/stage';
 import type {Cue, GroundSubject} from '../../../types/story';
+import {Glow} from '../../art/props/Glow';
+import {PALETTE} from '../../art/props/palette';
 import {Actor} from './Actor';
 import {computeGroundCamera, WIDE_CAMERA} from './camera';
 import {getFrameStyle} from './frameStyle';
@@ -56,6 +58,13 @@ export function GroundStage({
       <View style={[getFrameStyle(layout.subjectFrame), styles.subject]}>
         <SubjectArt subject={subject} width={layout.subjectFrame.width} />
       </View>
+      {shot.hasOffstageGlow && (
+        <Glow
+          center={{x: 0, y: layout.actors[0].frame.y}}
+          size={viewport.width / 2}
+          color={PALETTE.teal}
+        />
+      )}
       {layout.actors.map(actor => (
         <Actor
           key={actor.characterId}

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {BackdropId, BackdropLayer} from '../../../types/backdrop';
 import type {Camera, Viewport} from '../../../types/stage';
 import {Backdrop} from '../../art/backdrops/Backdrop';
@@ -23,7 +23,11 @@ export function ParallaxView({
 }: ParallaxViewProps) {
   function renderBackdrop(layer: BackdropLayer) {
     return (
-      <View style={getFrameStyle(computeBackdropFrame(viewport))}>
+      <View
+        style={[
+          getFrameStyle(computeBackdropFrame(viewport)),
+          layer === 'foreground' && styles.foreground,
+        ]}>
         <Backdrop backdropId={backdropId} layer={layer} />
       </View>
     );
@@ -43,3 +47,8 @@ export function ParallaxView({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Pushes the plants into the corners, clear of the cast.
+  foreground: {transform: [{scale: 1.18}]},
+});

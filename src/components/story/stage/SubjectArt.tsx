@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {QUESTIONS_PER_ROUND} from '../../../config/limits';
+import {REGION_IDS} from '../../../engine/progress/rewards';
 import type {GroundSubject} from '../../../types/story';
 import type {RegionId} from '../../../types/unit';
 import {ObstacleArt} from '../../art/obstacles/ObstacleArt';
@@ -7,11 +8,10 @@ import {BoxSite} from '../../art/props/BoxSite';
 import {Campfire} from '../../art/props/Campfire';
 import {LockedBox} from '../../art/props/LockedBox';
 import {Ship} from '../../art/ship/Ship';
-import {PART_REGION_IDS} from '../../art/ship/shipGeometry';
 import {Wreck} from '../../art/ship/Wreck';
 
 function listFittedParts(lastRegionId: RegionId): RegionId[] {
-  return PART_REGION_IDS.slice(0, PART_REGION_IDS.indexOf(lastRegionId) + 1);
+  return REGION_IDS.slice(0, REGION_IDS.indexOf(lastRegionId) + 1);
 }
 
 interface SubjectArtProps {
@@ -44,13 +44,13 @@ export const SubjectArt = memo(function SubjectArtView({
         />
       );
     case 'ship':
-      return <Ship width={shipWidth} regionIds={PART_REGION_IDS} />;
+      return <Ship width={shipWidth} regionIds={REGION_IDS} hasThirdSeat />;
     case 'wreck':
       return <Wreck width={shipWidth} />;
     case 'camp':
       return <Campfire width={width * 0.9} />;
     case 'box':
-      return <BoxSite width={width * 0.9} isBuried={subject.isBuried} />;
+      return <BoxSite width={width * 0.78} isBuried={subject.isBuried} />;
     case 'lid':
       return <LockedBox width={width * 0.8} />;
   }

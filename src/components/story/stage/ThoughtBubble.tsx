@@ -16,8 +16,8 @@ interface ThoughtBubbleProps {
 export function ThoughtBubble({thoughtId, speakerFrame}: ThoughtBubbleProps) {
   const size = speakerFrame.height * 0.52;
   const frame = {
-    x: speakerFrame.x + speakerFrame.width * 0.66,
-    y: speakerFrame.y - size * 0.78,
+    x: speakerFrame.x + speakerFrame.width * 0.38,
+    y: speakerFrame.y - size * 0.94,
     width: size,
     height: size,
   };

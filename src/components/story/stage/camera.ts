@@ -7,6 +7,12 @@ export const WIDE_CAMERA: Camera = {zoom: 1, x: 0, y: 0};
 
 const MAX_GROUND_ZOOM = 1.55;
 
+/** The height that an actor needs for a jump or a neighbour's thought cloud, relative to their own. */
+const HEADROOM_RATIO = 1.08;
+
+/** The width of a face, relative to its actor's frame. */
+const FACE_WIDTH_RATIO = 0.5;
+
 /** Pans `target` towards `screenPoint` as far as possible without uncovering the edge of the backdrop. */
 export function aimCamera(
   viewport: Viewport,
@@ -45,26 +51,59 @@ function fitCamera(viewport: Viewport, frames: Rectangle[]): Camera {
   );
 }
 
+function addHeadroom(frame: Rectangle): Rectangle {
+  const height = frame.height * HEADROOM_RATIO;
+  return {...frame, y: frame.y + frame.height - height, height};
+}
+
+function isFaceCropped(
+  viewport: Viewport,
+  camera: Camera,
+  frame: Rectangle,
+): boolean {
+  const center = viewport.width / 2;
+  const visibleLeft = center - (center + camera.x) / camera.zoom;
+  const faceCenter = frame.x + frame.width / 2;
+  return (
+    Math.abs(faceCenter - visibleLeft) < (frame.width * FACE_WIDTH_RATIO) / 2
+  );
+}
+
+/** Fits `frames`, and widens to take in any listener whose face the left edge would cut. */
+function fitWholeFaces(
+  viewport: Viewport,
+  frames: Rectangle[],
+  listenerFrames: Rectangle[],
+): Camera {
+  const camera = fitCamera(viewport, frames);
+  const croppedFrame = listenerFrames.find(
+    frame => !frames.includes(frame) && isFaceCropped(viewport, camera, frame),
+  );
+  return croppedFrame
+    ? fitWholeFaces(viewport, [...frames, croppedFrame], listenerFrames)
+    : camera;
+}
+
 /** Every framing keeps the speaker in view. */
 export function computeGroundCamera(
   viewport: Viewport,
   {actors, subjectFrame}: GroundLayout,
   {framing, speaker}: Pick<Line, 'framing' | 'speaker'>,
 ): Camera {
+  const actorFrames = actors.map(({frame}) => frame);
+  const speakerFrames = actors
+    .filter(({characterId}) => characterId === speaker)
+    .map(({frame}) => frame);
   switch (framing) {
     case 'wide':
       return WIDE_CAMERA;
     case 'cast':
-      return fitCamera(
-        viewport,
-        actors.map(({frame}) => frame),
-      );
+      return fitCamera(viewport, actorFrames.map(addHeadroom));
     case 'subject':
-      return fitCamera(viewport, [
-        subjectFrame,
-        ...actors
-          .filter(({characterId}) => characterId === speaker)
-          .map(({frame}) => frame),
-      ]);
+      return fitWholeFaces(
+        viewport,
+        [subjectFrame, ...speakerFrames],
+        actorFrames,
+      );
   }
 }

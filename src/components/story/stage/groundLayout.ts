@@ -8,20 +8,20 @@ const SUBJECT_ASPECT_RATIO = 1.6;
 const BACKDROP_ASPECT_RATIO = 1.6;
 
 /** Where feet stand in a backdrop, as a fraction of its height. */
-const BACKDROP_GROUND_LINE = 0.8;
+const BACKDROP_GROUND_LINE = 0.78;
 
 /** Heights, and widths without outstretched arms, relative to Lumi's height. */
 const ACTOR_PROPORTIONS: Record<
   CharacterId,
   {height: number; bodyWidth: number}
 > = {
-  lumi: {height: 1, bodyWidth: 0.62},
+  lumi: {height: 1, bodyWidth: 0.66},
   orestis: {height: 0.72, bodyWidth: 0.41},
   danae: {height: 0.72, bodyWidth: 0.41},
 };
 
 /** The width that the full cast needs, relative to Lumi's height. */
-const CAST_WIDTH_RATIO = 1.56;
+const CAST_WIDTH_RATIO = 1.6;
 
 function createFrame(
   centerX: number,
@@ -43,7 +43,7 @@ function layOutActors(
   const bodyWidths = cast.map(
     id => ACTOR_PROPORTIONS[id].bodyWidth * rowHeight,
   );
-  return cast.map((characterId, index) => {
+  const actors = cast.map((characterId, index) => {
     const left =
       right - bodyWidths.slice(index).reduce((sum, width) => sum + width);
     const height = ACTOR_PROPORTIONS[characterId].height * rowHeight;
@@ -57,6 +57,10 @@ function layOutActors(
       ),
     };
   });
+  // The tallest is painted first, so that Lumi never hides a child.
+  return actors.sort(
+    (first, second) => second.frame.height - first.frame.height,
+  );
 }
 
 function layOutSideBySide(area: Rectangle, cast: CharacterId[]): GroundLayout {
