@@ -1,4 +1,6 @@
 import {decimalsGenerator} from './generators/decimalsGenerator';
+import {fractionsGenerator} from './generators/fractionsGenerator';
+import {quantitiesGenerator} from './generators/quantitiesGenerator';
 import {
   remainderByOneDigitGenerator,
   remainderByTwoDigitsGenerator,
@@ -10,6 +12,6 @@ export const keypadGenerators = {
   remainderByOneDigit: remainderByOneDigitGenerator,
   addSubtractDecimals: decimalsGenerator,
   remainderByTwoDigits: remainderByTwoDigitsGenerator,
-  addSubtractFractions: decimalsGenerator,
-  compoundQuantities: decimalsGenerator,
+  addSubtractFractions: fractionsGenerator,
+  compoundQuantities: quantitiesGenerator,
 };

@@ -87,7 +87,7 @@ function createQuestion(
 }
 
 function generateQuestion(request: QuestionRequest): KeypadQuestion {
-  const {index, isStory} = request;
+  const {index, isStory, subtractionMethod} = request;
   const operator = index % 2 === 0 ? 'add' : 'subtract';
   const operands = drawDistinctOperands(request);
   const [left, right] =
@@ -96,19 +96,20 @@ function generateQuestion(request: QuestionRequest): KeypadQuestion {
       : [Math.max(...operands), Math.min(...operands)];
   const isMoney = isStory || index === PRICE_INDEX;
   return createQuestion(
-    {kind: 'decimal', operator, left, right, isMoney},
+    {kind: 'decimal', operator, left, right, isMoney, subtractionMethod},
     isStory ? selectStory(STORY_KEYS[operator], request) : undefined,
   );
 }
 
 export const decimalsGenerator: UnitGenerator = {
   generateQuestion,
-  createExample: () =>
+  createExample: subtractionMethod =>
     createQuestion({
       kind: 'decimal',
       operator: 'add',
       left: 350,
       right: 275,
       isMoney: false,
+      subtractionMethod,
     }),
 };

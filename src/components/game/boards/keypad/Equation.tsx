@@ -3,12 +3,19 @@ import {StyleSheet, View} from 'react-native';
 import {BORDER_WIDTH, COLORS, RADII} from '../../../../config/tokens';
 import {Typography} from '../../../common/Typography';
 import {
+  FRACTION_BAR_RATIO,
+  FRACTION_PADDING_RATIO,
   getWordSize,
   TERM_GAP_RATIO,
   TERM_PADDING_RATIO,
   type EquationLayout,
 } from './equationLayout';
-import type {BoxTerm, EquationTerms, Term} from './equationTerms';
+import {
+  EQUALS_TERM,
+  type BoxTerm,
+  type EquationTerms,
+  type Term,
+} from './terms';
 
 interface EquationProps {
   terms: EquationTerms;
@@ -31,6 +38,27 @@ export function Equation({
     if (term.type === 'box') {
       return <View key={index}>{renderBox(term)}</View>;
     }
+    if (term.type === 'fraction') {
+      const thickness = fontSize * FRACTION_BAR_RATIO;
+      const padding = fontSize * FRACTION_PADDING_RATIO;
+      return (
+        <View
+          key={index}
+          style={[
+            styles.centered,
+            {gap: thickness, paddingHorizontal: padding},
+          ]}>
+          {renderTerm(term.numerator, 0)}
+          <View
+            style={[
+              styles.bar,
+              {height: thickness, marginHorizontal: -padding / 2},
+            ]}
+          />
+          {renderTerm(term.denominator, 1)}
+        </View>
+      );
+    }
     const size = term.type === 'word' ? getWordSize(fontSize) : fontSize;
     const isHighlighted = term.id !== undefined && highlights.includes(term.id);
     return (
@@ -48,19 +76,20 @@ export function Equation({
 
   return (
     <View
-      style={[styles.equation, !isWrapped && styles.line, {columnGap, height}]}>
+      style={[styles.centered, !isWrapped && styles.line, {columnGap, height}]}>
       <View style={[styles.line, {columnGap}]}>
         {terms.task.map(renderTerm)}
       </View>
       <View style={[styles.line, {columnGap}]}>
-        {terms.answer.map(renderTerm)}
+        {[EQUALS_TERM, ...terms.answer].map(renderTerm)}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  equation: {alignItems: 'center', justifyContent: 'center'},
+  bar: {alignSelf: 'stretch', borderRadius: 4, backgroundColor: COLORS.ink},
+  centered: {alignItems: 'center', justifyContent: 'center'},
   line: {flexDirection: 'row', alignItems: 'center'},
   highlight: {
     position: 'absolute',

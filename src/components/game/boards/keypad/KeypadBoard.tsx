@@ -1,44 +1,124 @@
+import {StyleSheet, View} from 'react-native';
+import {getForm} from '../../../../engine/keypad/getForm';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {BoardProps} from '../../../../types/board';
 import type {KeypadDraft, KeypadQuestion} from '../../../../types/games/keypad';
-import {AnswerBox} from '../../AnswerBox';
+import {AnswerBox, type AnswerBoxState} from '../../AnswerBox';
+import {createAnswerTerms} from './createAnswerTerms';
+import {createTaskTerms} from './createTaskTerms';
+import {EarlierTries, getTriesHeight} from './EarlierTries';
 import {Equation} from './Equation';
 import {layOutEquation} from './equationLayout';
-import {createEquationTerms, formatEntry} from './equationTerms';
+import type {PictureStage} from './pictureStage';
+import {TaskPicture} from './TaskPicture';
+import type {BoxTerm} from './terms';
+import {TickBadge} from './TickBadge';
+
+// Ratios to the board's height. A worked answer leaves more room for its picture.
+const EQUATION_HEIGHT_RATIO = 0.44;
+const FONT_SIZE_RATIO = 0.18;
+const WORKED_FONT_SIZE_RATIO = 0.11;
+const GAP_RATIO = 0.02;
 
 export function KeypadBoard({
   question: {task},
   draft,
   marking,
+  explanationIndex,
   width,
   height,
   isLocked,
+  isExample,
   onChangeDraft,
 }: BoardProps<KeypadQuestion, KeypadDraft>) {
   const {language, translate} = useMessages();
-  const terms = createEquationTerms(task, language, translate);
-  const texts = draft.entries.map(entry => formatEntry(task, entry, language));
-  const layout = layOutEquation(terms, texts, {width, height: height / 2});
+  const form = getForm(task.kind);
+  const isExplaining = explanationIndex !== null;
+  const isSolved = marking?.verdict === 'right';
+  const getLastStepIndex = () => form.listCaptions(task).length - 1;
+  const isAnswerRevealed =
+    isExplaining && explanationIndex === getLastStepIndex();
+  const isAnswerRight = isSolved || isAnswerRevealed;
+  const highlights =
+    marking?.verdict === 'wrong' && !isExplaining ? marking.highlights : [];
+
+  function getStage(): PictureStage {
+    if (isSolved) {
+      return getLastStepIndex();
+    }
+    return explanationIndex ?? (draft.firstEntries ? 'hint' : 'question');
+  }
+
+  function getShownEntries(): string[] {
+    if (isAnswerRevealed) {
+      return form.solveTask(task);
+    }
+    return isExplaining ? [] : draft.entries;
+  }
+
+  function getBoxState({id, index}: BoxTerm): AnswerBoxState {
+    if (isAnswerRight) {
+      return 'right';
+    }
+    if (!isLocked && index === draft.activeIndex) {
+      return 'active';
+    }
+    return highlights.includes(id) ? 'retry' : 'idle';
+  }
+
+  const createAnswer = (entries: string[]) =>
+    createAnswerTerms(task, entries, language, translate);
+  const terms = {
+    task: createTaskTerms(task, language, translate),
+    answer: createAnswer(getShownEntries()),
+  };
+  const lastEntries = isExplaining && !isExample ? draft.entries : null;
+  const tries = [draft.firstEntries, lastEntries]
+    .filter(entries => entries !== null)
+    .map(createAnswer);
+  const layout = layOutEquation(
+    terms,
+    {width, height: height * EQUATION_HEIGHT_RATIO},
+    height * (isExplaining ? WORKED_FONT_SIZE_RATIO : FONT_SIZE_RATIO),
+  );
+  const gap = height * GAP_RATIO;
+
   return (
-    <Equation
-      terms={terms}
-      layout={layout}
-      highlights={marking?.verdict === 'wrong' ? marking.highlights : []}
-      renderBox={({id, index, digitCount}) => (
-        <AnswerBox
-          testID={`box-${id}`}
-          label={translate(`keypad.boxes.${id}`)}
-          text={texts[index]}
-          state={index === draft.activeIndex ? 'active' : 'idle'}
-          fontSize={layout.fontSize}
-          digitCount={digitCount}
-          onPress={
-            isLocked
-              ? undefined
-              : () => onChangeDraft({...draft, activeIndex: index})
-          }
-        />
-      )}
-    />
+    <View style={[styles.board, {gap}]}>
+      <Equation
+        terms={terms}
+        layout={layout}
+        highlights={highlights}
+        renderBox={box => (
+          <>
+            <AnswerBox
+              testID={isExample ? undefined : `box-${box.id}`}
+              label={box.label}
+              text={box.text}
+              state={getBoxState(box)}
+              fontSize={layout.fontSize}
+              digitCount={box.digitCount}
+              onPress={
+                isLocked
+                  ? undefined
+                  : () => onChangeDraft({...draft, activeIndex: box.index})
+              }
+            />
+            {isAnswerRight && <TickBadge size={layout.fontSize * 0.5} />}
+          </>
+        )}
+      />
+      <EarlierTries tries={tries} boardWidth={width} />
+      <TaskPicture
+        task={task}
+        stage={getStage()}
+        width={width}
+        height={height - layout.height - getTriesHeight(tries, width) - 2 * gap}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  board: {alignItems: 'center'},
+});

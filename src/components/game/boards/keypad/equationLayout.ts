@@ -1,18 +1,22 @@
 import {BORDER_WIDTH, MIN_TARGET_SIZE} from '../../../../config/tokens';
 import type {Size} from '../../../../types/geometry';
-import {sumNumbers} from '../../../../utils/numbers';
-import type {EquationTerms, Term} from './equationTerms';
+import {clampNumber, sumNumbers} from '../../../../utils/numbers';
+import {EQUALS_TERM, type EquationTerms, type Term} from './terms';
 
 const MAX_FONT_SIZE = 96;
 const MIN_FONT_SIZE = 14;
+const MIN_BOX_FONT_SIZE = 26;
 const MIN_WORD_SIZE = 12;
+const SHRINK_FACTOR = 0.96;
 
 /** Two lines are used only when they make the digits this much larger. */
-const WRAP_GAIN = 1.25;
+const WRAP_GAIN = 1.4;
 
 // Ratios to the font size. The widths are upper estimates for the bundled font.
 export const TERM_GAP_RATIO = 0.1;
 export const TERM_PADDING_RATIO = 0.06;
+export const FRACTION_PADDING_RATIO = 0.2;
+export const FRACTION_BAR_RATIO = 0.09;
 const WORD_SIZE_RATIO = 0.42;
 const CHARACTER_WIDTH_RATIO = 0.66;
 const PUNCTUATION_WIDTH_RATIO = 0.38;
@@ -46,7 +50,7 @@ function estimateTextWidth(text: string, fontSize: number): number {
   return fontSize * (Math.max(...lineRatios) + 2 * TERM_PADDING_RATIO);
 }
 
-function estimateTermSize(term: Term, fontSize: number, texts: string[]): Size {
+function estimateTermSize(term: Term, fontSize: number): Size {
   const height = fontSize * LINE_HEIGHT_RATIO;
   switch (term.type) {
     case 'symbol':
@@ -56,8 +60,19 @@ function estimateTermSize(term: Term, fontSize: number, texts: string[]): Size {
         width: estimateTextWidth(term.text, getWordSize(fontSize)),
         height,
       };
+    case 'fraction': {
+      const [top, bottom] = [term.numerator, term.denominator].map(part =>
+        estimateTermSize(part, fontSize),
+      );
+      return {
+        width:
+          Math.max(top.width, bottom.width) +
+          2 * fontSize * FRACTION_PADDING_RATIO,
+        height: top.height + bottom.height + 3 * fontSize * FRACTION_BAR_RATIO,
+      };
+    }
     case 'box': {
-      const digitCount = Math.max(term.digitCount, texts[term.index].length);
+      const digitCount = Math.max(term.digitCount, term.text.length);
       const ratio = digitCount * CHARACTER_WIDTH_RATIO + BOX_PADDING_RATIO;
       return {
         width: Math.max(MIN_TARGET_SIZE, fontSize * ratio + 2 * BORDER_WIDTH),
@@ -67,14 +82,10 @@ function estimateTermSize(term: Term, fontSize: number, texts: string[]): Size {
   }
 }
 
-function estimateSize(
-  lines: Term[][],
-  fontSize: number,
-  texts: string[],
-): Size {
+function estimateSize(lines: Term[][], fontSize: number): Size {
   const gap = fontSize * TERM_GAP_RATIO;
   const sizesByLine = lines.map(terms =>
-    terms.map(term => estimateTermSize(term, fontSize, texts)),
+    terms.map(term => estimateTermSize(term, fontSize)),
   );
   return {
     width: Math.max(
@@ -90,29 +101,34 @@ function estimateSize(
 
 function fitLines(
   lines: Term[][],
-  texts: string[],
   area: Size,
+  maxFontSize: number,
 ): EquationLayout {
-  let fontSize = MAX_FONT_SIZE;
-  let size = estimateSize(lines, fontSize, texts);
-  while (
-    fontSize > MIN_FONT_SIZE &&
-    (size.width > area.width || size.height > area.height)
-  ) {
-    const scale = Math.min(area.width / size.width, area.height / size.height);
-    fontSize = Math.max(MIN_FONT_SIZE, Math.floor(fontSize * scale));
-    size = estimateSize(lines, fontSize, texts);
+  let fontSize = maxFontSize;
+  let size = estimateSize(lines, fontSize);
+  // Below MIN_BOX_FONT_SIZE a box keeps its height, so a smaller font only helps the width.
+  const isTooTall = () =>
+    size.height > area.height && fontSize > MIN_BOX_FONT_SIZE;
+  while (fontSize > MIN_FONT_SIZE && (size.width > area.width || isTooTall())) {
+    fontSize = Math.floor(fontSize * SHRINK_FACTOR);
+    size = estimateSize(lines, fontSize);
   }
   return {fontSize, isWrapped: lines.length > 1, height: size.height};
 }
 
-/** Finds the largest font at which the equation, with `texts` in its boxes, fits `area`. */
+/** Finds the largest font, up to about `preferredFontSize`, at which the equation fits `area`. */
 export function layOutEquation(
   {task, answer}: EquationTerms,
-  texts: string[],
   area: Size,
+  preferredFontSize: number,
 ): EquationLayout {
-  const oneLine = fitLines([[...task, ...answer]], texts, area);
-  const twoLines = fitLines([task, answer], texts, area);
+  const maxFontSize = clampNumber(
+    Math.round(preferredFontSize),
+    MIN_BOX_FONT_SIZE,
+    MAX_FONT_SIZE,
+  );
+  const rightSide = [EQUALS_TERM, ...answer];
+  const oneLine = fitLines([[...task, ...rightSide]], area, maxFontSize);
+  const twoLines = fitLines([task, rightSide], area, maxFontSize);
   return twoLines.fontSize > oneLine.fontSize * WRAP_GAIN ? twoLines : oneLine;
 }

@@ -1,0 +1,18 @@
+import type {ChoiceQuestion} from '../../types/games/choice';
+import type {WrongMarking} from '../../types/marking';
+import {createWrongMarking} from '../diagnosis';
+import {predictQuotientMistakes} from './predictQuotientMistakes';
+
+export const METHOD_HINT_KEY = 'hints.choice.method';
+
+export function diagnoseChoice(
+  {dividend, divisor}: ChoiceQuestion,
+  choice: number,
+): WrongMarking {
+  return createWrongMarking(
+    predictQuotientMistakes(dividend, divisor).filter(
+      ({answerKey}) => answerKey === String(choice),
+    ),
+    {hintKey: METHOD_HINT_KEY, highlights: []},
+  );
+}
