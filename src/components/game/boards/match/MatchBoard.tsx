@@ -1,6 +1,88 @@
+import {useMemo} from 'react';
+import {COLORS} from '../../../../config/tokens';
+import {getTargetHighlight} from '../../../../engine/match/matchMistakes';
+import {solveMatch} from '../../../../engine/match/quantities';
+import {useMessages} from '../../../../hooks/useMessages';
 import type {BoardProps} from '../../../../types/board';
 import type {MatchDraft, MatchQuestion} from '../../../../types/games/match';
+import {SlotBoard} from '../drag/SlotBoard';
+import {describeQuantity} from './describeQuantity';
+import {createMatchLayout} from './matchLayout';
+import {QuantityView} from './QuantityView';
+import {SharedLine} from './SharedLine';
+import type {TargetState} from './targetAppearance';
+import {TargetPanel} from './TargetPanel';
 
-export function MatchBoard(_props: BoardProps<MatchQuestion, MatchDraft>) {
-  return null;
+type MatchBoardProps = BoardProps<MatchQuestion, MatchDraft>;
+
+function getTargetState(
+  {draft, marking, explanationIndex}: MatchBoardProps,
+  targetIndex: number,
+): TargetState {
+  if (explanationIndex !== null) {
+    return {
+      appearance: targetIndex === explanationIndex ? 'explained' : 'idle',
+      hasCard: targetIndex <= explanationIndex,
+    };
+  }
+  const isHighlighted =
+    marking?.verdict === 'wrong' &&
+    marking.highlights.includes(getTargetHighlight(targetIndex));
+  return {
+    appearance: isHighlighted ? 'hint' : 'idle',
+    hasCard: draft.slots[targetIndex] !== null,
+  };
+}
+
+export function MatchBoard(board: MatchBoardProps) {
+  const {question, explanationIndex, width, height} = board;
+  const {arrangement, targets, cards} = question;
+  const messages = useMessages();
+  const layout = useMemo(
+    () => createMatchLayout(question, {width, height}),
+    [question, width, height],
+  );
+  const slotLabels = useMemo(
+    () =>
+      targets.map(target => describeQuantity(target, arrangement, messages)),
+    [targets, arrangement, messages],
+  );
+  const states = targets.map((_, index) => getTargetState(board, index));
+
+  return (
+    <SlotBoard
+      board={board}
+      layout={layout}
+      solution={solveMatch(question)}
+      solvedCount={explanationIndex === null ? null : explanationIndex + 1}
+      cardLabels={cards.map(card =>
+        describeQuantity(card, arrangement, messages),
+      )}
+      slotLabels={slotLabels}
+      slotTestIDs={targets.map(({form}) => `slot-${form}`)}
+      demoTarget={{x: width / 2, y: layout.targetArea.height / 2}}
+      background={
+        arrangement === 'sharedLine' ? (
+          <SharedLine targets={targets} states={states} layout={layout} />
+        ) : (
+          targets.map((target, index) => (
+            <TargetPanel
+              key={index}
+              target={target}
+              targetIndex={index}
+              layout={layout}
+              {...states[index]}
+            />
+          ))
+        )
+      }
+      renderCard={(cardIndex, size) => (
+        <QuantityView
+          quantity={cards[cardIndex]}
+          textColor={COLORS.primaryDark}
+          {...size}
+        />
+      )}
+    />
+  );
 }

@@ -1,0 +1,81 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import {SETTLE_SPRING} from '../../../../config/motion';
+import {useDragState} from '../../../../hooks/useDragState';
+import {useIsMotionEnabled} from '../../../../hooks/useIsMotionEnabled';
+import type {Point, Size} from '../../../../types/geometry';
+import {createCenteredFrame} from '../../../../utils/zones';
+import {getFrameStyle} from './frameStyle';
+
+const LIFT_SCALE = 1.08;
+
+interface DragSpriteProps {
+  pieceIndex: number;
+  size: Size;
+  /** The position and scale at rest. A dragged piece has its full size. */
+  center: Point;
+  scale?: number;
+  angleDegrees?: number;
+  children: ReactNode;
+}
+
+/** The picture of a piece: it follows the finger, and springs to `center` otherwise. */
+export function DragSprite({
+  pieceIndex,
+  size,
+  center: {x, y},
+  scale = 1,
+  angleDegrees = 0,
+  children,
+}: DragSpriteProps) {
+  const {drag, lastDraggedIndex} = useDragState();
+  const isMotionEnabled = useIsMotionEnabled();
+
+  // Stays null while another piece moves, so that this piece's style is not recomputed.
+  const ownDrag = useDerivedValue(() =>
+    drag.get()?.pieceIndex === pieceIndex ? drag.get() : null,
+  );
+
+  const transformStyle = useAnimatedStyle(() => {
+    function settleValue<Value extends number | string>(value: Value): Value {
+      return isMotionEnabled ? withSpring(value, SETTLE_SPRING) : value;
+    }
+    const phase = ownDrag.get()?.phase ?? 'idle';
+    const center = ownDrag.get()?.center ?? {x, y};
+    const scaleByPhase = {
+      idle: scale,
+      pressed: scale * LIFT_SCALE,
+      moving: LIFT_SCALE,
+      released: 1,
+    };
+    return {
+      transform: [
+        {translateX: phase === 'moving' ? center.x : settleValue(center.x)},
+        {translateY: phase === 'moving' ? center.y : settleValue(center.y)},
+        {scale: settleValue(scaleByPhase[phase])},
+        {rotate: settleValue(`${angleDegrees}deg`)},
+      ],
+    };
+  });
+
+  return (
+    <Animated.View
+      testID="drag-sprite"
+      style={[
+        getFrameStyle(createCenteredFrame({x: 0, y: 0}, size)),
+        lastDraggedIndex === pieceIndex && styles.topmost,
+        transformStyle,
+      ]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  topmost: {zIndex: 1},
+});

@@ -1,0 +1,34 @@
+import type {Rectangle} from '../../../../types/geometry';
+import {IconButton} from '../../../common/IconButton';
+import {getFrameStyle} from './frameStyle';
+
+interface ToolButtonProps {
+  /** Also the button's testID. */
+  icon: 'undo' | 'rotate';
+  label: string;
+  frame: Rectangle;
+  isDisabled: boolean;
+  onPress(): void;
+}
+
+export function ToolButton({
+  icon,
+  label,
+  frame,
+  isDisabled,
+  onPress,
+}: ToolButtonProps) {
+  return (
+    <IconButton
+      isRepeatable
+      testID={icon}
+      icon={icon}
+      tone={icon === 'rotate' ? 'gold' : 'lilac'}
+      label={label}
+      size={frame.width}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={getFrameStyle(frame)}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import type {Locator, Page} from 'playwright-core';
+import type {Point} from '../../../src/types/geometry';
+import {dragThrough, getCenter} from '../touch';
+
+export async function readLabels(locator: Locator): Promise<string[]> {
+  return locator.evaluateAll(elements =>
+    elements.map(element => element.getAttribute('aria-label') ?? ''),
+  );
+}
+
+/** Ends on a slow segment: Chromium takes a fast release for a fling, and the next tap only stops it. */
+export function dragPiece(
+  page: Page,
+  from: Point,
+  to: Point,
+  beforeRelease?: () => Promise<unknown>,
+) {
+  return dragThrough(page, [from, {x: to.x - 1, y: to.y}, to], beforeRelease);
+}
+
+/** Skips the wait for a stable position, which tap areas always have. */
+export async function tapCenter(locator: Locator) {
+  const {x, y} = await getCenter(locator);
+  await locator.page().touchscreen.tap(x, y);
+}

@@ -1,0 +1,92 @@
+import type {Locator, Page} from 'playwright-core';
+import {findVisible, getCenter} from '../touch';
+import {dragPiece, readLabels, tapCenter} from './dragBoard';
+import type {Solver} from './solver';
+
+export function findSlots(page: Page): Locator {
+  return findVisible(page, /^slot-/);
+}
+
+/** The label of a tray position or of a slot ends with its card, after a colon. */
+async function readCardTexts(locator: Locator): Promise<string[]> {
+  return (await readLabels(locator)).map(label =>
+    label.slice(label.lastIndexOf(':') + 2),
+  );
+}
+
+/** Reads every card of the board, in tray order. */
+export function readCards(page: Page): Promise<string[]> {
+  return readCardTexts(findVisible(page, 'tray-card'));
+}
+
+/** Returns the index of the card in each slot, or -1 for an empty slot. */
+export async function readSlots(page: Page): Promise<number[]> {
+  const cards = await readCards(page);
+  return (await readCardTexts(findSlots(page))).map(text =>
+    cards.indexOf(text),
+  );
+}
+
+export async function dragCardToSlot(
+  page: Page,
+  cardIndex: number,
+  slotIndex: number,
+  beforeRelease?: () => Promise<unknown>,
+) {
+  const from = await getCenter(findVisible(page, 'tray-card').nth(cardIndex));
+  const to = await getCenter(findSlots(page).nth(slotIndex));
+  await dragPiece(page, from, to, beforeRelease);
+}
+
+/** Drags the first card and moves the others by taps, which are quicker, until the slots hold `expectedSlots`. */
+async function fillSlots(page: Page, expectedSlots: number[]) {
+  const maxMoveCount = expectedSlots.length;
+  for (let moveCount = 0; moveCount <= maxMoveCount; moveCount++) {
+    const slots = await readSlots(page);
+    const slotIndex = slots.findIndex(
+      (cardIndex, index) => cardIndex !== expectedSlots[index],
+    );
+    if (slotIndex === -1) {
+      return;
+    }
+    const cardIndex = expectedSlots[slotIndex];
+    if (slots.every(occupantIndex => occupantIndex === -1)) {
+      await dragCardToSlot(page, cardIndex, slotIndex);
+    } else {
+      const card = slots.includes(cardIndex)
+        ? findSlots(page).nth(slots.indexOf(cardIndex))
+        : findVisible(page, 'tray-card').nth(cardIndex);
+      await clearSelection(page);
+      await tapCenter(card);
+      await tapCenter(findSlots(page).nth(slotIndex));
+    }
+  }
+  throw new Error(
+    `The slots do not hold [${expectedSlots}] after ${maxMoveCount} moves.`,
+  );
+}
+
+export function findSelected(page: Page): Locator {
+  return page.getByLabel(/^(Selected|Το διάλεξες)\./);
+}
+
+async function clearSelection(page: Page) {
+  if ((await findSelected(page).count()) > 0) {
+    await findSelected(page).tap();
+  }
+}
+
+/** `solveBoard` returns the index of the right card for each slot. */
+export function createSlotSolver(
+  solveBoard: (page: Page) => Promise<number[]>,
+): Solver {
+  return {
+    async enterRightAnswer(page) {
+      await fillSlots(page, await solveBoard(page));
+    },
+    async enterWrongAnswer(page) {
+      const [first, second, ...rest] = await solveBoard(page);
+      await fillSlots(page, [second, first, ...rest]);
+    },
+  };
+}
