@@ -5,6 +5,9 @@ export type CharacterId = 'danae' | 'orestis' | 'lumi';
 export type Pose =
   'idle' | 'walk' | 'point' | 'cheer' | 'worry' | 'think' | 'wave';
 
+/** A character who speaks in the idle pose takes the "explain" pose. */
+export type PuppetPose = Pose | 'explain';
+
 export type Expression =
   | 'neutral'
   | 'happy'
@@ -59,7 +62,7 @@ export interface Puppet {
   hips: [Coordinates, Coordinates];
   shadowRadius: number;
   armStyle: ArmStyle;
-  armPoses: Record<Pose, [ArmPose, ArmPose]>;
+  armPoses: Record<PuppetPose, [ArmPose, ArmPose]>;
   face: Face;
   /** The circle of the canvas that the portrait shows, and the colours of its badge. */
   portrait: {

@@ -195,7 +195,6 @@ export function drawSpikyBoy(): Drawing {
       GOLD[0],
     ),
     drawLine('M70 44L78 56M104 32L100 52M134 42L126 56', 4, GOLD[1]),
-    drawSolid(traceEllipse(133, 126, 10, 5, -25), WHITE, 2),
     drawGrin(),
   );
 }

@@ -55,7 +55,8 @@ export const Character = memo(function CharacterView({
     return null;
   }
   const puppet = PUPPETS[characterId];
-  const motion = POSE_MOTIONS[pose];
+  const puppetPose = pose === 'idle' && isSpeaking ? 'explain' : pose;
+  const motion = POSE_MOTIONS[puppetPose];
   const scale = height / CANVAS_HEIGHT;
   const jointProps = {scale, phaseOffsetMs: PHASE_OFFSETS_MS[characterId]};
   return (
@@ -95,7 +96,10 @@ export const Character = memo(function CharacterView({
             {...jointProps}
             motion={motion.arms?.[index]}
             pivot={puppet.shoulders[index]}>
-            <PuppetPart drawing={getArm(puppet, index, pose)} scale={scale} />
+            <PuppetPart
+              drawing={getArm(puppet, index, puppetPose)}
+              scale={scale}
+            />
           </PuppetJoint>
         ))}
       </PuppetJoint>

@@ -22,6 +22,9 @@ const BROW_PATHS: Record<Expression, string> = {
   sad: 'M-0.95 -1.05Q0 -1.15 0.65 -1.58',
 };
 
+const UPPER_LID_PATH =
+  'M-1 0C-1.06 -1.48 1.06 -1.48 1 0C0.94 -1.28 -0.94 -1.28 -1 0Z';
+
 const LID_PATHS: Partial<Record<Expression, string>> = {
   sad: 'M-1 -0.08C-0.93 -0.95 0.18 -1.32 0.78 -0.62Z',
 };
@@ -76,7 +79,7 @@ export function drawEyes(face: Face, expression: Expression): Drawing {
   const [x, y] = GAZE_OFFSETS[expression] ?? [0.14, -0.04];
   const radius = IRIS_RADII[expression] ?? 0.82;
   const lidPath = LID_PATHS[expression];
-  const lashPath = face.hasLashes ? 'M-0.9 -0.42L-1.28 -0.62' : '';
+  const lashPath = face.hasLashes ? 'M-0.94 -0.4L-1.28 -0.66L-0.86 -0.58Z' : '';
   const traceDisc = (offsetX: number, offsetY: number, scale: number) =>
     traceRepeated(
       face,
@@ -94,13 +97,7 @@ export function drawEyes(face: Face, expression: Expression): Drawing {
     drawFill(traceDisc(-0.34, -0.4, 0.34) + traceDisc(0.4, 0.36, 0.16), WHITE),
     lidPath
       ? drawSolid(traceMirrored(face, lidPath + lashPath), face.lidColor, 3.5)
-      : drawLine(
-          traceMirrored(
-            face,
-            `M-0.98 -0.2C-0.76 -1.25 0.76 -1.25 0.98 -0.2${lashPath}`,
-          ),
-          4,
-        ),
+      : drawSolid(traceMirrored(face, UPPER_LID_PATH + lashPath), INK, 2.2),
   );
 }
 

@@ -125,7 +125,7 @@ function drawTorso(): Drawing {
       4,
     ),
     drawSolid(
-      'M96 186C72 218 56 262 58 306C60 356 100 376 152 376C204 376 244 356 246 306C248 262 232 218 208 186Z',
+      'M96 186C62 204 56 262 58 306C60 356 100 376 152 376C204 376 244 356 246 306C248 262 242 204 208 186Z',
       LILAC,
     ),
     drawFill(
@@ -167,22 +167,21 @@ function drawLeg(): Drawing {
 }
 
 // A paw points up from a wrist at the origin, thumb on the left.
+const FLAT_PAW_PATH =
+  'M-19 2Q-19 -2 -22 -6C-32 -14 -26 -27 -17 -19C-20 -36 -7 -39 -5 -31L-5 -26L-5 -32C-3 -42 9 -41 9 -31L9 -26L9 -31C15 -37 23 -31 22 -20Q21 -8 19 2';
+
 const PAW_PATHS: Record<HandShape, string> = {
-  open: 'M-19 2Q-19 -4 -23 -8C-36 -16 -30 -30 -19 -23C-27 -42 -11 -48 -6 -35C-7 -52 12 -52 11 -35C19 -46 32 -36 25 -23C23 -12 19 -8 19 2',
-  relaxed:
-    'M-19 2Q-19 -2 -22 -6C-32 -14 -26 -27 -17 -19C-20 -36 -7 -39 -5 -31L-5 -26L-5 -32C-3 -42 9 -41 9 -31L9 -26L9 -31C15 -37 23 -31 22 -20Q21 -8 19 2',
+  open: FLAT_PAW_PATH,
+  relaxed: FLAT_PAW_PATH,
   fist: 'M-19 2C-24 -6 -23 -14 -20 -20C-19 -30 -9 -32 -7 -26L-7 -20L-7 -27C-4 -35 6 -35 7 -27L7 -20L7 -26C12 -32 21 -28 21 -19Q22 -8 19 2',
   pointing:
     'M-19 2C-23 -6 -21 -14 -19 -20L-19 -37C-19 -47 -4 -47 -4 -37L-4 -20L-4 -25C0 -32 9 -30 9 -24L9 -18L9 -23C15 -28 22 -23 22 -16Q22 -6 19 2',
 };
 
 function drawPaw(handShape: HandShape): Drawing {
-  const padPath =
-    traceEllipse(1, -14, 10, 8) +
-    traceCircles([-12, -31, 3.4], [2, -37, 3.6], [17, -30, 3.4]);
   return composeDrawing(
     drawSolid(PAW_PATHS[handShape], LILAC[0], 4),
-    handShape === 'open' ? drawFill(padPath, PINK[0]) : [],
+    handShape === 'open' ? drawFill(traceEllipse(1, -13, 10, 8), PINK[0]) : [],
   );
 }
 
@@ -206,8 +205,8 @@ const LEFT_ON_BELLY: ArmPose = {
 export const LUMI: Puppet = {
   neck: [152, 204],
   shoulders: [
-    [90, 220],
-    [214, 220],
+    [92, 226],
+    [212, 226],
   ],
   hips: [
     [112, 342],
@@ -229,12 +228,16 @@ export const LUMI: Puppet = {
     ],
     cheer: [
       {
-        elbow: [52, 222],
-        wrist: [40, 190],
-        handShape: 'open',
+        elbow: [52, 226],
+        wrist: [40, 188],
+        handShape: 'fist',
         isThumbRight: true,
       },
-      {elbow: [252, 222], wrist: [264, 190], handShape: 'open'},
+      {elbow: [252, 226], wrist: [264, 188], handShape: 'fist'},
+    ],
+    explain: [
+      LEFT_ON_BELLY,
+      {elbow: [226, 272], wrist: [256, 260], handShape: 'open'},
     ],
     worry: [
       {elbow: [62, 290], wrist: [118, 276], handShape: 'fist'},
@@ -248,9 +251,9 @@ export const LUMI: Puppet = {
     think: [
       LEFT_ON_BELLY,
       {
-        elbow: [262, 296],
-        wrist: [218, 244],
-        handShape: 'pointing',
+        elbow: [262, 304],
+        wrist: [202, 240],
+        handShape: 'fist',
         isThumbRight: true,
       },
     ],

@@ -1,6 +1,7 @@
 import type {Puppet} from '../../../types/cast';
 import type {Drawing, Shading} from '../../../types/drawing';
 import {
+  BLUE,
   BLUSH,
   BROWN,
   CREAM,
@@ -19,7 +20,6 @@ import {createSuitRig, drawCollar, drawSuitTorso} from './spaceSuit';
 const HAIR: Shading = ['#E3A044', '#A5622A'];
 const HAIR_HIGHLIGHT = '#FFD98A';
 const GLASSES_FRAME = '#2B3F9E';
-const NOTEBOOK_COVER: Shading = ['#4C86F5', '#2F5FD0'];
 
 function drawHead(): Drawing {
   return composeDrawing(
@@ -41,6 +41,11 @@ function drawHead(): Drawing {
     drawSolid(
       'M96 142C82 126 78 104 84 88L72 82Q86 68 102 66C110 52 124 46 138 45Q128 36 130 25Q148 29 156 42Q162 30 176 29Q172 38 174 46C198 48 214 60 222 74L236 76Q232 86 226 90Q228 112 217 128Q214 108 204 96Q196 104 180 104Q186 96 184 88Q166 106 140 104Q148 98 150 90Q130 104 110 104Q108 124 96 142Z',
       HAIR[0],
+    ),
+    drawFill(
+      'M96 135C86 122 84 106 88 94Q106 98 124 84Q122 92 120 94Q140 92 156 78Q156 88 152 95Q172 94 188 78Q192 86 191 94L205 85Q218 92 223 104Q222 114 219 119Q214 102 204 92Q196 100 185 101Q188 92 185 83Q168 102 146 102Q152 94 153 85Q130 102 108 102Q106 120 96 135Z',
+      HAIR[1],
+      0.45,
     ),
     drawLine(
       'M104 82Q116 64 138 60M152 60Q162 58 172 60M188 63Q200 67 206 75',
@@ -82,7 +87,7 @@ function drawTorso(): Drawing {
 function drawNotebook(): Drawing {
   return composeDrawing(
     drawSolid(traceBox(-21, -27, 47, 60, 5), CREAM[0], 3.5),
-    drawSolid(traceBox(-25, -31, 46, 59, 5), NOTEBOOK_COVER, 4),
+    drawSolid(traceBox(-25, -31, 46, 59, 5), BLUE, 4),
     drawFill(traceBox(-11, -22, 25, 16, 4), WHITE),
     drawLine(
       'M-29 -20L-20 -20M-29 -8L-20 -8M-29 4L-20 4M-29 16L-20 16M-5 -14L8 -14',

@@ -1,6 +1,6 @@
 import type {ViewStyle} from 'react-native';
 import {css, type CSSKeyframesRule} from 'react-native-reanimated';
-import type {CharacterId, Pose} from '../../../types/cast';
+import type {CharacterId, PuppetPose} from '../../../types/cast';
 
 type Transform = Exclude<ViewStyle['transform'], string | undefined>;
 
@@ -63,8 +63,13 @@ const JUMP = createLoop(JUMP_MS, {
   85: [{translateY: '0%'}, {scaleY: 1}],
 });
 
-export const POSE_MOTIONS: Record<Pose, PoseMotion> = {
+export const POSE_MOTIONS: Record<PuppetPose, PoseMotion> = {
   idle: {body: BREATHE, head: createSwing(2 * BREATH_MS, -1.5, 2)},
+  explain: {
+    body: BREATHE,
+    head: createSwing(1300, -3, 2),
+    arms: [undefined, createSwing(1700, 4, -10)],
+  },
   walk: {
     body: createLoop(STRIDE_MS / 2, {
       0: [{translateY: '0.5%'}, {rotate: '2deg'}],

@@ -1,5 +1,10 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import type {Expression, LimbIndex, Pose, Puppet} from '../../../types/cast';
+import type {
+  Expression,
+  LimbIndex,
+  Puppet,
+  PuppetPose,
+} from '../../../types/cast';
 import {INK} from '../drawing/palette';
 import {traceEllipse} from '../drawing/paths';
 import {composeDrawing, drawFill, transformDrawing} from '../drawing/shapes';
@@ -24,7 +29,7 @@ export const getLeg = weakMapMemoize(
 );
 
 export const getArm = weakMapMemoize(
-  (puppet: Puppet, index: LimbIndex, pose: Pose) =>
+  (puppet: Puppet, index: LimbIndex, pose: PuppetPose) =>
     drawArm(
       puppet.armStyle,
       puppet.shoulders[index],

@@ -6,12 +6,13 @@ import {composeDrawing, drawSolid} from '../drawing/shapes';
 
 // A hand points up from a wrist at the origin, thumb on the left. Its outline is open at the wrist.
 const HAND_PATHS: Record<HandShape, string> = {
-  open: 'M-10 0C-13 -5 -19 -8 -23 -14C-27 -21 -19 -25 -15 -20L-11 -16L-14 -32C-15 -40 -5 -41 -4 -33L-3 -25L-3 -37C-3 -45 7 -45 7 -37L6 -24L10 -34C13 -41 22 -37 19 -30L14 -19L18 -23C23 -28 29 -21 24 -16C18 -10 15 -4 10 0',
+  // The fingers stay together: a spread palm towards the viewer is an insult in Greece.
+  open: 'M-10 0C-13 -5 -18 -9 -20 -16C-21 -23 -13 -24 -10 -16L-10 -32C-10 -39 -2 -39 -2 -33L-2 -24L-2 -35C-1 -42 7 -41 7 -34L6 -23L7 -31C9 -37 15 -35 15 -28C16 -16 15 -6 10 0',
   relaxed:
     'M-10 0C-12 -4 -18 -9 -19 -16C-19 -23 -12 -23 -9 -15L-9 -27C-9 -34 -1 -34 -1 -28L-1 -21L-1 -29C0 -35 7 -34 7 -28L7 -20L7 -26C9 -31 15 -29 15 -23C16 -14 14 -6 10 0',
   fist: 'M-10 0C-16 -4 -18 -10 -16 -16C-17 -24 -9 -27 -5 -24C-2 -28 4 -27 6 -24C11 -26 16 -22 16 -17C17 -9 15 -4 10 0M-5 -24L-5 -19M6 -24L5 -18M-16 -15Q-4 -16 -3 -9',
   pointing:
-    'M-10 0C-17 -4 -21 -12 -16 -17L-6 -13L-13 -17L-14 -40C-14 -48 -4 -48 -4 -40L-3 -20L-3 -25C-1 -31 6 -30 6 -24L5 -18L6 -24C10 -29 17 -25 16 -18C17 -10 15 -4 10 0',
+    'M-10 0Q-14 -6 -14 -16L-15 -39C-15 -47 -5 -47 -5 -39L-4 -25C0 -29 5 -28 6 -24C11 -26 16 -22 16 -17C17 -9 15 -4 10 0M6 -24L5 -18M-14 -17Q-1 -21 0 -14Q-1 -10 -7 -9',
 };
 
 const LEFT_AT_REST: ArmPose = {
@@ -57,15 +58,19 @@ const ARM_POSES: Puppet['armPoses'] = {
   think: [
     LEFT_ON_HIP,
     {
-      elbow: [228, 274],
-      wrist: [200, 230],
-      handShape: 'pointing',
+      elbow: [222, 284],
+      wrist: [190, 226],
+      handShape: 'fist',
       isThumbRight: true,
     },
   ],
   wave: [
     LEFT_AT_REST,
     {elbow: [236, 232], wrist: [248, 190], handShape: 'open'},
+  ],
+  explain: [
+    LEFT_ON_HIP,
+    {elbow: [204, 266], wrist: [234, 250], handShape: 'open'},
   ],
 };
 

@@ -69,6 +69,14 @@ export function drawPennypincher(): Drawing {
 export function drawTiletoise(): Drawing {
   return composeDrawing(
     drawSolid(
+      'M96 60L82 38L86 22L102 28L110 54ZM128 54L138 30L154 26L156 42L142 60Z',
+      PINK[0],
+      3.5,
+    ),
+    drawSolid('M108 54L104 22L118 5L132 22L128 54Z', SKY[0], 3.5),
+    drawLine('M118 16L118 42', 3, WHITE),
+    drawTube('M70 140Q40 140 40 108', 22, LIME[1]),
+    drawSolid(
       'M172 138L196 146Q184 156 168 152ZM92 150L118 150L118 174Q104 182 92 174Z',
       LIME[1],
       4,
@@ -98,11 +106,11 @@ export function drawTiletoise(): Drawing {
     ),
     drawTube('M56 144Q118 156 182 143', 10, CREAM[0]),
     drawSolid(
-      'M40 76C64 76 76 92 74 112C74 134 60 146 40 144C16 144 4 130 6 112C6 92 18 76 40 76Z',
+      'M42 58C62 58 72 72 72 88C80 112 58 122 38 122C16 122 0 110 9 90C10 72 22 58 42 58Z',
       LIME,
     ),
-    drawHappyFace(39, 106, 15, 7.5),
-    drawSparkles(GOLD[1], [56, 46, 11], [178, 44, 8]),
+    drawHappyFace(39, 87, 15, 7.5),
+    drawSparkles(GOLD[1], [54, 32, 11], [178, 44, 8]),
   );
 }
 
