@@ -9,7 +9,7 @@ import type {RegionId} from '../../../src/types/unit';
 import {createRange} from '../../../src/utils/numbers';
 import {rasterizeMarkup, writeWebp} from '../output';
 import {drawGradientBand, drawStars} from '../props/sky';
-import {mixColors} from '../svg/colors';
+import {darkenColor, mixColors} from '../svg/colors';
 import {applyClip, applyMask} from '../svg/effects';
 import {drawAt, drawPath, drawStroke, type Markup} from '../svg/elements';
 import {drawCityRegion} from './city';
@@ -17,7 +17,7 @@ import {drawForestRegion} from './forest';
 import {drawIslandsRegion} from './islands';
 import {drawMountainRegion} from './mountain';
 import {createRegionBand, HORIZON_Y, type DrawRegion} from './region';
-import {drawTrail} from './trail';
+import {drawRoad, drawTrail} from './trail';
 import {drawValleyRegion} from './valley';
 
 /** The eight tiles of 1152 × 1125 decode to 41 MB together. */
@@ -38,28 +38,41 @@ const LAND_OUTLINE = [
   'M8220 470Q7700 458 7200 476T6290 478Q6210 490 6214 530Q6150 560 6166 620Q6130 690 6180 740Q6170 820 6270 850Q6300 910 6400 930L6480 1010H8220Z',
 ].join('');
 
+interface RegionGradient {
+  regionId: RegionId;
+  colors: string[];
+}
+
 /** Paints each region's gradient between two heights, cross-fading over `fadeWidth`. */
 function drawBlendedBands(
-  colorsByRegion: string[][],
+  gradients: RegionGradient[],
   top: number,
   bottom: number,
   fadeWidth: number,
 ): Markup {
-  return REGION_IDS.map((regionId, index) => {
+  return gradients.map(({regionId, colors}, index) => {
     const region = createRegionBand(regionId, top, bottom);
     const area = {
       ...region,
       x: region.x - fadeWidth / 2,
       width: region.width + fadeWidth,
     };
-    const band = drawGradientBand(area, colorsByRegion[index]);
+    const band = drawGradientBand(area, colors);
     const fadeIn = drawGradientBand(
       area,
       ['#FFFFFF00', [fadeWidth / area.width, '#FFFFFF']],
       'right',
     );
-    return index === 0 ? band : applyMask(fadeIn, band);
+    const hasWestNeighbour =
+      index > 0 &&
+      gradients[index - 1].regionId ===
+        REGION_IDS[REGION_IDS.indexOf(regionId) - 1];
+    return hasWestNeighbour ? applyMask(fadeIn, band) : band;
   });
+}
+
+function drawGroundBands(gradients: RegionGradient[]): Markup {
+  return drawBlendedBands(gradients, HORIZON_Y - 30, FRAME.height, 300);
 }
 
 function drawCliffs(): Markup {
@@ -83,34 +96,37 @@ function drawCliffs(): Markup {
 }
 
 function drawMap(): Markup {
-  const regions = REGION_IDS.map(regionId =>
-    DRAW_BY_REGION[regionId](new Random(`map-${regionId}`)),
+  const regions = REGION_IDS.map(regionId => ({
+    regionId,
+    ...DRAW_BY_REGION[regionId](new Random(`map-${regionId}`)),
+  }));
+  const skies = regions.map(({regionId, skyColors}) => ({
+    regionId,
+    colors: skyColors,
+  }));
+  const lands = regions.flatMap(({regionId, land}) =>
+    land ? [{regionId, ...land}] : [],
   );
+  const roads = lands.map(({regionId, roadColor}) => ({
+    regionId,
+    colors: [roadColor, darkenColor(roadColor, 0.3)],
+  }));
   return [
     drawGradientBand(
       {...FRAME, y: HORIZON_Y, height: FRAME.height - HORIZON_Y},
       ['#FFE2C8', [0.1, '#C4C4F2'], '#6C98E6', '#3558B8'],
     ),
-    drawBlendedBands(
-      regions.map(region => region.skyColors),
-      0,
-      HORIZON_Y + 16,
-      560,
-    ),
+    drawBlendedBands(skies, 0, HORIZON_Y + 16, 560),
     drawStars(new Random('map-stars'), {...FRAME, height: 360}, 1300),
     regions.map(region => region.sky),
     regions.map(region => region.distance),
     drawCliffs(),
     applyClip(LAND_OUTLINE, [
-      drawBlendedBands(
-        regions.map(region => region.groundColors),
-        HORIZON_Y - 30,
-        FRAME.height,
-        300,
-      ),
-      drawStroke(LAND_OUTLINE, '#FFE9D0', 6, 0.45),
+      drawGroundBands(lands),
+      drawStroke(LAND_OUTLINE, '#FFD0B8', 5, 0.4),
+      lands.map(land => land.surface),
+      drawRoad(new Random('map-road'), drawGroundBands(roads)),
     ]),
-    regions.map(region => region.ground),
     regions.map(region => region.scenery),
     drawTrail(),
   ];

@@ -52,17 +52,20 @@ export const drawCityRegion: DrawRegion = random => ({
       drawAt(3780, 486, 0.62, drawArcade(10, '#C2559E')),
     ),
   ],
-  groundColors: ['#EE8CA8', '#BC4F96', '#8A3686', '#4E1E72'],
-  // The paving thins out towards the forest.
-  ground: createRange(13).map(row =>
-    createRange(TILE_COLUMN_COUNT).map(column =>
-      drawPath(
-        `M${GROUND.x + column * 100} ${GROUND.y + row * 44}l50-22 50 22-50 22Z`,
-        chooseItem(random, TILE_COLORS),
-        Math.min(0.2, column * 0.06),
+  land: {
+    roadColor: '#E8946E',
+    colors: ['#EE8CA8', '#BC4F96', '#8A3686', '#4E1E72'],
+    // The paving thins out towards the forest.
+    surface: createRange(13).map(row =>
+      createRange(TILE_COLUMN_COUNT).map(column =>
+        drawPath(
+          `M${GROUND.x + column * 100} ${GROUND.y + row * 44}l50-22 50 22-50 22Z`,
+          chooseItem(random, TILE_COLORS),
+          Math.min(0.2, column * 0.06),
+        ),
       ),
     ),
-  ),
+  },
   scenery: [
     drawAt(3290, 520, 0.5, drawCrystalCluster(random, '#5EDDE4')),
     drawAt(3490, 385, 1, drawBunting(220, 10)),

@@ -30,16 +30,19 @@ export const drawForestRegion: DrawRegion = random => ({
       drawTreeSilhouette(random, '#238F8A', '#6CD0A0'),
     ),
   ),
-  groundColors: ['#2BAA86', '#11736C', '#0C525C', '#072C48'],
-  ground: [
-    drawGroundTexture(random, GROUND, '#0F6466', '#8BF0B8'),
-    scatterItems(random, GROUND, 70, () =>
-      drawGrass(random, '#0C5A5E', '#5FD68E'),
-    ),
-    scatterItems(random, GROUND, 18, () =>
-      drawAt(0, 0, 0.7, drawFlower('#1B9A7C', '#7DE9FF')),
-    ),
-  ],
+  land: {
+    roadColor: '#3AA684',
+    colors: ['#2BAA86', '#11736C', '#0C525C', '#072C48'],
+    surface: [
+      drawGroundTexture(random, GROUND, '#0F6466', '#8BF0B8'),
+      scatterItems(random, GROUND, 70, () =>
+        drawGrass(random, '#0C5A5E', '#5FD68E'),
+      ),
+      scatterItems(random, GROUND, 18, () =>
+        drawAt(0, 0, 0.7, drawFlower('#1B9A7C', '#7DE9FF')),
+      ),
+    ],
+  },
   scenery: [
     [1900, 2080, 2240, 2470, 2790, 3040, 3170].map(x =>
       drawAt(x, 470, 0.5, drawFoliage(random, '#0E7570', '#8BF0A8')),

@@ -55,21 +55,20 @@ export const drawIslandsRegion: DrawRegion = random => ({
       drawAt(5830, 330, 0.34, drawIsland(random, drawWindmill())),
     ]),
   ],
-  groundColors: ['#B8EC9C', '#6ED090', '#3DAE8A', '#17607A'],
-  ground: ISLAND_POSITIONS.map(({x, y}) =>
-    drawAt(
-      x,
-      y + 30,
-      0.76,
-      drawIsland(
-        random,
-        [-128, 124].map(flowerX =>
-          drawAt(flowerX, 6, 0.6, drawFlower('#1F8A74', '#FFB3D4')),
+  scenery: [
+    ISLAND_POSITIONS.map(({x, y}) =>
+      drawAt(
+        x,
+        y + 30,
+        0.76,
+        drawIsland(
+          random,
+          [-128, 124].map(flowerX =>
+            drawAt(flowerX, 6, 0.6, drawFlower('#1F8A74', '#FFB3D4')),
+          ),
         ),
       ),
     ),
-  ),
-  scenery: [
     drawAt(
       4720,
       400,

@@ -39,17 +39,20 @@ export const drawMountainRegion: DrawRegion = random => ({
     ),
     drawAt(7090, 492, 0.72, drawVolcano(random)),
   ],
-  groundColors: ['#7A3470', '#462464', '#2C1C58', '#171244'],
-  ground: [
-    drawGroundTexture(random, GROUND, '#3B2468', '#F08A7E'),
-    scatterItems(random, GROUND, 22, () => drawLavaCrack(random)),
-    drawAt(
-      6980,
-      840,
-      0.76,
-      drawPool(random, ['#FFF0A0', '#FFA02E', '#F2552B']),
-    ),
-  ],
+  land: {
+    roadColor: '#94466E',
+    colors: ['#7A3470', '#462464', '#2C1C58', '#171244'],
+    surface: [
+      drawGroundTexture(random, GROUND, '#3B2468', '#F08A7E'),
+      scatterItems(random, GROUND, 22, () => drawLavaCrack(random)),
+      drawAt(
+        6980,
+        840,
+        0.76,
+        drawPool(random, ['#FFF0A0', '#FFA02E', '#F2552B']),
+      ),
+    ],
+  },
   scenery: [
     drawAt(6490, 600, 0.7, drawBasalt(random)),
     drawAt(7400, 600, 0.9, drawGeyser(random)),

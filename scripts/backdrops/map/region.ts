@@ -12,16 +12,21 @@ import type {Markup} from '../svg/elements';
 
 export const HORIZON_Y = 470;
 
+interface Land {
+  /** From the horizon to the bottom edge. */
+  colors: string[];
+  roadColor: string;
+  /** What lies flat, under the trail. */
+  surface: Markup;
+}
+
 /** One region's share of each layer of the map, back to front. */
-export interface RegionArt {
+interface RegionArt {
   /** From the zenith to the horizon. */
   skyColors: string[];
   sky: Markup;
   distance: Markup;
-  /** From the horizon to the bottom edge. */
-  groundColors: string[];
-  /** What lies flat, under the trail. */
-  ground: Markup;
+  land?: Land;
   scenery: Markup;
 }
 

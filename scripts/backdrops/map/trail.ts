@@ -1,3 +1,4 @@
+import type {Random} from 'random';
 import {
   getStopPosition,
   getTrailY,
@@ -5,7 +6,7 @@ import {
 } from '../../../src/components/adventure/map/trailGeometry';
 import {REGION_IDS} from '../../../src/engine/progress/rewards';
 import {createRange} from '../../../src/utils/numbers';
-import {drawGlow} from '../svg/effects';
+import {applyMask, drawGlow} from '../svg/effects';
 import {
   drawAt,
   drawCircle,
@@ -18,7 +19,7 @@ import {createGradient} from '../svg/gradients';
 import {createCirclePath, type Vertex} from '../svg/paths';
 import {createRegionBand} from './region';
 
-const START_X = 220;
+const START_X = 200;
 const END = getStopPosition('finale');
 const BRIDGE = createRegionBand('islands', 0, 0);
 const BRIDGE_START_X = BRIDGE.x - 70;
@@ -41,14 +42,23 @@ function createTrailPath(startX: number, endX: number): string {
   return `M${sampleTrail(startX, endX, 8).join('L')}`;
 }
 
-function drawRoad(): Markup {
-  const d =
-    createTrailPath(START_X, BRIDGE_START_X) +
-    createTrailPath(BRIDGE_END_X, END.x);
+/** Cuts the road out of `pavement` and lines it with pebbles. */
+export function drawRoad(random: Random, pavement: Markup): Markup {
+  const d = createTrailPath(START_X, END.x);
+  const pebbles = sampleTrail(START_X, END.x, 17).map(([x, y], index) => {
+    const radius = random.float(4, 11);
+    return createCirclePath(
+      x,
+      y + (index % 2 ? 1 : -1) * random.float(17, 30),
+      radius,
+      radius * 0.5,
+    );
+  });
   return [
-    drawAt(0, 7, 1, drawStroke(d, '#150E44', 72, 0.26)),
-    drawStroke(d, '#FFE0D0', 68, 0.2),
-    drawStroke(d, '#FFE9C8', 52, 0.14),
+    drawAt(0, 8, 1, drawStroke(d, '#150E44', 74, 0.35)),
+    drawAt(0, -2, 1, drawStroke(d, '#FFE0D0', 70, 0.55)),
+    applyMask(drawStroke(d, '#FFFFFF', 70), pavement),
+    drawPath(pebbles.join(''), '#FFE9D0', 0.16),
   ];
 }
 
@@ -99,7 +109,6 @@ function drawSignal(): Markup {
 
 export function drawTrail(): Markup {
   return [
-    drawRoad(),
     drawBridge(),
     sampleTrail(START_X, END.x - 30, 30).map(([x, y]) => [
       drawGlow(x, y, 20, '#FFD66B', 0.6),

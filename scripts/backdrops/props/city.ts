@@ -122,6 +122,7 @@ export function drawTower(height: number, color: string, roof: Roof): Markup {
     ]),
   );
   return [
+    drawShadow(120),
     listFacetColors(color).map((facetColor, index) =>
       drawPath(
         `M${facets[index][0]} 0v${-height}h${facets[index][1]}V0Z`,

@@ -102,7 +102,7 @@ export function drawBulbPlant(
   color: string,
   bulbColor: string,
 ): Markup {
-  const tipColor = mixColors(color, bulbColor, 0.55);
+  const tipColor = mixColors('#2F8FC0', bulbColor, 0.25);
   const stalks = [-62, 54, -14, 22].map((endX, index) => {
     const endY = -[125, 150, 205, 105][index] * random.float(0.9, 1.1);
     const curve: Curve = [

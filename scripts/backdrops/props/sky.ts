@@ -93,10 +93,18 @@ export function drawMotes(
 export function drawNebula(random: Random, color: string): Markup {
   return [
     drawGlow(0, 0, 560, color, 0.25, 270),
-    applyNoise(random.int(1, 999), [
-      drawGlow(0, 0, 560, color, 1, 250),
-      drawGlow(0, 0, 300, lightenColor(color, 0.55), 0.7, 90),
-    ]),
+    applyNoise(
+      {
+        seed: random.int(1, 999),
+        frequency: [0.005, 0.009],
+        threshold: 0.33,
+        contrast: 2.9,
+      },
+      [
+        drawGlow(0, 0, 560, color, 1, 250),
+        drawGlow(0, 0, 300, lightenColor(color, 0.55), 0.7, 90),
+      ],
+    ),
   ];
 }
 

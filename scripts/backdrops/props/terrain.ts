@@ -15,13 +15,14 @@ import {
 /** Land is filled down to here, which is below every picture. */
 const BOTTOM_Y = 1010;
 
-/** Rolling land whose crest stays within `crestArea`. */
+/** Rolling land whose crest stays within `crestArea` and catches the light in the middle. */
 export function drawHills(
   random: Random,
   crestArea: Rectangle,
-  stops: Stop[],
+  stops: [crestColor: string, ...Stop[]],
   rimColor: string,
 ): Markup {
+  const [crestColor] = stops;
   const {x, y, width, height} = crestArea;
   const segmentCount = Math.round(width / 190);
   const crest = createRange(segmentCount + 1).map((index): Vertex => [
@@ -31,9 +32,9 @@ export function drawHills(
   return drawRimLit(
     `${createSmoothPath(crest)}V${BOTTOM_Y}H${x}Z`,
     createGradient(stops),
-    rimColor,
+    createGradient([crestColor, rimColor, crestColor], 'right'),
     0,
-    3,
+    2.5,
   );
 }
 

@@ -2,11 +2,18 @@ import type {Random} from 'random';
 import {createRange} from '../../../src/utils/numbers';
 import {darkenColor} from '../svg/colors';
 import {applyClip, drawGlow, drawRimLit} from '../svg/effects';
-import {drawCircle, drawPath, drawStroke, type Markup} from '../svg/elements';
+import {
+  drawAt,
+  drawCircle,
+  drawPath,
+  drawStroke,
+  type Markup,
+} from '../svg/elements';
 import {createGradient, createRadialGradient} from '../svg/gradients';
-import {drawShadow} from './terrain';
+import {drawGrass} from './plants';
+import {drawRock, drawShadow} from './terrain';
 
-const SANDSTONE = createGradient(['#B650A8', '#7A35A0', '#45217F']);
+const SANDSTONE = createGradient(['#E8749E', '#9C3F9E', '#4E2384']);
 
 function drawSandstone(
   random: Random,
@@ -35,14 +42,31 @@ function drawSandstone(
   ];
 }
 
+/** Boulders and grass that bed a rock formation into the ground. */
+function drawRubble(random: Random): Markup {
+  return [
+    [
+      [-72, 0.6],
+      [66, 0.46],
+      [-18, 0.32],
+    ].map(([x, scale]) =>
+      drawAt(x, 12, scale, drawRock(random, '#7A3FB0', '#F5A0C8')),
+    ),
+    [-106, 22, 98].map(x =>
+      drawAt(x, 14, 0.8, drawGrass(random, '#3F2A9A', '#5EDDD4')),
+    ),
+  ];
+}
+
 export function drawRockArch(random: Random): Markup {
   return [
-    drawShadow(340),
+    [-185, 185].map(x => drawAt(x, 6, 1, drawShadow(170))),
     drawSandstone(
       random,
       'M-270 4L-236-52-228-140-206-168-204-250Q-190-306-140-322L-116-350-20-362 40-346 112-340Q176-318 192-262L190-214 212-180 214-84 236-56 262 4H112L126-58 114-120Q118-196 62-240Q0-272-62-240Q-112-204-108-130L-122-70-100 4Z',
       'M-280 10V-370H-110L-150-290-162-200-186-150-176-70-200 10ZM100 10L90-200 0-240-110-190Q-80-282 10-284Q120-270 146-170L142-110 160-60 150 10Z',
     ),
+    [-180, 190].map(x => drawAt(x, 0, 1, drawRubble(random))),
   ];
 }
 
@@ -59,6 +83,7 @@ export function drawHoodoo(random: Random): Markup {
       'M-82-312Q-80-346-40-362L24-370Q74-356 88-322Q84-300 40-296L-44-294Q-76-296-82-312Z',
       'M-90-380H-30Q-60-320 90-316V-280H-90Z',
     ),
+    drawRubble(random),
   ];
 }
 

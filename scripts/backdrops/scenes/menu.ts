@@ -43,9 +43,9 @@ export const drawMenu: DrawScene = random => ({
     drawStars(random, createBand(0, 580), 480, 0.7),
     drawGlow(800, 610, 760, '#FF9AD0', 0.55, 150),
     drawAt(
-      1370,
-      235,
-      0.8,
+      1330,
+      222,
+      0.74,
       drawRingedPlanet('#FFB877', '#EC5C99', '#FFE3B0'),
       -18,
     ),
@@ -56,7 +56,7 @@ export const drawMenu: DrawScene = random => ({
   land: [
     drawRange(random, createBand(410, 615), '#4A2E9E', '#8A5CD0', '#9044B0'),
     applyHaze('#6A38A8', 0.36, [
-      drawAt(1440, 616, 0.38, drawVolcano(random)),
+      drawAt(1450, 616, 0.34, drawVolcano(random)),
       drawAt(1210, 480, 0.27, drawIsland(random, drawWindmill())),
       drawAt(1125, 520, 0.13, drawIsland(random)),
       drawAt(350, 616, 0.3, drawTower(260, '#A66BEA', 'dome')),

@@ -58,6 +58,9 @@ export const drawMountain: DrawScene = random => ({
       '#FFF6C2',
     ),
     drawGlow(860, 630, 820, '#FF8A3D', 0.6, 70),
+    scatterItems(random, createBand(626, 654), 22, () =>
+      drawAt(0, 0, 0.6, drawRock(random, '#4A2264', '#FFB46B')),
+    ),
     drawHills(
       random,
       GROUND_EDGE,

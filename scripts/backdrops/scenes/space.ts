@@ -10,28 +10,25 @@ import {
   drawSphere,
   drawStars,
 } from '../props/sky';
-import {lightenColor} from '../svg/colors';
-import {applyClip, drawGlow, drawRimLit} from '../svg/effects';
+
+import {applyClip, applyNoise, drawGlow, drawRimLit} from '../svg/effects';
 import {
   drawAt,
   drawCircle,
   drawPath,
-  drawStroke,
   type Markup,
+  type Paint,
 } from '../svg/elements';
-import {createGradient} from '../svg/gradients';
+import {createGradient, createRadialGradient} from '../svg/gradients';
 import {createSmoothPath, type Vertex} from '../svg/paths';
 import {FRAME, type DrawScene} from './scene';
 
-/** A closed outline whose radius varies around 100 by the ratio `roughness`. */
-function createBlobPath(
-  random: Random,
-  vertexCount: number,
-  roughness: number,
-): string {
+/** A lumpy closed outline of radius about 100. */
+function createAsteroidOutline(random: Random): string {
+  const vertexCount = 11;
   const vertices = createRange(vertexCount).map((index): Vertex => {
     const angle = (index / vertexCount) * Math.PI * 2;
-    const radius = 100 * (1 + random.float(-roughness, roughness));
+    const radius = random.float(80, 120);
     return [Math.cos(angle) * radius, Math.sin(angle) * radius * 0.8];
   });
   const [lastX, lastY] = vertices[vertexCount - 1];
@@ -42,46 +39,50 @@ function createBlobPath(
   return `${createSmoothPath([seam, ...vertices, seam])}Z`;
 }
 
-function drawSurface(random: Random, continentColors: string[]): Markup {
-  const centers = [
-    [-58, -42],
-    [-4, -70],
-    [-6, -16],
-    [-62, 22],
-    [46, -34],
-    [26, 48],
-  ];
-  const clouds = createRange(16).map(
-    () =>
-      `M${random.float(-110, 60)} ${random.float(-90, 80)}q14-6 ${random.float(20, 40)}-5m5 0h4`,
-  );
+/** Continents, coloured from the upper left to the lower right, under clouds and a glowing atmosphere. */
+function drawSurface(seed: number, landColors: string[]): Markup {
+  const drawContour = (threshold: number, fill: Paint, opacity: number) =>
+    applyNoise(
+      {seed, frequency: [0.018, 0.024], threshold, contrast: 90},
+      drawCircle(0, 0, 104, fill, opacity),
+    );
   return [
-    centers.map(([x, y], index) => {
-      const outline = createBlobPath(random, 20, 0.36);
-      const color = continentColors[index % continentColors.length];
-      return drawAt(
-        x,
-        y,
-        0.27,
+    drawContour(0.465, '#9BE7FF', 0.35),
+    drawContour(0.5, createGradient(landColors, 'diagonal'), 1),
+    drawContour(0.58, '#FFF6D8', 0.3),
+    drawAt(
+      0,
+      0,
+      1,
+      applyNoise(
+        {seed, frequency: [0.018, 0.07], threshold: 0.6, contrast: 30},
+        drawCircle(0, 0, 104, '#FFFFFF', 0.6),
+      ),
+      -28,
+    ),
+    drawCircle(
+      0,
+      0,
+      100,
+      createGradient(
         [
-          drawStroke(outline, '#BFE6FF', 22, 0.2),
-          drawRimLit(outline, color, lightenColor(color, 0.6), 2, 4),
-          drawAt(
-            0,
-            0,
-            0.55,
-            drawPath(createBlobPath(random, 14, 0.4), lightenColor(color, 0.3)),
-          ),
+          [0.25, '#1B106000'],
+          [0.8, '#1B1060D0'],
         ],
-        -25,
-      );
-    }),
-    drawAt(0, 0, 1, drawStroke(clouds.join(''), '#FFFFFF', 3.2, 0.5), -18),
+        'diagonal',
+      ),
+    ),
+    drawCircle(
+      0,
+      0,
+      100,
+      createRadialGradient([[0.8, '#B8A8FF00'], '#C8E4FFA0']),
+    ),
   ];
 }
 
 function drawAsteroid(random: Random): Markup {
-  const outline = createBlobPath(random, 11, 0.2);
+  const outline = createAsteroidOutline(random);
   return [
     drawRimLit(outline, '#5A449E', '#E0A8F5', 5, 6),
     applyClip(outline, [
@@ -126,7 +127,7 @@ export const drawSpace: DrawScene = random => ({
       220,
       270,
       0.56,
-      drawSphere('#3B9CF8', '#141460', drawSurface(random, ['#5FD08A'])),
+      drawSphere('#3B9CF8', '#141460', drawSurface(4, ['#9BE88A', '#2CA070'])),
     ),
     drawAt(
       470,
@@ -140,13 +141,14 @@ export const drawSpace: DrawScene = random => ({
       850,
       3.5,
       drawSphere(
-        '#7C5CF0',
+        '#5B48DC',
         '#1B1060',
-        drawSurface(random, [
-          '#C765DC',
-          '#2CC7A8',
+        drawSurface(11, [
+          '#E070E8',
+          '#D868E4',
+          '#2CD8B0',
           '#FF8FB0',
-          '#6BC4FA',
+          '#FF9450',
           '#FF9450',
         ]),
       ),

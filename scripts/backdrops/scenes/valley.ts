@@ -58,17 +58,17 @@ export const drawValley: DrawScene = random => ({
     ]),
     drawHills(
       random,
-      createBand(562, 604),
+      createBand(540, 610),
       ['#A552B4', [0.2, '#C46CB8']],
       '#FFC0B8',
     ),
     drawHills(
       random,
-      createBand(592, 622),
+      createBand(574, 616),
       ['#7E3CA6', [0.2, '#9A4EB0']],
       '#F09AC4',
     ),
-    drawAt(820, 630, 0.8, drawJellyPool(random)),
+    drawAt(820, 634, 0.62, drawJellyPool(random)),
     applyHaze('#9A4EB0', 0.3, drawAt(1270, 648, -0.56, drawHoodoo(random))),
     drawHills(
       random,

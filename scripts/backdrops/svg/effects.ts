@@ -63,19 +63,43 @@ export function applyHaze(
   );
 }
 
+interface Noise {
+  seed: number;
+  /** Horizontal and vertical, in cycles per unit. */
+  frequency: [number, number];
+  /** The noise value, 0 to 1, below which nothing shows. */
+  threshold: number;
+  /** About 2 gives wisps, and 50 or more gives hard edges. */
+  contrast: number;
+}
+
 /** Multiplies the opacity of `content` by fractal noise. */
-export function applyNoise(seed: number, content: Markup): Markup {
+export function applyNoise(
+  {seed, frequency, threshold, contrast}: Noise,
+  content: Markup,
+): Markup {
   const filter = createDefinition('filter', BOUNDING_BOX, [
     createElement('feTurbulence', {
       type: 'fractalNoise',
-      baseFrequency: '0.0042 0.0075',
+      baseFrequency: frequency.join(' '),
       numOctaves: 4,
       seed,
     }),
     createElement('feColorMatrix', {
-      values: '0 0 0 0 1 0 0 0 0 1 0 0 0 0 1 2.3 0 0 0 -0.68',
+      values: `0 0 0 0 1 0 0 0 0 1 0 0 0 0 1 ${contrast} 0 0 0 ${-contrast * threshold}`,
     }),
     createElement('feComposite', {in: 'SourceGraphic', operator: 'in'}),
+  ]);
+  return applyDefinition('filter', filter, content);
+}
+
+/** Paints the light colours of `content` white and makes the dark ones transparent. */
+export function applySilhouette(content: Markup): Markup {
+  const filter = createDefinition('filter', {}, [
+    createElement('feColorMatrix', {
+      values: '0 0 0 0 1 0 0 0 0 1 0 0 0 0 1 0.8 1.6 0 0 -0.4',
+    }),
+    createElement('feComposite', {in2: 'SourceAlpha', operator: 'in'}),
   ]);
   return applyDefinition('filter', filter, content);
 }
@@ -98,16 +122,16 @@ export function drawGlow(
   return drawEllipse(x, y, radius, radiusY, falloff, opacity);
 }
 
-/** Fills `d`, leaving a rim of `rimColor` on the side opposite to the offset. */
+/** Fills `d`, leaving an edge of `rim` on the side opposite to the offset. */
 export function drawRimLit(
   d: string,
   fill: Paint,
-  rimColor: string,
+  rim: Paint,
   offsetX = 0,
   offsetY = 4,
 ): Markup {
   return applyClip(d, [
-    drawPath(d, rimColor),
+    drawPath(d, rim),
     drawAt(offsetX, offsetY, 1, drawPath(d, fill)),
   ]);
 }

@@ -4,7 +4,7 @@ import {Ship} from '../../art/ship/Ship';
 import type {MapLayout} from './mapLayout';
 
 /** In art units, over the painted crater. */
-const SHIP_FRAME = {x: 96, y: 318, width: 270};
+const SHIP_FRAME = {x: 290, y: 328, width: 230};
 
 interface CrashSiteProps {
   layout: MapLayout;

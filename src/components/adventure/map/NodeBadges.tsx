@@ -52,9 +52,9 @@ export function NodeBadges({nodeSize, state, starCount}: NodeBadgesProps) {
         {emptyPath !== '' && (
           <Path
             d={emptyPath}
-            fill={COLORS.panel}
+            fill={COLORS.inkMuted}
             stroke={COLORS.disabledBorder}
-            strokeWidth={2}
+            strokeWidth={2.5}
             strokeLinejoin="round"
           />
         )}

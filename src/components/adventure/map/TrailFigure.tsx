@@ -8,7 +8,7 @@ import {Character} from '../../art/cast/Character';
 import type {MapLayout} from './mapLayout';
 import {getTrailY} from './trailGeometry';
 
-/** Lengths are in node sizes. */
+/** Lengths are in art units. */
 export interface PartyMember {
   characterId: CharacterId;
   /** The distance ahead of the party's position. */
@@ -27,12 +27,17 @@ interface TrailFigureProps {
 
 export function TrailFigure({layout, member, partyX, pose}: TrailFigureProps) {
   const {scale, artTop, nodeSize} = layout;
-  const height = Math.round(member.height * nodeSize);
-  const offset = member.offset * nodeSize;
+  const height = Math.round(member.height * scale);
+  const {offset} = member;
   const positionStyle = useAnimatedStyle(() => {
-    const x = partyX.get() * scale + offset;
+    const x = partyX.get() + offset;
+    // Downhill from the node, a figure stops short of the title under it.
+    const titleTop = getTrailY(partyX.get()) * scale + nodeSize / 2;
     return {
-      transform: [{translateX: x}, {translateY: getTrailY(x / scale) * scale}],
+      transform: [
+        {translateX: x * scale},
+        {translateY: Math.min(getTrailY(x) * scale, titleTop)},
+      ],
     };
   });
   // Untranslated, the feet are at the origin of the art.

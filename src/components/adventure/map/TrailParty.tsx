@@ -11,9 +11,9 @@ const CHEER_DURATION_MS = 1500;
 
 // Lumi leads, so the node stands free between the children and their guide.
 const PARTY_MEMBERS: PartyMember[] = [
-  {characterId: 'orestis', offset: -1.2, height: 0.96, restingFacing: 'right'},
-  {characterId: 'danae', offset: -0.78, height: 0.96, restingFacing: 'right'},
-  {characterId: 'lumi', offset: 1, height: 1.2, restingFacing: 'left'},
+  {characterId: 'orestis', offset: -162, height: 132, restingFacing: 'right'},
+  {characterId: 'danae', offset: -102, height: 132, restingFacing: 'right'},
+  {characterId: 'lumi', offset: 128, height: 160, restingFacing: 'left'},
 ];
 
 interface TrailPartyProps {

@@ -1,0 +1,112 @@
+import {
+  advanceJourney,
+  createJourney,
+} from '../../../src/engine/progress/journey';
+import {EMPTY_RECORDS} from '../../../src/storage/defaults';
+import {appendAttempt, endOpenAttempt} from '../../../src/store/profileRecords';
+import type {ProfileRecords, RoundMode} from '../../../src/types/save';
+import type {UnitId} from '../../../src/types/unit';
+import {createRange} from '../../../src/utils/numbers';
+
+const TIMESTAMP = '2027-01-04T09:00:00.000Z';
+
+function addRound(
+  records: ProfileRecords,
+  unitId: UnitId,
+  correctCount = 10,
+  mode: RoundMode = 'unit',
+): ProfileRecords {
+  const id = `attempt-${records.attempts.attempts.length}`;
+  return endOpenAttempt(
+    appendAttempt(records, {id, unitId, mode, startedAt: TIMESTAMP}),
+    {
+      status: 'finished',
+      finishedAt: TIMESTAMP,
+      outcomes: createRange(10).map(index => ({
+        level: 3,
+        result: index < correctCount ? 'firstTry' : 'wrong',
+      })),
+    },
+  );
+}
+
+function completeUnits(count: number): ProfileRecords {
+  return createRange(count, 1).reduce(
+    (records, unitId) => addRound(records, unitId as UnitId),
+    EMPTY_RECORDS,
+  );
+}
+
+function openUnit(records: ProfileRecords, unitId: UnitId): ProfileRecords {
+  const units = records.progress.units.map(unit =>
+    unit.unitId === unitId ? {...unit, state: 'available' as const} : unit,
+  );
+  return {...records, progress: {...records.progress, units}};
+}
+
+describe('createJourney', () => {
+  test.each([
+    [0, 1],
+    [7, 8],
+    [22, 23],
+    [23, 'finale'],
+  ])('with %i units completed, starts at stop %s', (completedCount, stopId) => {
+    expect(createJourney(completeUnits(completedCount))).toMatchObject({
+      currentStopId: stopId,
+      centeredStopId: stopId,
+      departureUnitId: null,
+    });
+  });
+
+  test('does not jump to a unit that an adult has opened', () => {
+    expect(createJourney(openUnit(completeUnits(2), 15)).currentStopId).toBe(3);
+  });
+
+  test('continues from an opened unit once the child has played it', () => {
+    const records = addRound(openUnit(completeUnits(2), 15), 15);
+    expect(createJourney(records).currentStopId).toBe(16);
+  });
+
+  test('returns to the first available unit when none is ahead', () => {
+    const records = addRound(openUnit(completeUnits(2), 23), 23);
+    expect(createJourney(records).currentStopId).toBe(3);
+  });
+});
+
+describe('advanceJourney', () => {
+  const records = completeUnits(9);
+  const journey = createJourney(records);
+
+  test('keeps the same journey when nothing was played', () => {
+    expect(advanceJourney(journey, records)).toBe(journey);
+  });
+
+  test('walks to the unit that a round has opened', () => {
+    expect(advanceJourney(journey, addRound(records, 10))).toMatchObject({
+      departureUnitId: 10,
+      currentStopId: 11,
+      centeredStopId: 11,
+    });
+  });
+
+  test('stays at the unit after a round under five correct', () => {
+    expect(advanceJourney(journey, addRound(records, 10, 4))).toMatchObject({
+      departureUnitId: null,
+      currentStopId: 10,
+      centeredStopId: 10,
+    });
+  });
+
+  test('centres on a replayed unit and leaves the friends at the current one', () => {
+    expect(advanceJourney(journey, addRound(records, 2))).toMatchObject({
+      departureUnitId: null,
+      currentStopId: 10,
+      centeredStopId: 2,
+    });
+  });
+
+  test('does not centre on the unit of a review', () => {
+    const reviewed = addRound(records, 2, 10, 'review');
+    expect(advanceJourney(journey, reviewed).centeredStopId).toBe(10);
+  });
+});
