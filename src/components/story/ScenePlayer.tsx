@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -9,7 +9,7 @@ import {SCENES} from '../../config/scenes/scenes';
 import {useMessages} from '../../hooks/useMessages';
 import {useMetrics} from '../../hooks/useMetrics';
 import {useSafePadding} from '../../hooks/useSafePadding';
-import {useSpokenLine} from '../../hooks/useSpokenLine';
+import {useScenePlayback} from '../../hooks/useScenePlayback';
 import {useStageViewport} from '../../hooks/useStageViewport';
 import {useTapGuard} from '../../hooks/useTapGuard';
 import type {SceneId} from '../../types/story';
@@ -44,29 +44,8 @@ export function ScenePlayer({
   const viewport = useStageViewport(footerHeight);
 
   const cues = useMemo(() => listCues(SCENES[sceneId]), [sceneId]);
-  const [cueIndex, setCueIndex] = useState(0);
-  // The player stays on screen while the navigator fades to the next one.
-  const [hasEnded, setHasEnded] = useState(false);
-  const cue = cues[cueIndex];
-  const {isSpeaking, isSubtitleVisible} = useSpokenLine(
-    hasEnded ? null : cue.line.key,
-    {onEnd: advanceLine},
-  );
-
-  function endScene() {
-    if (!hasEnded) {
-      setHasEnded(true);
-      onEnd();
-    }
-  }
-
-  function advanceLine() {
-    if (cueIndex < cues.length - 1) {
-      setCueIndex(cueIndex + 1);
-    } else {
-      endScene();
-    }
-  }
+  const {cue, isSpeaking, isSubtitleVisible, advanceLine, endScene} =
+    useScenePlayback(cues, onEnd);
 
   function handleStagePress({nativeEvent}: GestureResponderEvent) {
     blockTaps?.({x: nativeEvent.pageX, y: nativeEvent.pageY});
