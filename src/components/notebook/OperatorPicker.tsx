@@ -6,6 +6,7 @@ import {useAudio} from '../../hooks/useAudio';
 import {useMessages} from '../../hooks/useMessages';
 import {getOperatorSign} from '../../utils/calculation';
 import {SpringButton} from '../common/SpringButton';
+import {getToneStyle} from '../common/toneStyle';
 import {Typography} from '../common/Typography';
 
 const TILES = [
@@ -60,7 +61,9 @@ export const OperatorPicker = memo(function OperatorTiles({
             style={[
               styles.tile,
               shapeStyle,
-              {backgroundColor: isSelected ? shade : tint, borderColor: shade},
+              isSelected
+                ? getToneStyle('primary')
+                : {backgroundColor: tint, borderColor: shade},
             ]}>
             <Typography
               size={tileSize * 0.5}

@@ -5,8 +5,7 @@ import type {Field} from '../../types/writtenMethod';
 import {createWrongMarking} from '../diagnosis';
 import {createWrittenMethod} from './createWrittenMethod';
 import {findCursor} from './cursor';
-import {diagnoseField} from './mistakes/diagnoseField';
-import {diagnoseAnswer} from './mistakes/predictMistakes';
+import {diagnoseWorking} from './mistakes/diagnoseWorking';
 import {isFieldStarted, listWrongCells, readFinalAnswer} from './readWorking';
 
 /** The highlight of a wrong cell names its digit, so that it ends when the digit is replaced. */
@@ -46,11 +45,7 @@ export function markDraft(
     return unfinished;
   }
 
-  const answerMatches = diagnoseAnswer(question, answer);
-  const matches =
-    answerMatches.length > 0
-      ? answerMatches
-      : diagnoseField(firstWrong, digits);
+  const matches = diagnoseWorking(question, answer, firstWrong, digits);
   const hasWrongDigit = wrongCells.some(({id}) => id in digits);
   if (matches.length === 0 && (isRowMissing || !hasWrongDigit)) {
     return unfinished;

@@ -5,7 +5,7 @@ export interface WorkingRow {
   keys: string;
 }
 
-export function reverseDigits(value: number | bigint): string {
+function reverseDigits(value: number): string {
   return [...String(value)].reverse().join('');
 }
 

@@ -90,14 +90,18 @@ export function createCarryRow(row: CarryRowSpec): {
       rowIndex: row.carryRowIndex,
       exponent: -decimalCount,
     },
-    traces.length,
+    row.cellCount,
   );
-  const cells = createCells(row, row.cellCount).map((cell, index) => ({
-    ...cell,
-    isRequired: index < requiredCount,
-    operandIds: row.listOperandIds(index),
-    carryCell: index > 0 ? carryCells[index] : undefined,
-  }));
+  const cells = createCells(row, row.cellCount).map((cell, index) => {
+    const operandIds = row.listOperandIds(index);
+    const hasCarryCell = index > 0 && operandIds.length > 0;
+    return {
+      ...cell,
+      isRequired: index < requiredCount,
+      operandIds,
+      carryCell: hasCarryCell ? carryCells[index] : undefined,
+    };
+  });
   return {
     field: {name, cells, task, stageIndex: 0},
     steps: traces.map((trace, index) => ({

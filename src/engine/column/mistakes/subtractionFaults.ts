@@ -35,7 +35,12 @@ const clampAtZero: ColumnRule = ({digits: [top, bottom]}) =>
 const repayToTop: ColumnRule = ({digits: [top, bottom], carryIn}) =>
   subtractDigits(top + carryIn, bottom);
 
-const forwardBorrow: ColumnRule = input => {
+/** Passes each borrow over the zeros to the next digit, which lends until it is 0. */
+const skipZeros: ColumnRule = input => {
+  const [top, bottom] = input.digits;
+  if (top > 0) {
+    return subtractDigits(top, bottom + Math.min(top, input.carryIn));
+  }
   const {digit, carryOut} = ignoreBorrow(input);
   return {digit, carryOut: carryOut + input.carryIn};
 };
@@ -65,7 +70,7 @@ function listRepaymentRules(minuend: number, subtrahend: number): FaultyRule[] {
   const isBottomBlank: Predicate = ({exponent}) => exponent >= subtrahendLength;
   const rules: FaultyRule[] = [
     ['sub-borrow-from-zero', applyWhere(isLendingZero, subtractFromNine)],
-    ['sub-borrow-across-zero', applyWhere(isLendingZero, forwardBorrow)],
+    ['sub-borrow-across-zero', skipZeros],
     ['sub-stops-at-zero', applyWhere(isLendingZero, ignoreBorrow)],
     ['sub-nine-plus-one', applyWhere(isNinePlusOne, copyTop)],
     ['sub-not-repaid-at-blank', applyWhere(isBottomBlank, ignoreBorrow)],

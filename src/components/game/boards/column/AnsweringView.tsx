@@ -1,28 +1,29 @@
 import {memo, useCallback, useLayoutEffect, useRef} from 'react';
-import {COLORS, MIN_TARGET_SIZE} from '../../../../config/tokens';
-import {selectCell} from '../../../../engine/column/editDraft';
+import {MIN_TARGET_SIZE} from '../../../../config/tokens';
 import {
   findCursor,
   isOnSpareCell,
   moveToNextField,
 } from '../../../../engine/column/cursor';
+import {selectCell} from '../../../../engine/column/editDraft';
 import {useMessages} from '../../../../hooks/useMessages';
+import {useMetrics} from '../../../../hooks/useMetrics';
 import type {BoardProps} from '../../../../types/board';
 import type {ColumnDraft, ColumnQuestion} from '../../../../types/games/column';
 import type {WrittenMethod} from '../../../../types/writtenMethod';
 import {ActionButton} from '../../../common/ActionButton';
-import {Icon} from '../../../common/Icon';
-import {Typography} from '../../../common/Typography';
-import {BoardColumns, PANEL_GAP, splitBoardWidth} from './BoardColumns';
+import {BoardLayout} from './BoardLayout';
 import {describeCursor} from './describeCursor';
 import {createAnsweringState, createSolvedState} from './gridState';
-import {SideCard} from './SideCard';
+import {PANEL_GAP, planBoard} from './planBoard';
+import {SolvedCard} from './SolvedCard';
 import {StepGuide} from './StepGuide';
 import {WorkingGrid} from './WorkingGrid';
 
-const PANEL_SHARE = 0.31;
+const MIN_ROW_HEIGHT = 28;
+const GUIDE_SHARES = {beside: 0.31, below: 0.19};
 
-const NextRowButton = memo(ActionButton);
+const MemoizedButton = memo(ActionButton);
 
 interface AnsweringViewProps extends BoardProps<ColumnQuestion, ColumnDraft> {
   method: WrittenMethod;
@@ -38,6 +39,7 @@ export function AnsweringView({
   onChangeDraft,
 }: AnsweringViewProps) {
   const {translate} = useMessages();
+  const {isPhone} = useMetrics();
   // The handlers read the draft through a ref, so that a key press does not change their identity.
   const draftRef = useRef(draft);
   useLayoutEffect(() => {
@@ -53,73 +55,60 @@ export function AnsweringView({
     [method, onChangeDraft],
   );
 
-  const {panelWidth, gridWidth} = splitBoardWidth(width, PANEL_SHARE);
+  const {isStacked, gridSize, panelSize} = planBoard(
+    method,
+    {width, height},
+    GUIDE_SHARES,
+  );
   const isSolved = marking?.verdict === 'right';
+  const highlights = marking?.verdict === 'wrong' ? marking.highlights : [];
   const state = isSolved
     ? createSolvedState(method, draft.digits)
-    : createAnsweringState(
-        method,
-        draft,
-        marking?.verdict === 'wrong' ? marking.highlights : [],
-      );
-  const grid = (
-    <WorkingGrid
-      method={method}
-      state={state}
-      width={gridWidth}
-      height={height}
-      onSelectCell={isLocked ? undefined : handleSelectCell}
-    />
-  );
-  if (isSolved) {
-    return (
-      <BoardColumns width={width} grid={grid}>
-        <SideCard tone="right" width={panelWidth}>
-          <Icon
-            name="check"
-            size={panelWidth * 0.5}
-            color={COLORS.greenDark}
-            strokeWidth={3.2}
-          />
-          <Typography size={panelWidth * 0.16} color={COLORS.greenDark}>
-            {translate('column.guide.solved')}
-          </Typography>
-        </SideCard>
-      </BoardColumns>
-    );
-  }
-
+    : createAnsweringState(method, draft, highlights);
   const cursor = findCursor(method, draft.cursorId);
-  const visibleDigits = {
-    ...Object.fromEntries(
-      method.printedCells.map(({id, digit}) => [id, digit]),
-    ),
-    ...draft.digits,
-  };
-  const hasSeveralRows = method.fields.length > 1;
+  const hasNextRowButton = !isSolved && method.fields.length > 1;
   const isRowEnding =
     cursor.nextField !== undefined && isOnSpareCell(cursor, draft.digits);
+
   return (
-    <BoardColumns width={width} grid={grid}>
-      <StepGuide
-        {...describeCursor(cursor, visibleDigits, translate)}
-        width={panelWidth}
-        maxHeight={
-          hasSeveralRows ? height - MIN_TARGET_SIZE - PANEL_GAP : height
-        }
-      />
-      {hasSeveralRows && (
-        <NextRowButton
-          isSmall={panelWidth < 200}
+    <BoardLayout
+      width={width}
+      height={height}
+      isStacked={isStacked}
+      grid={
+        <WorkingGrid
+          method={method}
+          state={state}
+          {...gridSize}
+          minRowHeight={MIN_ROW_HEIGHT}
+          onSelectCell={isLocked ? undefined : handleSelectCell}
+        />
+      }>
+      {isSolved ? (
+        <SolvedCard {...panelSize} isHorizontal={isStacked} />
+      ) : (
+        <StepGuide
+          {...describeCursor(method, draft, translate)}
+          width={panelSize.width}
+          height={
+            panelSize.height -
+            (hasNextRowButton ? MIN_TARGET_SIZE + 2 * PANEL_GAP : 0)
+          }
+          isHorizontal={isStacked}
+        />
+      )}
+      {hasNextRowButton && (
+        <MemoizedButton
+          isSmall={isPhone}
           isRepeatable
           testID="next-row"
-          icon={panelWidth < 130 ? undefined : 'down'}
+          icon={isPhone ? undefined : 'down'}
           tone={isRowEnding ? 'gold' : 'paper'}
           label={translate('column.nextRow')}
           disabled={isLocked || !cursor.nextField}
           onPress={handleNextRow}
         />
       )}
-    </BoardColumns>
+    </BoardLayout>
   );
 }

@@ -25,7 +25,7 @@ interface AreaGridProps {
   /** The cells that the current step reads. The parts that they multiply are lit. */
   sourceIds: string[];
   width: number;
-  maxHeight: number;
+  height: number;
 }
 
 /** The product as a rectangle cut by place value (ελληνικός πολλαπλασιασμός). */
@@ -34,18 +34,18 @@ export function AreaGrid({
   right,
   sourceIds,
   width,
-  maxHeight,
+  height,
 }: AreaGridProps) {
   const {language, translate} = useMessages();
   const columns = listParts(left, 'top');
   // Units first, as the partial products are written.
   const rows = listParts(right, 'bottom').reverse();
   const cellWidth = width / (columns.length + HEADER_WIDTH_RATIO);
-  const height = Math.min(cellWidth, maxHeight / (rows.length + 2));
+  const cellHeight = Math.min(cellWidth, height / (rows.length + 1.3));
   const fontSize = Math.min(
-    height * 0.45,
+    cellHeight * 0.45,
     (cellWidth * 1.4) /
-      Math.max(4, formatInteger(left * right, language).length),
+      Math.max(3, formatInteger(left * right, language).length),
   );
   const headerStyle = {width: cellWidth * HEADER_WIDTH_RATIO};
 
@@ -60,7 +60,7 @@ export function AreaGrid({
   return (
     <View testID="area-grid" style={{width}}>
       <Typography
-        size={width * 0.075}
+        size={Math.min(width, height) * 0.06}
         align="center"
         color={COLORS.inkMuted}
         style={{marginBottom: fontSize / 2}}>
@@ -95,7 +95,7 @@ export function AreaGrid({
                 style={[
                   styles.part,
                   {
-                    height,
+                    height: cellHeight,
                     backgroundColor: isLit ? COLORS.blue : ROW_FILLS[rowIndex],
                   },
                 ]}>

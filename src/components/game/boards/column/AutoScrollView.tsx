@@ -1,6 +1,9 @@
 import {useEffect, useRef, type ComponentRef, type ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useIsMotionEnabled} from '../../../../hooks/useIsMotionEnabled';
+
+/** Room for the scroll bar and a cell's badge, outside the width of the content. */
+const GUTTER_WIDTH = 6;
 
 interface AutoScrollViewProps {
   height: number;
@@ -21,12 +24,13 @@ export function AutoScrollView({
   }, [offsetY, isMotionEnabled]);
 
   return (
-    <View style={{height}}>
+    <View style={[styles.viewport, {height}]}>
       <ScrollView
         ref={scrollRef}
         tabIndex={0}
         nestedScrollEnabled
         persistentScrollbar
+        contentContainerStyle={styles.content}
         onContentSizeChange={() =>
           scrollRef.current?.scrollTo({y: offsetY, animated: false})
         }>
@@ -35,3 +39,8 @@ export function AutoScrollView({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  viewport: {marginRight: -GUTTER_WIDTH},
+  content: {paddingRight: GUTTER_WIDTH},
+});

@@ -12,7 +12,7 @@ interface CellBadgeProps {
 /** A tick or a light bulb on a cell's corner, so that colour is not the only signal. */
 export function CellBadge({isRight, rowHeight}: CellBadgeProps) {
   const size = Math.max(MIN_BADGE_SIZE, rowHeight * 0.3);
-  const offset = -rowHeight * 0.08;
+  const offset = -size * 0.45;
   const badgeStyle = {
     top: offset,
     right: offset,

@@ -20,7 +20,7 @@ const APPEARANCE_BY_TONE: Record<
   faint: {ink: COLORS.inkMuted},
   worked: {ink: COLORS.primaryDark},
   source: {ink: COLORS.blueDark, fill: COLORS.blueTint},
-  hint: {ink: COLORS.ink, fill: COLORS.goldTint},
+  hint: {ink: COLORS.ink, fill: COLORS.goldTint, border: COLORS.goldLight},
   empty: {ink: COLORS.ink, fill: COLORS.white, border: COLORS.disabledBorder},
   written: {
     ink: COLORS.primaryDark,
@@ -38,22 +38,16 @@ const APPEARANCE_BY_TONE: Record<
 
 function getBoxStyle(geometry: GridGeometry, cell: GridCell) {
   const {rowHeight} = geometry;
-  const borderWidth = clampNumber(Math.round(rowHeight / 20), 1, BORDER_WIDTH);
-  if (cell.name !== 'carry') {
-    return {
-      ...getFrame(geometry, cell, rowHeight * 0.06),
-      borderRadius: rowHeight * 0.18,
-      borderWidth,
-    };
-  }
-  const {left, top, width, height} = getFrame(geometry, cell, rowHeight * 0.02);
+  const borderWidth = clampNumber(Math.round(rowHeight / 17), 1, BORDER_WIDTH);
+  const isCarry = cell.name === 'carry';
+  const frame = getFrame(geometry, cell, rowHeight * (isCarry ? 0.02 : 0.06));
+  const width = Math.min(frame.width, frame.height);
   return {
-    left: left + (width - height) / 2,
-    top,
-    width: height,
-    height,
-    borderRadius: height / 2,
-    borderWidth: Math.ceil(borderWidth / 2),
+    ...frame,
+    left: frame.left + (frame.width - width) / 2,
+    width,
+    borderRadius: isCarry ? width / 2 : rowHeight * 0.18,
+    borderWidth: isCarry ? Math.ceil(borderWidth / 2) : borderWidth,
   };
 }
 
@@ -101,7 +95,7 @@ export const DigitCell = memo(function GridDigitCell({
     <>
       {digit !== undefined && (
         <Typography
-          size={box.height * 0.8}
+          size={Math.min(box.height * 0.8, box.width * 1.2)}
           color={ink}
           isBold={tone !== 'faint'}
           style={styles.digit}>

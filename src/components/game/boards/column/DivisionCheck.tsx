@@ -1,18 +1,20 @@
 import {COLORS} from '../../../../config/tokens';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {Calculation} from '../../../../types/games/column';
+import type {Size} from '../../../../types/geometry';
 import {calculateAnswer} from '../../../../utils/calculation';
 import {Typography} from '../../../common/Typography';
-import {SideCard} from './SideCard';
+import {PanelCard} from './PanelCard';
 
-export const CHECK_ASPECT_RATIO = 2.1;
-
-interface DivisionCheckProps {
+interface DivisionCheckProps extends Size {
   calculation: Calculation;
-  width: number;
 }
 
-export function DivisionCheck({calculation, width}: DivisionCheckProps) {
+export function DivisionCheck({
+  calculation,
+  width,
+  height,
+}: DivisionCheckProps) {
   const {translate} = useMessages();
   const {left, right} = calculation;
   const equation = translate('column.check.equation', {
@@ -20,20 +22,22 @@ export function DivisionCheck({calculation, width}: DivisionCheckProps) {
     right,
     ...calculateAnswer(calculation),
   });
+  const textSize = Math.min(width / 10, height / 4);
   return (
-    <SideCard
+    <PanelCard
       testID="division-check"
       tone="right"
       width={width}
-      style={{height: width / CHECK_ASPECT_RATIO}}>
-      <Typography size={width * 0.1} color={COLORS.greenDark}>
+      textSize={textSize}
+      style={{height}}>
+      <Typography size={textSize} color={COLORS.greenDark}>
         {translate('column.check.formula')}
       </Typography>
       <Typography
-        size={width * Math.min(0.1, 1.6 / equation.length)}
+        size={Math.min(textSize, (width * 1.6) / equation.length)}
         align="center">
         {equation}
       </Typography>
-    </SideCard>
+    </PanelCard>
   );
 }

@@ -3,7 +3,7 @@ import {COLORS, RADII} from '../../../../config/tokens';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {NumberName} from '../../../../types/writtenMethod';
 import {Typography} from '../../../common/Typography';
-import {SideCard} from './SideCard';
+import {PanelCard} from './PanelCard';
 
 const CYCLE_NAMES = [
   'quotient',
@@ -16,19 +16,15 @@ interface DivisionStepsProps {
   /** The number that the current step writes. */
   activeName: NumberName | undefined;
   width: number;
-  maxHeight: number;
+  height: number;
 }
 
 /** The four actions that long division repeats. */
-export function DivisionSteps({
-  activeName,
-  width,
-  maxHeight,
-}: DivisionStepsProps) {
+export function DivisionSteps({activeName, width, height}: DivisionStepsProps) {
   const {translate} = useMessages();
-  const fontSize = Math.min(width * 0.09, maxHeight * 0.1);
+  const fontSize = Math.min(width / 12, height / 9.5);
   return (
-    <SideCard tone="lilac" width={width}>
+    <PanelCard tone="lilac" width={width} textSize={fontSize}>
       {CYCLE_NAMES.map((name, index) => (
         <View
           key={name}
@@ -44,7 +40,7 @@ export function DivisionSteps({
           </Typography>
         </View>
       ))}
-    </SideCard>
+    </PanelCard>
   );
 }
 

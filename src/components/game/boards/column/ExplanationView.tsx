@@ -1,18 +1,46 @@
 import {findCursor} from '../../../../engine/column/cursor';
 import {isFieldStarted} from '../../../../engine/column/readWorking';
 import type {BoardProps} from '../../../../types/board';
-import type {ColumnDraft, ColumnQuestion} from '../../../../types/games/column';
+import type {
+  CellDigits,
+  ColumnDraft,
+  ColumnQuestion,
+} from '../../../../types/games/column';
 import type {WrittenMethod} from '../../../../types/writtenMethod';
 import {AreaGrid} from './AreaGrid';
-import {BoardColumns, PANEL_GAP, splitBoardWidth} from './BoardColumns';
-import {CHECK_ASPECT_RATIO, DivisionCheck} from './DivisionCheck';
+import {BoardLayout} from './BoardLayout';
+import {DivisionCheck} from './DivisionCheck';
 import {DivisionSteps} from './DivisionSteps';
 import {createStepState} from './gridState';
 import {OwnWorking} from './OwnWorking';
+import {PANEL_GAP, planBoard} from './planBoard';
 import {WorkingGrid} from './WorkingGrid';
 
-const PANEL_SHARE = 0.38;
+const SHARES_BY_PANEL = {
+  ownWorking: {beside: 0.38, below: 0.34},
+  divisionSteps: {beside: 0.38},
+  areaGrid: {beside: 0.5},
+};
+
+const MIN_ROW_HEIGHT = 20;
+const CHECK_HEIGHT_SHARE = 0.24;
 const MAX_AREA_GRID_FACTOR = 999;
+
+function selectPanel(
+  {operator, left, right}: ColumnQuestion,
+  method: WrittenMethod,
+  digits: CellDigits,
+) {
+  if (method.fields.some(field => isFieldStarted(field, digits))) {
+    return 'ownWorking';
+  }
+  if (operator === 'divide') {
+    return 'divisionSteps';
+  }
+  const hasAreaGrid =
+    operator === 'multiply' && left * right > 0 && left <= MAX_AREA_GRID_FACTOR;
+  return hasAreaGrid ? 'areaGrid' : null;
+}
 
 interface ExplanationViewProps extends BoardProps<ColumnQuestion, ColumnDraft> {
   method: WrittenMethod;
@@ -22,67 +50,78 @@ interface ExplanationViewProps extends BoardProps<ColumnQuestion, ColumnDraft> {
 export function ExplanationView({
   question,
   method,
-  draft,
+  draft: {digits},
   stepIndex,
   width,
   height,
 }: ExplanationViewProps) {
-  const {operator, left, right} = question;
-  const {cellId, sourceIds} = method.steps[stepIndex];
-  const {panelWidth, gridWidth} = splitBoardWidth(width, PANEL_SHARE);
-  const hasCheck =
-    operator === 'divide' && stepIndex === method.steps.length - 1;
-  const panelSize = {
-    width: panelWidth,
-    maxHeight: hasCheck
-      ? height - panelWidth / CHECK_ASPECT_RATIO - PANEL_GAP
-      : height,
-  };
-
-  function renderPanel() {
-    if (method.fields.some(field => isFieldStarted(field, draft.digits))) {
-      return (
-        <OwnWorking method={method} digits={draft.digits} {...panelSize} />
-      );
-    }
-    if (operator === 'divide') {
-      const activeName = cellId
-        ? findCursor(method, cellId).field.name
-        : undefined;
-      return <DivisionSteps activeName={activeName} {...panelSize} />;
-    }
-    if (
-      operator === 'multiply' &&
-      left * right > 0 &&
-      left <= MAX_AREA_GRID_FACTOR
-    ) {
-      return (
-        <AreaGrid
-          left={left}
-          right={right}
-          sourceIds={sourceIds}
-          {...panelSize}
-        />
-      );
-    }
-    return null;
+  const state = createStepState(method, stepIndex);
+  const panel = selectPanel(question, method, digits);
+  if (!panel) {
+    return (
+      <WorkingGrid
+        method={method}
+        state={state}
+        width={width}
+        height={height}
+        minRowHeight={MIN_ROW_HEIGHT}
+      />
+    );
   }
 
-  const panel = renderPanel();
-  const grid = (
-    <WorkingGrid
-      method={method}
-      state={createStepState(method, stepIndex)}
-      width={panel ? gridWidth : width}
-      height={height}
-    />
+  const {cellId, sourceIds} = method.steps[stepIndex];
+  const {isStacked, gridSize, panelSize} = planBoard(
+    method,
+    {width, height},
+    SHARES_BY_PANEL[panel],
   );
-  return panel ? (
-    <BoardColumns width={width} grid={grid}>
-      {panel}
-      {hasCheck && <DivisionCheck calculation={question} width={panelWidth} />}
-    </BoardColumns>
-  ) : (
-    <BoardColumns width={width} grid={grid} />
+  const hasCheck =
+    question.operator === 'divide' && stepIndex === method.steps.length - 1;
+  const checkSize = {
+    width: panelSize.width,
+    height: height * CHECK_HEIGHT_SHARE,
+  };
+  const size = hasCheck
+    ? {...panelSize, height: height - checkSize.height - PANEL_GAP}
+    : panelSize;
+  return (
+    <BoardLayout
+      width={width}
+      height={height}
+      isStacked={isStacked}
+      grid={
+        <WorkingGrid
+          method={method}
+          state={state}
+          {...gridSize}
+          minRowHeight={MIN_ROW_HEIGHT}
+        />
+      }>
+      {panel === 'ownWorking' && (
+        <OwnWorking
+          method={method}
+          digits={digits}
+          isHorizontal={isStacked}
+          {...size}
+        />
+      )}
+      {panel === 'divisionSteps' && (
+        <DivisionSteps
+          activeName={
+            cellId ? findCursor(method, cellId).field.name : undefined
+          }
+          {...size}
+        />
+      )}
+      {panel === 'areaGrid' && (
+        <AreaGrid
+          left={question.left}
+          right={question.right}
+          sourceIds={sourceIds}
+          {...size}
+        />
+      )}
+      {hasCheck && <DivisionCheck calculation={question} {...checkSize} />}
+    </BoardLayout>
   );
 }

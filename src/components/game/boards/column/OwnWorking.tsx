@@ -1,43 +1,59 @@
-import {COLORS} from '../../../../config/tokens';
+import {BORDER_WIDTH, COLORS} from '../../../../config/tokens';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {CellDigits} from '../../../../types/games/column';
+import type {Size} from '../../../../types/geometry';
 import type {WrittenMethod} from '../../../../types/writtenMethod';
+import {clampNumber} from '../../../../utils/numbers';
 import {Typography} from '../../../common/Typography';
 import {createReviewState} from './gridState';
-import {SideCard} from './SideCard';
+import {PanelCard} from './PanelCard';
 import {WorkingGrid} from './WorkingGrid';
 
-const MIN_ROW_HEIGHT = 18;
+const MIN_ROW_HEIGHT = 14;
 
-/** The title, padding and border of the card, as a fraction of its width. */
-const CHROME_HEIGHT_RATIO = 0.29;
+/** The height of the title with the card's padding, in multiples of the text size. */
+const TITLE_HEIGHT_EMS = 2.6;
 
-interface OwnWorkingProps {
+interface OwnWorkingProps extends Size {
   method: WrittenMethod;
   digits: CellDigits;
-  width: number;
-  maxHeight: number;
+  isHorizontal: boolean;
 }
 
 export function OwnWorking({
   method,
   digits,
   width,
-  maxHeight,
+  height,
+  isHorizontal,
 }: OwnWorkingProps) {
   const {translate} = useMessages();
+  const textSize = clampNumber(
+    isHorizontal ? width / 28 : Math.min(width / 12, height / 16),
+    11,
+    24,
+  );
+  const innerHeight = height - 2 * BORDER_WIDTH;
+  const gridSize = isHorizontal
+    ? {width: width * 0.6, height: innerHeight - BORDER_WIDTH}
+    : {width: width * 0.88, height: innerHeight - textSize * TITLE_HEIGHT_EMS};
   return (
-    <SideCard testID="own-working" tone="lilac" width={width}>
-      <Typography size={width * 0.085} color={COLORS.primaryDark}>
+    <PanelCard
+      testID="own-working"
+      tone="lilac"
+      width={width}
+      textSize={textSize}
+      isHorizontal={isHorizontal}
+      style={isHorizontal && {height}}>
+      <Typography size={textSize} color={COLORS.primaryDark}>
         {translate('column.ownWorking')}
       </Typography>
       <WorkingGrid
         method={method}
         state={createReviewState(method, digits)}
-        width={width * 0.9}
-        height={maxHeight - width * CHROME_HEIGHT_RATIO}
+        {...gridSize}
         minRowHeight={MIN_ROW_HEIGHT}
       />
-    </SideCard>
+    </PanelCard>
   );
 }

@@ -1,16 +1,22 @@
 import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {COLORS} from '../../../../config/tokens';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
+import type {Size} from '../../../../types/geometry';
 import {Typography} from '../../../common/Typography';
-import {SideCard} from './SideCard';
+import {PanelCard} from './PanelCard';
 
-interface StepGuideProps {
+const MIN_TEXT_SIZE = 11;
+
+/** The height of the vertical card with all its lines, in multiples of the text size. */
+const FULL_HEIGHT_EMS = 12;
+
+interface StepGuideProps extends Size {
   location: string;
   action: string;
   task: string;
   note: string;
-  width: number;
-  maxHeight: number;
+  isHorizontal: boolean;
 }
 
 /** Tells the child what the cell under the cursor asks for. */
@@ -20,42 +26,58 @@ export const StepGuide = memo(function CursorGuide({
   task,
   note,
   width,
-  maxHeight,
+  height,
+  isHorizontal,
 }: StepGuideProps) {
   useAnnouncement([location, action, task, note].filter(Boolean).join('. '));
-  const isCompact = maxHeight < width * 1.15;
-  const textSize = width * 0.1;
+  const textSize = Math.max(
+    MIN_TEXT_SIZE,
+    isHorizontal
+      ? Math.min(width / 31, height / 3.6)
+      : Math.min(width / 10, height / FULL_HEIGHT_EMS),
+  );
+  const fullHeight = Math.floor(textSize * FULL_HEIGHT_EMS);
+  const hasTitle = isHorizontal || height >= fullHeight || note === '';
   return (
-    <SideCard
+    <PanelCard
       testID="step-guide"
       aria-live="polite"
       tone="lilac"
       width={width}
-      style={{minHeight: Math.min(maxHeight, width * 1.15)}}>
-      {!isCompact && (
-        <Typography size={textSize} align="center" color={COLORS.tealDark}>
-          {location}
-        </Typography>
+      textSize={textSize}
+      isHorizontal={isHorizontal}
+      style={{height: Math.min(height, fullHeight)}}>
+      {hasTitle && (
+        <View>
+          <Typography size={textSize} align="center" color={COLORS.tealDark}>
+            {location}
+          </Typography>
+          <Typography size={textSize} align="center" color={COLORS.primaryDark}>
+            {action}
+          </Typography>
+        </View>
       )}
-      <Typography
-        size={textSize * 1.05}
-        align="center"
-        color={COLORS.primaryDark}>
-        {action}
-      </Typography>
       {task !== '' && (
         <Typography
-          size={width * Math.min(0.22, 1.45 / task.length)}
+          size={textSize * Math.min(2.1, 14.5 / task.length)}
           align="center"
           color={COLORS.blueDark}>
           {task}
         </Typography>
       )}
       {note !== '' && (
-        <Typography size={textSize} align="center" isBold={false}>
+        <Typography
+          size={textSize}
+          align="center"
+          isBold={false}
+          style={isHorizontal && styles.shrinkable}>
           {note}
         </Typography>
       )}
-    </SideCard>
+    </PanelCard>
   );
+});
+
+const styles = StyleSheet.create({
+  shrinkable: {flexShrink: 1},
 });

@@ -13,10 +13,10 @@ import {getPlaceValueKey} from './placeValues';
 const PLACEMENTS = {
   heading: {x: 0.5, y: 0.5, size: 0.36, color: COLORS.tealDark},
   sign: {x: 0.5, y: 0.5, size: 0.66, color: COLORS.ink},
-  separator: {x: 1, y: 0.54, size: 0.7, color: COLORS.ink},
+  separator: {x: 1, y: 0.58, size: 0.56, color: COLORS.ink},
   regrouped: {x: 0.5, y: 0.56, size: 0.42, color: COLORS.pinkDark},
-  borrowedTen: {x: 0.19, y: 0.36, size: 0.42, color: COLORS.pinkDark},
-  plusOne: {x: 0.93, y: 0.36, size: 0.32, color: COLORS.pinkDark},
+  borrowedTen: {x: 0.22, y: 0.33, size: 0.4, color: COLORS.pinkDark},
+  plusOne: {x: 0.86, y: 0.24, size: 0.3, color: COLORS.pinkDark},
   strike: {x: 0.5, y: 0.5, size: 0.8, color: COLORS.pinkDark},
   tonos: {x: 0.87, y: 0.17, size: 0.24, color: COLORS.pinkDark},
 };

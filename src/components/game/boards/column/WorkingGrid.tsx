@@ -9,14 +9,13 @@ import {findNearestCell, fitGrid} from './gridGeometry';
 import type {GridState} from './gridState';
 import {SymbolView} from './SymbolView';
 
-const MIN_ROW_HEIGHT = 26;
-
 interface WorkingGridProps {
   method: WrittenMethod;
   state: GridState;
   width: number;
   height: number;
-  minRowHeight?: number;
+  /** A grid that would need lower rows than this scrolls instead. */
+  minRowHeight: number;
   /** Must keep its identity between renders, or every cell re-renders. */
   onSelectCell?(cellId: string): void;
 }
@@ -26,7 +25,7 @@ export function WorkingGrid({
   state,
   width,
   height,
-  minRowHeight = MIN_ROW_HEIGHT,
+  minRowHeight,
   onSelectCell,
 }: WorkingGridProps) {
   const {translate} = useMessages();

@@ -1,55 +1,80 @@
-import {isOnSpareCell, type Cursor} from '../../../../engine/column/cursor';
+import {
+  findCursor,
+  isOnSpareCell,
+  type Cursor,
+} from '../../../../engine/column/cursor';
 import {readNumber} from '../../../../engine/column/readWorking';
-import type {CellDigits} from '../../../../types/games/column';
+import type {CellDigits, ColumnDraft} from '../../../../types/games/column';
 import type {MessageKey, Translate} from '../../../../types/message';
+import type {
+  GridSymbol,
+  PrintedCell,
+  WrittenMethod,
+} from '../../../../types/writtenMethod';
 import {getPlaceValueKey} from './placeValues';
 
-/** Built from the digits on the paper, right or wrong, so that it reveals nothing. */
+/** Returns a printed digit as the borrow marks of its column have changed it. */
+function applyBorrowMarks(
+  {name, digit}: PrintedCell,
+  columnMarks: GridSymbol[],
+): number {
+  return columnMarks.reduce((value, mark) => {
+    if (name === 'bottom') {
+      return mark.kind === 'plusOne' ? value + 1 : value;
+    }
+    if (mark.kind === 'regrouped') {
+      return mark.value;
+    }
+    return mark.kind === 'borrowedTen' ? value + 10 : value;
+  }, digit);
+}
+
+/** Built from the values on the paper, right or wrong, so that it reveals nothing. */
 function formatTask(
   {field, cell}: Cursor,
-  digits: CellDigits,
+  values: CellDigits,
   translate: Translate,
 ): string {
   const operands = cell.operandIds.flatMap(
-    cellIds => readNumber(cellIds, digits) ?? [],
+    cellIds => readNumber(cellIds, values) ?? [],
   );
-  const carries =
-    cell.carryCell && cell.carryCell.id in digits
-      ? [digits[cell.carryCell.id]]
-      : [];
+  const carry = cell.carryCell && values[cell.carryCell.id];
+  const carries = carry === undefined ? [] : [carry];
   const operator = field.task?.operator;
   if (operator === undefined || operator === 'add') {
     return [...operands, ...carries].join(' + ');
   }
+  if (operands.length < 2) {
+    return '';
+  }
   const [left, right] = operands;
-  return operands.length === 2
-    ? [
-        translate(`column.guide.tasks.${operator}`, {left, right}),
-        ...carries,
-      ].join(' + ')
-    : '';
+  return [
+    translate(`column.guide.tasks.${operator}`, {left, right}),
+    ...carries,
+  ].join(' + ');
 }
 
-function getNoteKey(cursor: Cursor, digits: CellDigits): MessageKey | null {
+function getNoteKey(
+  cursor: Cursor,
+  digits: CellDigits,
+  hasBorrowMarks: boolean,
+): MessageKey | null {
   const {field, cell, nextField, isOnCarry} = cursor;
   const cellIndex = field.cells.indexOf(cell);
+  const isLastCell = !nextField && cellIndex === field.cells.length - 1;
   if (isOnCarry) {
     return 'column.guide.carry';
   }
   if (isOnSpareCell(cursor, digits)) {
-    return nextField ? 'column.guide.rowEnd' : 'column.guide.lastRowEnd';
+    return isLastCell ? 'column.guide.lastRowEnd' : 'column.guide.rowEnd';
   }
-  if (
-    !nextField &&
-    field.cells.every(({id}) => id in digits) &&
-    cellIndex === field.cells.length - 1
-  ) {
+  if (isLastCell && cell.id in digits) {
     return 'column.guide.done';
   }
   if (cell.borrowId) {
-    return cellIndex === 0
-      ? 'column.guide.borrowNote'
-      : 'column.guide.repayNote';
+    const noteKey =
+      cellIndex === 0 ? 'column.guide.borrowNote' : 'column.guide.repayNote';
+    return hasBorrowMarks ? null : noteKey;
   }
   if (cell.carryCell) {
     return cell.carryCell.id in digits ? null : 'column.guide.carryNote';
@@ -59,14 +84,24 @@ function getNoteKey(cursor: Cursor, digits: CellDigits): MessageKey | null {
   return isWrittenLeftwards ? 'column.guide.unitsFirst' : null;
 }
 
-/** Puts into words what the cell under the cursor asks for. `digits` includes the printed ones. */
+/** Puts into words what the cell under the cursor asks for. */
 export function describeCursor(
-  cursor: Cursor,
-  digits: CellDigits,
+  method: WrittenMethod,
+  {digits, cursorId}: ColumnDraft,
   translate: Translate,
 ) {
+  const cursor = findCursor(method, cursorId);
   const {field, cell} = cursor;
-  const noteKey = getNoteKey(cursor, digits);
+  const columnMarks = (method.listAnnotations?.(digits) ?? []).filter(
+    mark => mark.columnIndex === cell.columnIndex,
+  );
+  const printedValues = Object.fromEntries(
+    method.printedCells.map(printedCell => [
+      printedCell.id,
+      applyBorrowMarks(printedCell, columnMarks),
+    ]),
+  );
+  const noteKey = getNoteKey(cursor, digits, columnMarks.length > 0);
   return {
     location: translate(
       field.name === 'result' && cell.exponent !== null
@@ -74,7 +109,7 @@ export function describeCursor(
         : `column.numbers.${field.name}`,
     ),
     action: translate(`column.guide.${field.task?.operator ?? 'copy'}`),
-    task: formatTask(cursor, digits, translate),
+    task: formatTask(cursor, {...printedValues, ...digits}, translate),
     note: noteKey ? translate(noteKey) : '',
   };
 }

@@ -9,10 +9,10 @@ import {clampNumber, findMaxBy, sumNumbers} from '../../../../utils/numbers';
 const HEIGHT_RATIOS = {full: 1, half: 0.5};
 const MAX_ROW_HEIGHT = 128;
 
-/** Cell width over row height. Borrow marks need room beside the digits. */
+/** Cell width over row height. Borrow marks and decimal separators need room beside the digits. */
 const ASPECT_RATIOS = {
-  plain: {min: 0.62, max: 1},
-  withBorrows: {min: 0.95, max: 1.15},
+  plain: {min: 0.66, max: 1},
+  spaced: {min: 0.95, max: 1.15},
 };
 
 export interface GridGeometry extends Size {
@@ -52,9 +52,9 @@ export function fitGrid(
 ): GridGeometry {
   const {firstColumnIndex, columnCount} = getColumnRange(method);
   const hasBorrows = method.fields[0].cells.some(cell => cell.borrowId);
-  const aspectRatio = hasBorrows
-    ? ASPECT_RATIOS.withBorrows
-    : ASPECT_RATIOS.plain;
+  const hasSeparator = method.symbols.some(({kind}) => kind === 'separator');
+  const aspectRatio =
+    hasBorrows || hasSeparator ? ASPECT_RATIOS.spaced : ASPECT_RATIOS.plain;
   const ratios = method.rowSizes.map(size => HEIGHT_RATIOS[size]);
   const maxCellWidth = area.width / columnCount;
   const rowHeight = Math.floor(

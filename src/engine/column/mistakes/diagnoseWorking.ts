@@ -1,4 +1,8 @@
-import type {CellDigits} from '../../../types/games/column';
+import type {
+  Calculation,
+  CellDigits,
+  FinalAnswer,
+} from '../../../types/games/column';
 import type {MistakePrediction} from '../../../types/marking';
 import type {Cursor} from '../cursor';
 import {readField} from '../readWorking';
@@ -6,7 +10,7 @@ import {listAdditionFaults} from './additionFaults';
 import type {FaultyAnswer} from './faultyAnswer';
 import {listTableFaults} from './mentalFaults';
 import {listRowFaults} from './multiplicationFaults';
-import {createPrediction} from './predictMistakes';
+import {createPrediction, diagnoseAnswer} from './predictMistakes';
 import {listSubtractionFaults} from './subtractionFaults';
 
 function listFieldFaults(
@@ -38,7 +42,7 @@ function listFieldFaults(
 }
 
 /** Lists the mistakes that produce what is written in the first wrong field. */
-export function diagnoseField(
+function diagnoseField(
   firstWrong: Cursor,
   digits: CellDigits,
 ): MistakePrediction[] {
@@ -49,4 +53,32 @@ export function diagnoseField(
   return listFieldFaults(firstWrong, value, digits)
     .filter(fault => fault.value === value)
     .map(createPrediction);
+}
+
+/** Omitting a zero shifts every later row, so the quotient alone is the evidence. */
+function diagnoseOmittedZero(
+  calculation: Calculation,
+  {value}: FinalAnswer,
+): MistakePrediction[] {
+  const {operator, left, right} = calculation;
+  return operator === 'divide'
+    ? diagnoseAnswer(calculation, {value, remainder: left % right}).filter(
+        ({mistakeId}) => mistakeId === 'ldiv-middle-zero',
+      )
+    : [];
+}
+
+/** A mistake that explains the final answer takes precedence over one that explains one row. */
+export function diagnoseWorking(
+  calculation: Calculation,
+  answer: FinalAnswer,
+  firstWrong: Cursor,
+  digits: CellDigits,
+): MistakePrediction[] {
+  const diagnoses = [
+    diagnoseAnswer(calculation, answer),
+    diagnoseOmittedZero(calculation, answer),
+    diagnoseField(firstWrong, digits),
+  ];
+  return diagnoses.find(matches => matches.length > 0) ?? [];
 }
