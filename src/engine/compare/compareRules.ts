@@ -1,11 +1,11 @@
 import type {CompareDraft, CompareQuestion} from '../../types/games/compare';
 import type {Message} from '../../types/message';
 import type {GameRules} from '../../types/rules';
-import {createWrongMarking, filterUnambiguous} from '../diagnosis';
+import {filterUnambiguous} from '../diagnosis';
 import {explainPair} from './explainPair';
 import {
+  diagnoseRelations,
   findFirstWrongIndex,
-  listMatchingMistakes,
   markRelations,
 } from './markRelations';
 import {predictCompareMistakes} from './predictCompareMistakes';
@@ -14,10 +14,7 @@ function listMistakeCaptions(
   {pairs}: CompareQuestion,
   {relations}: CompareDraft,
 ): Message[] {
-  const {mistakeIds, hintKey} = createWrongMarking(
-    listMatchingMistakes(pairs, relations),
-    {hintKey: 'hints.compare.bothTerms', highlights: []},
-  );
+  const {mistakeIds, hintKey} = diagnoseRelations(pairs, relations);
   return mistakeIds.length > 0 ? [{key: hintKey}] : [];
 }
 

@@ -1,5 +1,5 @@
 import type {CompareDraft, FractionPair} from '../../types/games/compare';
-import type {Marking} from '../../types/marking';
+import type {Marking, WrongMarking} from '../../types/marking';
 import {createWrongMarking} from '../diagnosis';
 import {createAnswerKey} from '../keypad/predictions';
 import {getMethodHintKey} from './explainPair';
@@ -17,13 +17,17 @@ export function findFirstWrongIndex(
   );
 }
 
-export function listMatchingMistakes(
+/** Its hint names the mistake, so it belongs in the worked answer. */
+export function diagnoseRelations(
   pairs: FractionPair[],
   relations: Relations,
-) {
+): WrongMarking {
   const answerKey = createAnswerKey(relations.map(relation => relation ?? ''));
-  return predictCompareMistakes(pairs).filter(
-    prediction => prediction.answerKey === answerKey,
+  return createWrongMarking(
+    predictCompareMistakes(pairs).filter(
+      prediction => prediction.answerKey === answerKey,
+    ),
+    {hintKey: 'hints.compare.bothTerms', highlights: []},
   );
 }
 
@@ -40,12 +44,9 @@ export function markRelations(
     return {verdict: 'right'};
   }
   // A hint that named the mistake would narrow the choices for a guesser.
-  const methodHint = {
+  return {
+    ...diagnoseRelations(pairs, relations),
     hintKey: getMethodHintKey(pairs[wrongIndex]),
     highlights: [String(wrongIndex)],
-  };
-  return {
-    ...createWrongMarking(listMatchingMistakes(pairs, relations), methodHint),
-    ...methodHint,
   };
 }

@@ -66,6 +66,5 @@ export function predictCompareMistakes(
       ),
       highlights: [],
     })),
-    'hints.compare.bothTerms',
   );
 }

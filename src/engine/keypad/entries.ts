@@ -20,3 +20,11 @@ export function normalizeEntry(entry: string): string {
 export function convertHundredthsToEntry(hundredths: number): string {
   return formatHundredths(hundredths, 'en').replace(/,/g, '');
 }
+
+/** Returns null when `entry` is not a whole number of hundredths. */
+export function convertEntryToHundredths(entry: string): number | null {
+  const [integerPart, decimalPart = ''] = normalizeEntry(entry).split('.');
+  return decimalPart.length > 2
+    ? null
+    : Number(integerPart + decimalPart.padEnd(2, '0'));
+}

@@ -12,6 +12,8 @@ export interface KeypadForm<Task> {
   /** Present where entries other than those of solveTask have the right value. */
   isEquivalent?(task: Task, entries: string[]): boolean;
   predictMistakes(task: Task): MistakePrediction[];
+  /** Lists further mistakes that give `entries`, for when no prediction matches. */
+  diagnoseWorking?(task: Task, entries: string[]): MistakePrediction[];
   /** The hint for a wrong answer that no mistake explains. */
   getDefaultHintKey(task: Task): VoiceKey;
   describeTask(task: Task): Message;

@@ -19,15 +19,25 @@ function findUnfinishedReason(
   return entry.endsWith('.') ? 'keypad.unfinished.decimalDigits' : undefined;
 }
 
+export function findUnfinishedMarking(
+  boxIds: BoxId[],
+  entries: string[],
+): Marking | undefined {
+  const reasonKey = boxIds
+    .map((boxId, index) => findUnfinishedReason(entries[index] ?? '', boxId))
+    .find(key => key !== undefined);
+  return reasonKey && {verdict: 'unfinished', reasonKey};
+}
+
 /** `entries` holds one text per box of the task. */
 export function markEntries(task: KeypadTask, entries: string[]): Marking {
   const form = getForm(task.kind);
-  const reasonKey = form
-    .listBoxIds(task)
-    .map((boxId, index) => findUnfinishedReason(entries[index], boxId))
-    .find(key => key !== undefined);
-  if (reasonKey) {
-    return {verdict: 'unfinished', reasonKey};
+  const unfinishedMarking = findUnfinishedMarking(
+    form.listBoxIds(task),
+    entries,
+  );
+  if (unfinishedMarking) {
+    return unfinishedMarking;
   }
   const answerKey = createAnswerKey(entries.map(normalizeEntry));
   if (
@@ -36,10 +46,13 @@ export function markEntries(task: KeypadTask, entries: string[]): Marking {
   ) {
     return {verdict: 'right'};
   }
+  const matches = form
+    .predictMistakes(task)
+    .filter(prediction => prediction.answerKey === answerKey);
   return createWrongMarking(
-    form
-      .predictMistakes(task)
-      .filter(prediction => prediction.answerKey === answerKey),
+    matches.length > 0
+      ? matches
+      : (form.diagnoseWorking?.(task, entries) ?? []),
     {hintKey: form.getDefaultHintKey(task), highlights: []},
   );
 }

@@ -1,5 +1,5 @@
 import type {MistakePrediction} from '../../types/marking';
-import type {MistakeId, VoiceKey} from '../../types/message';
+import type {MistakeId} from '../../types/message';
 
 type AnswerParts = (number | string)[];
 
@@ -20,7 +20,6 @@ export function createAnswerKey(parts: AnswerParts): string {
 export function createPredictions(
   rightAnswer: AnswerParts,
   candidates: MistakeCandidate[],
-  familyHintKey?: VoiceKey,
 ): MistakePrediction[] {
   const rightKey = createAnswerKey(rightAnswer);
   return candidates
@@ -29,7 +28,6 @@ export function createPredictions(
       mistakeId,
       answerKey: createAnswerKey(answer),
       highlights,
-      familyHintKey,
     }))
     .filter(({answerKey}) => answerKey !== rightKey);
 }

@@ -2,7 +2,7 @@ import Svg, {Path} from 'react-native-svg';
 import {COLORS} from '../../../config/tokens';
 import type {Size} from '../../../types/geometry';
 import {clampNumber, createRange} from '../../../utils/numbers';
-import {createCirclePath, createRoundedRectPath} from './pictureGeometry';
+import {traceBox, traceCircles} from '../../art/drawing/paths';
 import {PictureLabel} from './PictureLabel';
 
 const FIRST_PART = {fill: COLORS.primary, edge: COLORS.primaryDark};
@@ -46,12 +46,14 @@ export function ArrayPicture({
   const inset = cellWidth * 0.12;
   const cellHeight = Math.min(
     maxHeight - capHeight - 4,
-    cellWidth * (isOpen ? Math.max(1.2, groupSize * 0.75) : 2.3),
+    cellWidth * (isOpen ? Math.max(1.6, groupSize * 0.75) : 2.8),
   );
   const top = (maxHeight - cellHeight + capHeight) / 2;
   const bracketY = top + cellHeight + labelSize * 0.25;
-  const dotPitch = (cellHeight - 2 * inset) / groupSize;
-  const dotRadius = Math.min(dotPitch * 0.42, cellWidth * 0.28);
+  // A squat cell holds its dots in pairs, as a ten frame does.
+  const dotsPerRow = cellHeight / groupSize < cellWidth * 0.3 ? 2 : 1;
+  const dotPitch = (cellHeight - 2 * inset) / Math.ceil(groupSize / dotsPerRow);
+  const dotRadius = Math.min(dotPitch * 0.42, (cellWidth * 0.3) / dotsPerRow);
   const strokeWidth = clampNumber(cellWidth / 24, 1.5, 3.5);
   const centers = createRange(groupCount).map(
     index => width / 2 + (index - (groupCount - 1) / 2) * pitch,
@@ -63,26 +65,25 @@ export function ArrayPicture({
   const labelledParts = parts.slice(0, labelCount);
 
   const drawCap = (x: number) =>
-    createRoundedRectPath(
-      {x: x - cellWidth * 0.22, y: top - capHeight},
-      {width: cellWidth * 0.44, height: 2 * capHeight},
+    traceBox(
+      x - cellWidth * 0.22,
+      top - capHeight,
+      cellWidth * 0.44,
+      2 * capHeight,
       capHeight / 2,
     );
   const drawCell = (x: number) =>
-    createRoundedRectPath(
-      {x: x - cellWidth / 2, y: top},
-      {width: cellWidth, height: cellHeight},
-      cellWidth * 0.24,
-    );
+    traceBox(x - cellWidth / 2, top, cellWidth, cellHeight, cellWidth * 0.24);
   const drawShine = (x: number) =>
     `M${x - cellWidth * 0.38} ${top + 2 * inset}v${cellHeight * 0.26}`;
   const drawDots = (x: number) =>
     createRange(groupSize)
-      .map(row =>
-        createCirclePath(
-          {x, y: top + inset + (row + 0.5) * dotPitch},
+      .map(index =>
+        traceCircles([
+          x + ((index % dotsPerRow) - (dotsPerRow - 1) / 2) * cellWidth * 0.36,
+          top + inset + (Math.floor(index / dotsPerRow) + 0.5) * dotPitch,
           dotRadius,
-        ),
+        ]),
       )
       .join('');
   const drawBolt = (x: number) =>

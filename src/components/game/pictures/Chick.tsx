@@ -1,7 +1,7 @@
 import {G, Path} from 'react-native-svg';
 import {COLORS} from '../../../config/tokens';
 import type {Point} from '../../../types/geometry';
-import {createCirclePath} from './pictureGeometry';
+import {traceCircles} from '../../art/drawing/paths';
 
 const FEATHER_COLORS = ['#F9A8D4', '#FDE68A', '#A5F3FC', '#C4B5FD'];
 
@@ -10,9 +10,7 @@ const BODY_PATH =
   'q-4 14-20 14h-28q-16 0-20-14q-12-10-7-24q-5-12 5-22q2-14 16-16q8-8 20-4z';
 
 function createEyesPath(offsetX: number, y: number, radius: number): string {
-  return [-15, 15]
-    .map(x => createCirclePath({x: x + offsetX, y}, radius))
-    .join('');
+  return traceCircles([offsetX - 15, y, radius], [offsetX + 15, y, radius]);
 }
 
 /** `x` and `y` locate the centre of the body. */

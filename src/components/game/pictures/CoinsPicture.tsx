@@ -4,7 +4,7 @@ import {useMessages} from '../../../hooks/useMessages';
 import type {Size} from '../../../types/geometry';
 import {formatHundredths} from '../../../utils/notation';
 import {clampNumber, createRange} from '../../../utils/numbers';
-import {createRoundedRectPath} from './pictureGeometry';
+import {traceBox} from '../../art/drawing/paths';
 import {PictureLabel} from './PictureLabel';
 
 const COINS = [
@@ -42,7 +42,7 @@ export function CoinsPicture({
   const stallWidth = width * STALL_WIDTH_RATIO;
   const stallXs = [strokeWidth, width - stallWidth - strokeWidth];
   const pitch = (stallWidth * 0.9) / coins.length;
-  const labelSize = clampNumber(Math.min(pitch * 0.34, height * 0.12), 11, 26);
+  const labelSize = clampNumber(Math.min(pitch * 0.31, height * 0.12), 11, 26);
   const counterHeight = labelSize * 1.6;
   const counterY = height - counterHeight - strokeWidth;
   const stripeWidth = stallWidth / STRIPE_COUNT;
@@ -86,11 +86,7 @@ export function CoinsPicture({
           `M${x + stallWidth * ratio} ${awningHeight}h${stallWidth * 0.025}V${counterY}h${-stallWidth * 0.025}z`,
       )
       .join('') +
-    createRoundedRectPath(
-      {x, y: counterY},
-      {width: stallWidth, height: counterHeight},
-      counterHeight / 4,
-    );
+    traceBox(x, counterY, stallWidth, counterHeight, counterHeight / 4);
 
   const shapes = [
     {

@@ -17,12 +17,15 @@ interface FractionBarProps extends Size {
   segments: BarSegment[];
   /** The number of wholes that fit in `width`. Bars that are compared share it. */
   wholeCapacity: number;
+  /** Marks the middle of the first whole. */
+  hasHalfMark?: boolean;
 }
 
 export function FractionBar({
   denominator,
   segments,
   wholeCapacity,
+  hasHalfMark = false,
   width,
   height,
 }: FractionBarProps) {
@@ -58,6 +61,8 @@ export function FractionBar({
     .flatMap(({indices, isCrossedOut}) => (isCrossedOut ? indices : []))
     .map(drawCross)
     .join('');
+  const markSize = Math.min(barHeight * 0.24, 10);
+  const halfMarkPath = `M${strokeWidth + wholeWidth / 2 - markSize} ${strokeWidth}h${2 * markSize}l${-markSize} ${1.3 * markSize}z`;
 
   return (
     <Svg width={width} height={height} aria-hidden>
@@ -78,6 +83,7 @@ export function FractionBar({
         strokeLinecap="round"
         strokeLinejoin="round"
       />
+      {hasHalfMark && <Path d={halfMarkPath} fill={COLORS.ink} />}
     </Svg>
   );
 }

@@ -3,9 +3,7 @@ import {COLORS} from '../../../config/tokens';
 import type {Measure} from '../../../types/games/keypad';
 import type {Point} from '../../../types/geometry';
 import {createRange} from '../../../utils/numbers';
-import {createCirclePath} from './pictureGeometry';
-
-const ORIGIN = {x: 0, y: 0};
+import {traceBox, traceCircles} from '../../art/drawing/paths';
 
 /** Every instrument is drawn 100 units wide, about the origin. */
 interface Shape {
@@ -26,7 +24,7 @@ function drawDial(
   radius: number,
   tickCount: number,
 ): Shape[] {
-  const face = createCirclePath(ORIGIN, radius);
+  const face = traceCircles([0, 0, radius]);
   const sector = `M0 0V${-radius}A${radius} ${radius} 0 ${ratio > 0.5 ? 1 : 0} 1 ${formatDialPoint(ratio, radius)}z`;
   const ticks = createRange(tickCount).map(
     index =>
@@ -38,7 +36,7 @@ function drawDial(
     {path: ratio === 1 ? face : sector, fill: color, strokeWidth: 0},
     {path: face + ticks.join(''), fill: 'none', strokeWidth: 1.8},
     {
-      path: hand + createCirclePath(ORIGIN, 2),
+      path: hand + traceCircles([0, 0, 2]),
       fill: COLORS.ink,
       strokeWidth: 3.4,
     },
@@ -51,7 +49,7 @@ function drawClock(ratio: number, color: string): Shape[] {
     {path: 'M-24 32l-8 14M24 32l8 14', fill: 'none', strokeWidth: 5},
     {path: bells, fill: COLORS.goldLight, strokeWidth: 2.2},
     {
-      path: createCirclePath(ORIGIN, 42),
+      path: traceCircles([0, 0, 42]),
       fill: COLORS.primary,
       strokeWidth: 2.2,
     },
@@ -81,16 +79,35 @@ function drawRuler(ratio: number, color: string): Shape[] {
   ];
 }
 
+function drawCoil(): Shape[] {
+  const radii = [44, 33, 22];
+  const twists = radii.flatMap(radius =>
+    createRange(radius / 2).map(index => {
+      const turn = (2 * index) / radius;
+      return `M${formatDialPoint(turn, radius - 2)}L${formatDialPoint(turn + 1 / radius, radius - 9)}`;
+    }),
+  );
+  return [
+    {
+      path: traceBox(0, 33, 50, 11, 5),
+      fill: COLORS.goldLight,
+      strokeWidth: 2.2,
+    },
+    ...radii.map(radius => ({
+      path: traceCircles([0, 0, radius]),
+      fill: COLORS.goldLight,
+      strokeWidth: 2.2,
+    })),
+    {path: traceCircles([0, 0, 11]), fill: COLORS.goldDark, strokeWidth: 2.2},
+    {path: twists.join(''), fill: 'none', strokeWidth: 0.9},
+  ];
+}
+
 const DRAWERS = {length: drawRuler, mass: drawScales, time: drawClock};
 
 // prettier-ignore
 const BULK_SHAPES: Record<Measure, Shape[]> = {
-  length: [
-    {path: 'M10 5h34q6 0 6 3.5t-6 3.5h-60z', fill: COLORS.goldLight, strokeWidth: 1.1},
-    ...[6, 0, -6].map(y => ({path: `M-44 ${y}a32 7 0 1 0 64 0a32 7 0 1 0-64 0z`, fill: COLORS.goldLight, strokeWidth: 1.1})),
-    {path: 'M-32-7a20 2.5 0 1 0 40 0a20 2.5 0 1 0-40 0z', fill: COLORS.goldDark, strokeWidth: 1.1},
-    {path: 'M-32-2l2-2M-22-1l2-2M-12 0l2-3M-2 0l2-3M8-2l2-2M-28 5l2-3M-16 6l2-3M-4 6l2-3M8 4l2-3M-24 11l2-3M-10 12l2-3M4 11l2-3M24 10l2-3M34 10l2-3M43 10l2-3', fill: 'none', strokeWidth: 0.6},
-  ],
+  length: drawCoil(),
   mass: [
     {path: 'M-12-26l-12-18q12-5 24 0q12-5 24 0l-12 18q32 22 30 52q0 20-20 20h-44q-20 0-20-20q-2-30 30-52z', fill: COLORS.goldLight, strokeWidth: 2.2},
     {path: 'M-15-29h30v7h-30zM-16 6h32v22h-32z', fill: COLORS.paper, strokeWidth: 2.2},

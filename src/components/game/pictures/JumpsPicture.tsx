@@ -2,14 +2,15 @@ import Svg, {Path} from 'react-native-svg';
 import {COLORS} from '../../../config/tokens';
 import type {Size} from '../../../types/geometry';
 import {clampNumber, createRange} from '../../../utils/numbers';
+import {traceCircles} from '../../art/drawing/paths';
 import {Chick} from './Chick';
-import {createCirclePath} from './pictureGeometry';
+import {IslandScenery} from './IslandScenery';
 import {PictureLabel} from './PictureLabel';
 
 const MIN_LABEL_SIZE = 11;
 
 interface JumpsPictureProps extends Size {
-  /** The number under the flag. */
+  /** The number on the flag. */
   target: number;
   jumpSize: number;
   jumpCount: number;
@@ -32,14 +33,14 @@ export function JumpsPicture({
   const flagHeight = textSize * 1.35;
   const flagWidth = textSize * 2.2;
   const poleHeight = Math.min(height - textSize * 1.8, textSize * 5.6);
-  const axisY = (height + poleHeight - textSize * 1.5) / 2;
-  const left = textSize * 0.7;
+  const axisY = (height + poleHeight - textSize * 1.7) / 2;
+  const left = textSize * 1.2;
   const unitWidth = (width - left - flagWidth - 2) / maxValue;
   const getX = (value: number) => left + value * unitWidth;
   const jumpWidth = jumpSize * unitWidth;
-  const arcHeight = Math.min(jumpWidth * 0.6, poleHeight * 0.42);
+  const arcHeight = Math.min(jumpWidth * 0.9, poleHeight * 0.5);
   const labelSize = clampNumber(jumpWidth * 0.42, MIN_LABEL_SIZE, textSize);
-  const chickSize = Math.min(textSize * 2.2, poleHeight * 0.6);
+  const chickSize = Math.min(textSize * 1.9, poleHeight * 0.5);
   const strokeWidth = textSize / 8;
   const landings = createRange(jumpCount + 1).map(index => index * jumpSize);
   const takeoffs = landings.slice(0, -1);
@@ -61,6 +62,12 @@ export function JumpsPicture({
   return (
     <>
       <Svg width={width} height={height}>
+        <IslandScenery
+          width={width}
+          height={height}
+          groundY={axisY}
+          groundHeight={textSize * 1.7}
+        />
         <Path
           d={arcsPath}
           fill={COLORS.primaryLight}
@@ -102,9 +109,7 @@ export function JumpsPicture({
         )}
         <Path
           d={landings
-            .map(value =>
-              createCirclePath({x: getX(value), y: axisY}, 1.7 * strokeWidth),
-            )
+            .map(value => traceCircles([getX(value), axisY, 1.7 * strokeWidth]))
             .join('')}
           fill={COLORS.primaryDark}
         />
@@ -116,10 +121,10 @@ export function JumpsPicture({
         size={textSize}
       />
       <PictureLabel
-        x={getX(jumpSize / 2)}
+        x={Math.max(getX(jumpSize / 2), left + labelSize)}
         y={
           axisY -
-          Math.max(arcHeight, jumpCount === 1 ? chickSize : 0) -
+          Math.max(arcHeight, jumpCount <= 1 ? chickSize : 0) -
           labelSize * 0.65
         }
         text={`+${jumpSize}`}
@@ -138,7 +143,7 @@ export function JumpsPicture({
       {hasRemainder && (
         <PictureLabel
           x={getX(target) + flagWidth / 2}
-          y={axisY - textSize * 0.2}
+          y={axisY - textSize * 0.7}
           text={`+${target - reached}`}
           size={textSize * 0.9}
           color={COLORS.pinkDark}

@@ -2,13 +2,15 @@ import Svg, {Path} from 'react-native-svg';
 import {COLORS} from '../../../config/tokens';
 import type {Rectangle, Size} from '../../../types/geometry';
 import {clampNumber} from '../../../utils/numbers';
+import {traceEllipse} from '../../art/drawing/paths';
 import {Chick} from './Chick';
-import {createCirclePath, fitGrid} from './pictureGeometry';
+import {fitGrid} from './fitGrid';
 import {PictureLabel} from './PictureLabel';
 
 const SUPPLY_WIDTH_RATIO = 0.26;
 const SHARE_ASPECT_RATIO = 0.82;
 const BOWL_COLOR = '#FFF4DC';
+const SEED_TILT_DEGREES = 35;
 const SEED_COLOR = '#D97706';
 
 interface SharingPictureProps extends Size {
@@ -16,7 +18,7 @@ interface SharingPictureProps extends Size {
   bowlCount: number;
   /** The seeds dealt to each bowl so far. The others stay in the supply. */
   shareSize: number;
-  /** Writes the size of a share and marks the supply as the remainder. */
+  /** Colours the supply as the remainder. */
   isRemainderShown: boolean;
 }
 
@@ -38,9 +40,12 @@ function createSeedsPath(bowl: Rectangle, count: number, maxPitch: number) {
   const {centers, cellWidth} = fitGrid(count, area, 1, maxPitch);
   return centers
     .map(({x, y}) =>
-      createCirclePath(
-        {x: bowl.x + inset + x, y: bowl.y + inset + y},
-        cellWidth * 0.41,
+      traceEllipse(
+        bowl.x + inset + x,
+        bowl.y + inset + y,
+        cellWidth * 0.35,
+        cellWidth * 0.5,
+        SEED_TILT_DEGREES,
       ),
     )
     .join('');

@@ -1,8 +1,26 @@
 import type {DecimalTask} from '../../../types/games/keypad';
+import {createColumnQuestion} from '../../column/createColumnQuestion';
+import {createWrittenMethod} from '../../column/createWrittenMethod';
+import {diagnoseAnswer} from '../../column/mistakes/predictMistakes';
 import {applyOperator} from '../applyOperator';
-import {convertHundredthsToEntry} from '../entries';
+import {convertEntryToHundredths, convertHundredthsToEntry} from '../entries';
 import type {KeypadForm} from '../keypadForm';
 import {predictDecimalMistakes} from '../mistakes/predictDecimalMistakes';
+
+/** The same calculation on the column grid, which draws its worked answer. */
+export function createDecimalColumnQuestion(task: DecimalTask) {
+  return createColumnQuestion({...task, hasDecimals: true});
+}
+
+/** Finds the carry and borrow mistakes, which decimals share with integers. */
+function diagnoseWorking(task: DecimalTask, [entry]: string[]) {
+  const value = convertEntryToHundredths(entry);
+  return value === null
+    ? []
+    : diagnoseAnswer({...task, hasDecimals: true}, {value}).filter(
+        ({mistakeId}) => /^(add|sub)-/.test(mistakeId),
+      );
+}
 
 export const decimalForm: KeypadForm<DecimalTask> = {
   listBoxIds: () => ['answer'],
@@ -12,6 +30,7 @@ export const decimalForm: KeypadForm<DecimalTask> = {
   ],
   predictMistakes: ({operator, left, right, isMoney}) =>
     predictDecimalMistakes(operator, left, right, isMoney),
+  diagnoseWorking,
   getDefaultHintKey: () => 'hints.keypad.decimal',
   describeTask: ({operator, left, right, isMoney}) => ({
     key: isMoney
@@ -23,5 +42,8 @@ export const decimalForm: KeypadForm<DecimalTask> = {
     key: isMoney ? 'keypad.expressions.price' : 'expressions.decimal',
     values: {value: applyOperator(operator, left, right)},
   }),
-  listCaptions: () => [{key: 'hints.keypad.decimal'}],
+  listCaptions: task =>
+    createWrittenMethod(createDecimalColumnQuestion(task)).steps.map(
+      step => step.caption,
+    ),
 };

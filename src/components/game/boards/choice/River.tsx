@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
 import type {Size} from '../../../../types/geometry';
 import {createRange} from '../../../../utils/numbers';
-import {createCirclePath} from '../../pictures/pictureGeometry';
+import {traceCircles} from '../../../art/drawing/paths';
 
 const PALETTE = {
   jelly: '#A855F7',
@@ -32,10 +32,11 @@ export const River = memo(function JellyRiver({width, height}: Size) {
     drawWave(height * ratio, height * 0.035),
   );
   const bubblesPath = BUBBLES.map(([x, y], index) =>
-    createCirclePath(
-      {x: x * width, y: y * height},
+    traceCircles([
+      x * width,
+      y * height,
       height * (index % 2 === 0 ? 0.022 : 0.014),
-    ),
+    ]),
   ).join('');
 
   return (

@@ -12,7 +12,7 @@ import {TickBadge} from '../keypad/TickBadge';
 const PALETTES = {
   idle: {top: '#F1F0F7', side: '#A8A2C4', text: COLORS.ink},
   selected: {top: COLORS.primaryDark, side: COLORS.night, text: COLORS.white},
-  tried: {top: COLORS.goldLight, side: COLORS.gold, text: COLORS.ink},
+  tried: {top: COLORS.goldTint, side: 'none', text: COLORS.goldDark},
   right: {top: '#86EFAC', side: COLORS.green, text: COLORS.ink},
 };
 
@@ -22,6 +22,7 @@ const TOP_PATHS = [
   'M9 46Q6 16 40 9Q62 7 80 18Q92 28 91 46Q92 70 56 74Q10 76 9 46z',
 ];
 const SIDE_PATH = 'M9 46v12q3 28 42 28q38 0 40-28v-12z';
+const SUNKEN_DEPTH = 14;
 const RIPPLE_PATH = 'M2 70a48 25 0 1 0 96 0a48 25 0 1 0-96 0z';
 
 export type StoneState = keyof typeof PALETTES;
@@ -46,6 +47,8 @@ export const Stone = memo(function SteppingStone({
   const {translate} = useMessages();
   const {top, side, text} = PALETTES[state];
   const isChecked = state === 'selected' || state === 'right';
+  const isSunken = state === 'tried';
+  const depth = isSunken ? SUNKEN_DEPTH : 0;
   const outline = {
     stroke: state === 'selected' ? COLORS.white : COLORS.ink,
     strokeWidth: isChecked ? 4 : 2.5,
@@ -74,16 +77,18 @@ export const Stone = memo(function SteppingStone({
             fill={COLORS.white}
             fillOpacity={isChecked ? 0.6 : 0.25}
           />
-          <Path d={SIDE_PATH} fill={side} {...outline} />
+          {!isSunken && <Path d={SIDE_PATH} fill={side} {...outline} />}
           <Path
             d={TOP_PATHS[value % TOP_PATHS.length]}
             fill={top}
+            strokeDasharray={isSunken ? '7 6' : undefined}
+            transform={`translate(0 ${depth})`}
             {...outline}
           />
         </Svg>
         <PictureLabel
           x={width / 2}
-          y={height * 0.42}
+          y={(height * (42 + depth)) / 100}
           text={value}
           size={Math.min(height * 0.44, width * 0.42)}
           color={text}

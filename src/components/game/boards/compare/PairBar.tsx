@@ -26,6 +26,7 @@ export const PairBar = memo(function PairSideBar({
       denominator={denominator}
       segments={[{pieceCount: numerator, color: SIDE_COLORS[sideIndex]}]}
       wholeCapacity={Math.ceil(maxValue)}
+      hasHalfMark={pair.every(fraction => fraction.denominator > 1)}
       {...size}
     />
   );

@@ -5,13 +5,15 @@ import {useMessages} from '../../../../hooks/useMessages';
 import type {FractionPair, Relation} from '../../../../types/games/compare';
 import type {Size} from '../../../../types/geometry';
 import {clampNumber} from '../../../../utils/numbers';
+import {Icon} from '../../../common/Icon';
 import {getToneStyle} from '../../../common/toneStyle';
 import {Typography} from '../../../common/Typography';
-import {TickBadge} from '../keypad/TickBadge';
 import {PairBar} from './PairBar';
 import {PairCard} from './PairCard';
 import {PairFraction} from './PairFraction';
 import {RELATION_LABEL_KEYS, RelationSign} from './RelationSign';
+
+const MIN_SELECTION_WIDTH = 46;
 
 interface WorkedPairProps extends Size {
   pair: FractionPair;
@@ -52,7 +54,7 @@ export function WorkedPair({
 
   function renderFraction(sideIndex: number) {
     return (
-      <View style={[styles.centered, {width: fontSize * 1.8}]}>
+      <View style={[styles.centered, {width: fontSize * 2}]}>
         <PairFraction pair={pair} sideIndex={sideIndex} size={fontSize} />
       </View>
     );
@@ -83,12 +85,22 @@ export function WorkedPair({
           style={[
             getToneStyle(selection === relation ? 'right' : 'retry'),
             styles.selection,
+            {width: Math.max(MIN_SELECTION_WIDTH, width * 0.12)},
           ]}>
           <Typography size={clampNumber(width / 42, 10, 17)} isBold={false}>
             {translate('compare.chosen')}
           </Typography>
-          {renderSign(selection, fontSize, COLORS.primaryDark)}
-          {selection === relation && <TickBadge size={fontSize * 0.55} />}
+          <View style={styles.comparison}>
+            {renderSign(selection, fontSize * 0.9, COLORS.primaryDark)}
+            {selection === relation && (
+              <Icon
+                name="check"
+                size={fontSize * 0.6}
+                color={COLORS.greenDark}
+                strokeWidth={4}
+              />
+            )}
+          </View>
         </View>
       )}
     </PairCard>
@@ -106,7 +118,7 @@ const styles = StyleSheet.create({
   },
   selection: {
     alignItems: 'center',
-    padding: 4,
+    paddingVertical: 3,
     borderWidth: 1.5,
     borderRadius: RADII.small,
   },

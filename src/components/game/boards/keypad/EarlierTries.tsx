@@ -7,17 +7,27 @@ import {Typography} from '../../../common/Typography';
 import type {Term} from './terms';
 
 const LABEL_KEYS = ['keypad.tries.first', 'keypad.tries.second'] as const;
+const ROW_HEIGHT_RATIO = 1.9;
+const MARGIN_WIDTH_RATIO = 6.8;
 
 function getTextSize(boardWidth: number): number {
-  return clampNumber(boardWidth / 32, 11, 20);
+  return clampNumber(boardWidth / 32, 10, 20);
 }
 
+function isStacked(answer: Term[]): boolean {
+  return answer.some(term => term.type === 'fraction');
+}
+
+/** The height that the tries take under the equation. */
 export function getTriesHeight(tries: Term[][], boardWidth: number): number {
-  if (tries.length === 0) {
-    return 0;
-  }
-  const isStacked = tries[0].some(term => term.type === 'fraction');
-  return getTextSize(boardWidth) * (isStacked ? 3.2 : 1.9);
+  return tries.length === 0 || isStacked(tries[0])
+    ? 0
+    : getTextSize(boardWidth) * ROW_HEIGHT_RATIO;
+}
+
+/** Stacked fractions are tall and narrow, so their tries stand in a margin beside the equation. */
+export function getTriesMargin(answer: Term[], boardWidth: number): number {
+  return isStacked(answer) ? getTextSize(boardWidth) * MARGIN_WIDTH_RATIO : 0;
 }
 
 interface EarlierTriesProps {
@@ -34,6 +44,7 @@ export function EarlierTries({tries, boardWidth}: EarlierTriesProps) {
   }
 
   function renderTerm(term: Term, index: number) {
+    const isWord = term.type === 'word' || term.type === 'unit';
     return term.type === 'fraction' ? (
       <StackedFraction
         key={index}
@@ -45,16 +56,23 @@ export function EarlierTries({tries, boardWidth}: EarlierTriesProps) {
     ) : (
       <Typography
         key={index}
-        size={term.type === 'word' ? size * 0.9 : size * 1.15}
-        color={term.type === 'word' ? COLORS.inkMuted : COLORS.primaryDark}>
-        {term.text.split('\n').pop()}
+        size={isWord ? size * 0.9 : size * 1.15}
+        color={isWord ? COLORS.inkMuted : COLORS.primaryDark}>
+        {term.text.replace('\n', ' ')}
       </Typography>
     );
   }
 
+  const isInMargin = isStacked(tries[0]);
+  const hasLongLabel = tries.length === 1 && !isInMargin;
   const spacing = {columnGap: size * 0.3, paddingHorizontal: size * 0.5};
   return (
-    <View style={[styles.row, {height: getTriesHeight(tries, boardWidth)}]}>
+    <View
+      style={
+        isInMargin
+          ? styles.margin
+          : [styles.row, {height: getTriesHeight(tries, boardWidth)}]
+      }>
       {tries.map((terms, index) => (
         <View
           key={index}
@@ -62,9 +80,7 @@ export function EarlierTries({tries, boardWidth}: EarlierTriesProps) {
           testID="earlier-try"
           style={[styles.chip, spacing]}>
           <Typography size={size} isBold={false} color={COLORS.goldDark}>
-            {translate(
-              tries.length === 1 ? 'keypad.tries.only' : LABEL_KEYS[index],
-            )}
+            {translate(hasLongLabel ? 'keypad.tries.only' : LABEL_KEYS[index])}
           </Typography>
           {terms.map(renderTerm)}
         </View>
@@ -75,6 +91,7 @@ export function EarlierTries({tries, boardWidth}: EarlierTriesProps) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', columnGap: 6},
+  margin: {position: 'absolute', top: 4, right: 0, rowGap: 4},
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import {Typography} from '../../../common/Typography';
 import {
   FRACTION_BAR_RATIO,
   FRACTION_PADDING_RATIO,
-  getWordSize,
+  getTermFontSize,
   TERM_GAP_RATIO,
   TERM_PADDING_RATIO,
   type EquationLayout,
@@ -16,6 +16,9 @@ import {
   type EquationTerms,
   type Term,
 } from './terms';
+
+/** The distance from the middle of a line to its baseline, as a ratio to the font size. */
+const BASELINE_RATIO = 0.37;
 
 interface EquationProps {
   terms: EquationTerms;
@@ -59,15 +62,19 @@ export function Equation({
         </View>
       );
     }
-    const size = term.type === 'word' ? getWordSize(fontSize) : fontSize;
+    const size = getTermFontSize(term, fontSize);
+    // Terms are centred on the line, so a unit is lowered to the digits' baseline.
+    const top = term.type === 'unit' ? (fontSize - size) * BASELINE_RATIO : 0;
     const isHighlighted = term.id !== undefined && highlights.includes(term.id);
     return (
-      <View key={index} style={{paddingHorizontal: size * TERM_PADDING_RATIO}}>
+      <View
+        key={index}
+        style={{top, paddingHorizontal: size * TERM_PADDING_RATIO}}>
         {isHighlighted && <View testID="highlight" style={styles.highlight} />}
         <Typography
           size={size}
           align="center"
-          color={term.type === 'word' ? COLORS.inkMuted : COLORS.ink}>
+          color={term.type === 'symbol' ? COLORS.ink : COLORS.inkMuted}>
           {term.text}
         </Typography>
       </View>

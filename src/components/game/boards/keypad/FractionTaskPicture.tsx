@@ -7,6 +7,9 @@ import {StackedFraction} from '../../../common/StackedFraction';
 import {FractionBar, type BarSegment} from '../../pictures/FractionBar';
 import {hasReachedStep, type PictureStage} from './pictureStage';
 
+/** In a shorter picture the result replaces the operands. */
+const MIN_THREE_ROW_HEIGHT = 140;
+
 interface BarRow {
   numerator: number;
   segments: BarSegment[];
@@ -45,9 +48,11 @@ export function FractionTaskPicture({
   width,
   height,
 }: FractionTaskPictureProps) {
+  const operandRows = listOperandRows(task);
+  const keptRows = height < MIN_THREE_ROW_HEIGHT ? [] : operandRows;
   const rows = hasReachedStep(stage, 1)
-    ? [createResultRow(task)]
-    : listOperandRows(task);
+    ? [...keptRows, createResultRow(task)]
+    : operandRows;
   const maxNumerator = Math.max(task.left, ...rows.map(row => row.numerator));
   const rowHeight = Math.min(height / rows.length, width * 0.2);
   const labelSize = rowHeight * 0.33;

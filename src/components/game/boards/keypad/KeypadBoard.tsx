@@ -6,7 +6,7 @@ import type {KeypadDraft, KeypadQuestion} from '../../../../types/games/keypad';
 import {AnswerBox, type AnswerBoxState} from '../../AnswerBox';
 import {createAnswerTerms} from './createAnswerTerms';
 import {createTaskTerms} from './createTaskTerms';
-import {EarlierTries, getTriesHeight} from './EarlierTries';
+import {EarlierTries, getTriesHeight, getTriesMargin} from './EarlierTries';
 import {Equation} from './Equation';
 import {layOutEquation} from './equationLayout';
 import type {PictureStage} from './pictureStage';
@@ -78,13 +78,16 @@ export function KeypadBoard({
     .map(createAnswer);
   const layout = layOutEquation(
     terms,
-    {width, height: height * EQUATION_HEIGHT_RATIO},
+    {
+      width: width - 2 * getTriesMargin(terms.answer, width),
+      height: height * EQUATION_HEIGHT_RATIO,
+    },
     height * (isExplaining ? WORKED_FONT_SIZE_RATIO : FONT_SIZE_RATIO),
   );
   const gap = height * GAP_RATIO;
 
   return (
-    <View style={[styles.board, {gap}]}>
+    <View style={[styles.board, {width, gap}]}>
       <Equation
         terms={terms}
         layout={layout}

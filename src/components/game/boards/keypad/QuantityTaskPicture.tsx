@@ -13,7 +13,6 @@ import {formatInteger} from '../../../../utils/notation';
 import {createRange} from '../../../../utils/numbers';
 import {MeasurePicture, type MeasurePiece} from '../../pictures/MeasurePicture';
 import {hasReachedStep, type PictureStage} from './pictureStage';
-import {OPERATOR_SIGNS} from './terms';
 
 interface Amount {
   count: number;
@@ -33,22 +32,6 @@ function listAmounts(
       : {count: MEASURE_BASES[measure], unit: 'minor'},
   );
   return minor > 0 ? [...wholes, {count: minor, unit: 'minor'}] : wholes;
-}
-
-function listConversionAmounts(
-  {measure, total, target}: ConversionTask,
-  stage: PictureStage,
-): Amount[] {
-  const {major} = splitQuantity(measure, total);
-  if (target === 'minor') {
-    const isConverted = stage === 'hint' || hasReachedStep(stage, 1);
-    return listAmounts(measure, total, isConverted ? major : 0);
-  }
-  if (hasReachedStep(stage, 1)) {
-    return listAmounts(measure, total, stage === 1 ? major : 0);
-  }
-  // Drawn unit by unit, the quantity would show the answer.
-  return [{count: total, unit: 'minor'}];
 }
 
 function listSumGroups(
@@ -85,29 +68,62 @@ export function QuantityTaskPicture({
   const {measure} = task;
 
   function createPiece({count, unit}: Amount): MeasurePiece {
-    const unitName = translate(`keypad.measures.${measure}.units.${unit}`, {
-      count,
-    });
     return {
       ratio: unit === 'major' ? count : count / MEASURE_BASES[measure],
-      label: `${formatInteger(count, language)} ${unitName}`,
+      label: [
+        formatInteger(count, language),
+        translate(`keypad.measures.${measure}.units.${unit}`, {count}),
+      ],
       color: unit === 'major' ? COLORS.primaryLight : COLORS.goldLight,
     };
   }
 
-  const groups =
-    task.kind === 'conversion'
-      ? [listConversionAmounts(task, stage)]
-      : listSumGroups(task, stage);
+  /** One major unit, labelled with the question or, after a miss, with its size. */
+  function createReferencePiece(): MeasurePiece {
+    const major = createPiece({count: 1, unit: 'major'});
+    const minor = createPiece({count: MEASURE_BASES[measure], unit: 'minor'});
+    const [questionWord, unitName] = translate(
+      `keypad.measures.${measure}.howMany`,
+    ).split('\n');
+    return {
+      ...major,
+      label:
+        stage === 'question'
+          ? [questionWord, unitName]
+          : [major.label.join(' '), `= ${minor.label.join(' ')}`],
+    };
+  }
+
+  function listConversionGroups({
+    total,
+    target,
+  }: ConversionTask): MeasurePiece[][] {
+    if (target === 'compound' && !hasReachedStep(stage, 1)) {
+      // Drawn unit by unit, the quantity would show the answer.
+      return [
+        [createPiece({count: total, unit: 'minor'})],
+        [createReferencePiece()],
+      ];
+    }
+    const isConverted =
+      target === 'compound'
+        ? stage === 1
+        : stage === 'hint' || hasReachedStep(stage, 1);
+    const convertedCount = isConverted
+      ? splitQuantity(measure, total).major
+      : 0;
+    return [listAmounts(measure, total, convertedCount).map(createPiece)];
+  }
+
   return (
     <MeasurePicture
       measure={measure}
-      groups={groups.map(amounts => amounts.map(createPiece))}
-      sign={
-        task.kind === 'quantitySum' && groups.length > 1
-          ? OPERATOR_SIGNS[task.operator]
-          : undefined
+      groups={
+        task.kind === 'conversion'
+          ? listConversionGroups(task)
+          : listSumGroups(task, stage).map(amounts => amounts.map(createPiece))
       }
+      link={task.kind === 'conversion' ? 'convert' : task.operator}
       {...size}
     />
   );

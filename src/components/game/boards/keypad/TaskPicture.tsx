@@ -7,10 +7,10 @@ import type {
 } from '../../../../types/games/keypad';
 import type {Size} from '../../../../types/geometry';
 import {ArrayPicture} from '../../pictures/ArrayPicture';
-import {CoinsPicture} from '../../pictures/CoinsPicture';
 import {JumpsPicture} from '../../pictures/JumpsPicture';
 import {PicturePanel} from '../../pictures/PicturePanel';
 import {SharingPicture} from '../../pictures/SharingPicture';
+import {DecimalTaskPicture} from './DecimalTaskPicture';
 import {FractionTaskPicture} from './FractionTaskPicture';
 import {hasReachedStep, type PictureStage} from './pictureStage';
 import {QuantityTaskPicture} from './QuantityTaskPicture';
@@ -70,14 +70,7 @@ function renderTask(task: KeypadTask, stage: PictureStage, size: Size) {
     case 'division':
       return renderDivision(task, stage, size);
     case 'decimal':
-      return (
-        <CoinsPicture
-          left={task.left}
-          right={task.right}
-          minDecimals={task.isMoney ? 2 : 0}
-          {...size}
-        />
-      );
+      return <DecimalTaskPicture task={task} stage={stage} {...size} />;
     case 'fraction':
       return <FractionTaskPicture task={task} stage={stage} {...size} />;
     case 'conversion':

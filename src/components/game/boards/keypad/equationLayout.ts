@@ -1,7 +1,12 @@
 import {BORDER_WIDTH, MIN_TARGET_SIZE} from '../../../../config/tokens';
 import type {Size} from '../../../../types/geometry';
 import {clampNumber, sumNumbers} from '../../../../utils/numbers';
-import {EQUALS_TERM, type EquationTerms, type Term} from './terms';
+import {
+  EQUALS_TERM,
+  type EquationTerms,
+  type Term,
+  type TextTerm,
+} from './terms';
 
 const MAX_FONT_SIZE = 96;
 const MIN_FONT_SIZE = 14;
@@ -9,15 +14,15 @@ const MIN_BOX_FONT_SIZE = 26;
 const MIN_WORD_SIZE = 12;
 const SHRINK_FACTOR = 0.96;
 
-/** Two lines are used only when they make the digits this much larger. */
-const WRAP_GAIN = 1.4;
+/** An equation takes two lines rather than shrink below this size, or below half its preferred size. */
+const MIN_ONE_LINE_FONT_SIZE = 19;
 
 // Ratios to the font size. The widths are upper estimates for the bundled font.
 export const TERM_GAP_RATIO = 0.1;
 export const TERM_PADDING_RATIO = 0.06;
 export const FRACTION_PADDING_RATIO = 0.2;
 export const FRACTION_BAR_RATIO = 0.09;
-const WORD_SIZE_RATIO = 0.42;
+const WORD_SIZE_RATIOS = {word: 0.38, unit: 0.56};
 const CHARACTER_WIDTH_RATIO = 0.66;
 const PUNCTUATION_WIDTH_RATIO = 0.38;
 const SIGN_WIDTH_RATIO = 0.8;
@@ -30,8 +35,10 @@ export interface EquationLayout {
   height: number;
 }
 
-export function getWordSize(fontSize: number): number {
-  return Math.max(MIN_WORD_SIZE, fontSize * WORD_SIZE_RATIO);
+export function getTermFontSize({type}: TextTerm, fontSize: number): number {
+  return type === 'symbol'
+    ? fontSize
+    : Math.max(MIN_WORD_SIZE, fontSize * WORD_SIZE_RATIOS[type]);
 }
 
 function getCharacterWidthRatio(character: string): number {
@@ -54,10 +61,10 @@ function estimateTermSize(term: Term, fontSize: number): Size {
   const height = fontSize * LINE_HEIGHT_RATIO;
   switch (term.type) {
     case 'symbol':
-      return {width: estimateTextWidth(term.text, fontSize), height};
+    case 'unit':
     case 'word':
       return {
-        width: estimateTextWidth(term.text, getWordSize(fontSize)),
+        width: estimateTextWidth(term.text, getTermFontSize(term, fontSize)),
         height,
       };
     case 'fraction': {
@@ -129,6 +136,10 @@ export function layOutEquation(
   );
   const rightSide = [EQUALS_TERM, ...answer];
   const oneLine = fitLines([[...task, ...rightSide]], area, maxFontSize);
-  const twoLines = fitLines([task, rightSide], area, maxFontSize);
-  return twoLines.fontSize > oneLine.fontSize * WRAP_GAIN ? twoLines : oneLine;
+  const canWrap = answer.every(term => term.type !== 'fraction');
+  const isTooSmall =
+    oneLine.fontSize < Math.max(MIN_ONE_LINE_FONT_SIZE, maxFontSize / 2);
+  return canWrap && isTooSmall
+    ? fitLines([task, rightSide], area, maxFontSize)
+    : oneLine;
 }

@@ -10,9 +10,9 @@ export interface BoxTerm {
   digitCount: number;
 }
 
-/** A marking highlights a term by its `id`. Words are smaller than symbols. */
+/** A marking highlights a term by its `id`. Units and words are smaller than symbols. */
 export interface TextTerm {
-  type: 'symbol' | 'word';
+  type: 'symbol' | 'unit' | 'word';
   text: string;
   id?: string;
 }

@@ -3,7 +3,7 @@ import type {Translate} from '../../../../types/message';
 import type {Term} from './terms';
 
 export function listCurrencyTerms({isMoney}: DecimalTask): Term[] {
-  return isMoney ? [{type: 'word', text: '€'}] : [];
+  return isMoney ? [{type: 'unit', text: '€'}] : [];
 }
 
 /** The name of a unit, in the grammatical number of `count`. */
@@ -14,5 +14,5 @@ export function createUnitTerm(
   translate: Translate,
 ): Term {
   const text = translate(`keypad.measures.${measure}.units.${unit}`, {count});
-  return {type: 'word', id: `${unit}Unit`, text};
+  return {type: 'unit', id: `${unit}Unit`, text};
 }

@@ -7,27 +7,6 @@ interface GridLayout {
   centers: Point[];
 }
 
-export function createCirclePath({x, y}: Point, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0z`;
-}
-
-export function createRoundedRectPath(
-  {x, y}: Point,
-  {width, height}: Size,
-  radius: number,
-): string {
-  const arc = `a${radius} ${radius} 0 0 1`;
-  const innerWidth = width - 2 * radius;
-  const innerHeight = height - 2 * radius;
-  return (
-    `M${x + radius} ${y}h${innerWidth}${arc} ${radius} ${radius}` +
-    `v${innerHeight}${arc} ${-radius} ${radius}` +
-    `h${-innerWidth}${arc} ${-radius} ${-radius}` +
-    `v${-innerHeight}${arc} ${radius} ${-radius}z`
-  );
-}
-
 /** Centres `count` cells in `area`, as large as possible. `aspectRatio` is width over height. */
 export function fitGrid(
   count: number,
