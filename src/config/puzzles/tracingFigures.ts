@@ -84,28 +84,28 @@ export const TRACING_FIGURES: Record<FigureId, TracingFigure> = {
       createPiece('pink', '0,2 1,0 2,2'),
       createPiece('pink', '5,2 6,0 7,2'),
       createPiece('violet', '2,3 5,3 5,5 2,5'),
-      createPiece('green', '3,1 4,2 3,2'),
+      createPiece('green', '3,0 5,1 3,1'),
     ],
     lightDetails: formatCircles(0.32, '1,3 6,3'),
     darkDetails:
       'M2.95 4.97c-.15 -1.8 1.25 -1.8 1.1 0Z' + formatCircles(0.22, '1,3 6,3'),
-    curves: 'M3 2q-.1 .5 0 1',
+    curves: 'M3 1q-.12 1 0 2',
   },
   turtle: {
     pieces: [
       createPiece('orange', '0,3 1,1 4,1 5,3'),
       createPiece('yellow', '0,3 5,3 4,4 1,4'),
-      createPiece('green', '5,3 5,2 6,1 7,2 7,3'),
+      createPiece('green', '5,3 5,1 6,0 7,1 7,3'),
       createPiece('green', '1,4 2,4 2,5 0,5'),
       createPiece('green', '3,4 4,4 5,5 3,5'),
     ],
     lightDetails: formatCircles(
       0.26,
-      '6.1,1.95 1.4,2.35 2.5,2.35 3.6,2.35 1.95,1.6 3.05,1.6',
+      '5.65,1.5 6.35,1.5 1.4,2.35 2.5,2.35 3.6,2.35 1.95,1.6 3.05,1.6',
     ),
     darkDetails:
-      formatCircles(0.14, '6.17,1.95') +
-      'M5.9 2.5q.45 .15 .85 -.05q-.35 .55 -.85 .05Z',
+      formatCircles(0.14, '5.7,1.52 6.4,1.52') +
+      'M5.55 2.15q.45 .15 .9 0q-.45 .7 -.9 0Z',
     curves: 'M5.8 5.2q0 -.4 -.2 -.6M6 5.2q0 -.5 .25 -.8M6.2 5.2q.1 -.3 .4 -.35',
   },
   fish: {

@@ -58,8 +58,8 @@ export const TRACING_PUZZLES: TracingPuzzle[] = [
   createDrawPuzzle(3, 'trapezoid', 2, '2,1 1,4 6,4 5,1'),
   createDrawPuzzle(3, 'hexagon', 2, '1,3 2,1 5,1 6,3 5,5 2,5'),
   createDrawPuzzle(3, 'rhombus', 1, '1,2 3,1 5,2 3,3'),
-  createFindPuzzle(3, 'rightTriangle', 'castle', '3,1 4,2 3,2'),
-  createFindPuzzle(3, 'pentagon', 'turtle', '5,3 5,2 6,1 7,2 7,3'),
+  createFindPuzzle(3, 'rightTriangle', 'castle', '3,0 5,1 3,1'),
+  createFindPuzzle(3, 'pentagon', 'turtle', '5,3 5,1 6,0 7,1 7,3'),
 
   createDrawPuzzle(4, 'square', 1, '1,3 3,1 5,3 3,5'),
   createDrawPuzzle(4, 'rectangle', 2, '1,2 3,0 6,3 4,5'),

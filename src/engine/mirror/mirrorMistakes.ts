@@ -11,6 +11,7 @@ import {
   hasSlantedAxis,
   includesCell,
   listExpectedCells,
+  listPaintedCells,
   listSourceCells,
 } from './reflection';
 
@@ -56,9 +57,10 @@ function listMisorientedFigures(question: MirrorPicture): FaultyFigure[] {
   const createFigure = (
     mistakeId: MistakeId,
     move: (cell: Point) => Point,
+    cells = sources,
   ) => ({
     mistakeId,
-    cells: sources.map(cell => ({...move(cell), paint: cell.paint})),
+    cells: cells.map(cell => ({...move(cell), paint: cell.paint})),
   });
   const halfTurn = createFigure('sym-half-turn', ({x, y}) => ({
     x: width - 1 - x,
@@ -76,7 +78,11 @@ function listMisorientedFigures(question: MirrorPicture): FaultyFigure[] {
       ({x, y}) => ({x, y: y + 2 * slope * getAxisOffset(question, {x, y})}),
     ];
     return [
-      ...levelFlips.map(flip => createFigure('sym-slanted-axis', flip)),
+      // The child may or may not flip the cells on the axis too.
+      ...levelFlips.flatMap(flip => [
+        createFigure('sym-slanted-axis', flip),
+        createFigure('sym-slanted-axis', flip, listPaintedCells(question)),
+      ]),
       createFigure('sym-translation', ({x, y}) => ({
         x: x + shift,
         y: y - slope * shift,

@@ -1,14 +1,21 @@
 import type {Point} from '../../types/geometry';
-import {
-  getDistance,
-  getDistanceToSegment,
-  isSamePoint,
-} from '../../utils/vectors';
+import {getDistance, getDistanceToSegment} from '../../utils/vectors';
 
-/** In cells. The gentlest turn between neighbouring stars leaves its chord by 0.45. */
-const WOBBLE_TOLERANCE = 0.4;
-/** In cells. A stroke that returns this near its first star closes the shape. */
-const CLOSING_RADIUS = 0.35;
+/** In cells. Even spacing makes the fit independent of the finger's speed. */
+const SAMPLE_SPACING = 0.2;
+/** A corner must reduce the summed squared error by this much to be kept. */
+const CORNER_COST = 0.55;
+/** In cells. A side that misses a sample by more than this cannot be what was meant. */
+const MAX_DEVIATION = 1.5;
+/** A side across the whole board spans fewer samples than this. */
+const MAX_SIDE_SAMPLE_COUNT = 60;
+
+/** The cheapest polyline through stars that explains a stroke up to one sample. */
+interface Fit {
+  corners: Point[];
+  cost: number;
+  sampleIndex: number;
+}
 
 export function findNearestStar(stars: Point[], position: Point): Point {
   return stars.reduce((nearest, star) =>
@@ -18,72 +25,88 @@ export function findNearestStar(stars: Point[], position: Point): Point {
   );
 }
 
+function getLastCorner({corners}: Fit): Point {
+  return corners[corners.length - 1];
+}
+
+function computeSquaredError(
+  samples: Point[],
+  start: Point,
+  end: Point,
+): number {
+  let error = 0;
+  for (const sample of samples) {
+    const deviation = getDistanceToSegment(sample, start, end);
+    if (deviation > MAX_DEVIATION) {
+      return Infinity;
+    }
+    error += deviation ** 2;
+  }
+  return error;
+}
+
 /**
- * Finds the stars at which a stroke turns. Stars that it merely passes do not
- * count, so a slanted side or a shaky finger picks up no stray corner.
+ * Finds the stars at which a stroke turns, by segmented least squares. Stars
+ * that it merely passes do not count, so a slanted side or a shaky finger picks
+ * up no stray corner.
  */
 export function createCornerDetector(stars: Point[], start: Point) {
   const samples = [start];
-  const corners = [{star: findNearestStar(stars, start), sampleIndex: 0}];
-  let isClosed = false;
+  /** One fit for each star that the stroke has passed, at its closest approach. */
+  const fits: Fit[] = [
+    {corners: [findNearestStar(stars, start)], cost: 0, sampleIndex: 0},
+  ];
 
-  /** True if the stroke ran straight from corner `cornerIndex` to `star`, ignoring its approach to each. */
-  function isStraightRun(
-    cornerIndex: number,
-    star: Point,
-    sampleIndex: number,
-  ) {
-    const origin = corners[cornerIndex];
-    return samples
-      .slice(origin.sampleIndex, sampleIndex)
-      .filter(
-        sample =>
-          getDistanceToSegment(sample, origin.star, star) > WOBBLE_TOLERANCE,
-      )
-      .map(sample => findNearestStar(stars, sample))
-      .every(nearest => nearest === origin.star || nearest === star);
-  }
-
-  function addCorner(sampleIndex: number) {
-    const star = findNearestStar(stars, samples[sampleIndex]);
-    // A wobble can look like a turn until the next corner shows that the side went straight on.
-    while (
-      corners.length > 1 &&
-      isStraightRun(corners.length - 2, star, sampleIndex)
-    ) {
-      corners.pop();
+  /** The fit that is cheapest when one more side joins it to `end`. */
+  function findBestFit(end: Point) {
+    let best = {fit: fits[fits.length - 1], cost: Infinity};
+    for (const fit of fits.filter(
+      ({sampleIndex}) => samples.length - sampleIndex <= MAX_SIDE_SAMPLE_COUNT,
+    )) {
+      const cost =
+        fit.cost +
+        computeSquaredError(
+          samples.slice(fit.sampleIndex + 1),
+          getLastCorner(fit),
+          end,
+        );
+      if (cost < best.cost) {
+        best = {fit, cost};
+      }
     }
-    if (isSamePoint(corners[corners.length - 1].star, star)) {
-      corners.pop();
-    }
-    corners.push({star, sampleIndex});
+    // Far from every star no side fits, and the stroke continues from the last one.
+    return {
+      corners: best.fit.corners,
+      cost: Number.isFinite(best.cost) ? best.cost : best.fit.cost,
+    };
   }
 
   function addSample(position: Point) {
-    if (isClosed) {
+    if (getDistance(samples[samples.length - 1], position) < SAMPLE_SPACING) {
       return;
     }
     samples.push(position);
-    const {star, sampleIndex} = corners[corners.length - 1];
-    const deviations = samples
-      .slice(sampleIndex + 1)
-      .map(sample => getDistanceToSegment(sample, star, position));
-    const maxDeviation = Math.max(...deviations);
-    if (maxDeviation > WOBBLE_TOLERANCE) {
-      addCorner(sampleIndex + 1 + deviations.indexOf(maxDeviation));
+    const star = findNearestStar(stars, position);
+    const lastFit = fits[fits.length - 1];
+    if (getLastCorner(lastFit) === star) {
+      const isCloser =
+        getDistance(star, position) <
+        getDistance(star, samples[lastFit.sampleIndex]);
+      if (!isCloser || fits.length === 1) {
+        return;
+      }
+      fits.pop();
     }
-    if (
-      corners.length > 2 &&
-      getDistance(position, corners[0].star) < CLOSING_RADIUS
-    ) {
-      addCorner(samples.length - 1);
-      isClosed = true;
-    }
+    const {corners, cost} = findBestFit(star);
+    fits.push({
+      corners: [...corners, star],
+      cost: cost + CORNER_COST,
+      sampleIndex: samples.length - 1,
+    });
   }
 
   return {
     addSample,
-    addLastCorner: () => addCorner(samples.length - 1),
-    listCorners: () => corners.map(corner => corner.star),
+    listCornersBefore: (end: Point) => findBestFit(end).corners,
   };
 }

@@ -8,6 +8,11 @@ import {createCornerDetector, findNearestStar} from './cornerDetector';
 import {listStars} from './figures';
 import {analyzeOutline} from './outline';
 
+/** In cells. A stroke that returns this near its first star closes the shape. */
+const CLOSING_RADIUS = 0.35;
+/** In cells. A stroke released this near a star of the drawing ends there, even if another star is nearer. */
+const JOINING_RADIUS = 0.7;
+
 export const EMPTY_TRACING_DRAFT: TracingDraft = {lines: []};
 
 export function analyzeDraft(task: TracingTask, draft: TracingDraft) {
@@ -19,7 +24,7 @@ function isLoop(task: TracingTask, draft: TracingDraft): boolean {
   return kind === 'closed' || kind === 'crossing';
 }
 
-export function getLastStar(
+function getLastStar(
   task: TracingTask,
   draft: TracingDraft,
 ): Point | undefined {
@@ -38,12 +43,14 @@ export function tapStar(
   star: Point,
 ): TracingDraft {
   const lastStar = getLastStar(task, draft);
-  if (lastStar && isSamePoint(lastStar, star)) {
+  const isGivenStar = task.givenLine.some(given => isSamePoint(given, star));
+  if (!lastStar || (isGivenStar && draft.lines.length === 0)) {
+    return {lines: [[star]]};
+  }
+  if (isSamePoint(lastStar, star)) {
     return draft;
   }
-  const hasSides = draft.lines.some(line => line.length > 1);
-  const isGivenStar = task.givenLine.some(given => isSamePoint(given, star));
-  if (!lastStar || isLoop(task, draft) || (isGivenStar && !hasSides)) {
+  if (isLoop(task, draft)) {
     return {lines: [[star]]};
   }
   const lastLine = draft.lines[draft.lines.length - 1] ?? [lastStar];
@@ -69,29 +76,56 @@ export function startTraceStroke(
   const keptLines = isLoop(task, draft)
     ? []
     : draft.lines.filter(line => line.length > 1);
+  const firstStar = findNearestStar(stars, start);
+  const joinedStars = [firstStar, ...task.givenLine, ...keptLines.flat()];
+  let fingerPosition = start;
+  let endStar: Point | null = null;
   let preview = draft;
   let isTap = true;
 
+  function countCorners() {
+    return detector.listCornersBefore(fingerPosition).length;
+  }
+
+  function addSample(position: Point) {
+    if (endStar) {
+      return;
+    }
+    fingerPosition = position;
+    isTap = isTap && getDistance(start, position) < SHAKY_TAP_RADIUS;
+    detector.addSample(position);
+    if (
+      getDistance(position, firstStar) < CLOSING_RADIUS &&
+      countCorners() > 2
+    ) {
+      endStar = firstStar;
+    }
+  }
+
   function getPreview() {
-    const nextPreview = {lines: [...keptLines, detector.listCorners()]};
+    const corners = detector.listCornersBefore(endStar ?? fingerPosition);
+    const line =
+      endStar && !isSamePoint(corners[corners.length - 1], endStar)
+        ? [...corners, endStar]
+        : corners;
+    const nextPreview = {lines: [...keptLines, line]};
     if (!isTap && !isEqual(nextPreview, preview)) {
       preview = nextPreview;
     }
     return preview;
   }
 
-  return {
-    getPreview,
-    addSample(position) {
-      isTap = isTap && getDistance(start, position) < SHAKY_TAP_RADIUS;
-      detector.addSample(position);
-    },
-    finishStroke() {
-      if (isTap) {
-        return tapStar(task, draft, findNearestStar(stars, start));
-      }
-      detector.addLastCorner();
-      return getPreview();
-    },
-  };
+  function finishStroke() {
+    if (isTap) {
+      return tapStar(task, draft, firstStar);
+    }
+    const joinedStar = findNearestStar(joinedStars, fingerPosition);
+    const isJoining =
+      getDistance(joinedStar, fingerPosition) < JOINING_RADIUS &&
+      countCorners() > 1;
+    endStar = isJoining ? joinedStar : findNearestStar(stars, fingerPosition);
+    return getPreview();
+  }
+
+  return {addSample, getPreview, finishStroke};
 }

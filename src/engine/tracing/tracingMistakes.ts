@@ -82,8 +82,10 @@ export function findOrientationMistake(
   if (!isTurnedRectangle(task)) {
     return isRedrawnLevel ? 'shape-prototype' : undefined;
   }
+  const outline = analyzeDraft(task, draft);
   const isClosedAlongGrid =
-    analyzeDraft(task, draft).kind === 'closed' &&
+    outline.kind === 'closed' &&
+    outline.corners.length > 3 &&
     !listUncoveredEdges(draft.lines, [task.givenLine]).some(isSlanted);
   return isRedrawnLevel || isClosedAlongGrid
     ? 'shape-rotated-square'

@@ -7,7 +7,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {Path} from 'react-native-svg';
-import {COLORS} from '../../../../config/tokens';
 import {getGridSize} from '../../../../engine/mirror/reflection';
 import {useIsMotionEnabled} from '../../../../hooks/useIsMotionEnabled';
 import type {MirrorAxis, MirrorPicture} from '../../../../types/games/mirror';

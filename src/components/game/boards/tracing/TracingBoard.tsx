@@ -8,7 +8,7 @@ import {
   startTraceStroke,
   tapStar,
 } from '../../../../engine/tracing/drawing';
-import {listStars} from '../../../../engine/tracing/figures';
+import {listPieceCorners, listStars} from '../../../../engine/tracing/figures';
 import {useDraftHistory} from '../../../../hooks/useDraftHistory';
 import {useGridStroke} from '../../../../hooks/useGridStroke';
 import {useMetrics} from '../../../../hooks/useMetrics';
@@ -50,6 +50,16 @@ function getStarLabelKey(
     : 'tracing.stars.free';
 }
 
+/** A side that is no part of the answer: of a figure's second piece, or along the top edge. */
+function listDemoStars({figureId}: TracingQuestion): Point[] {
+  return figureId
+    ? listPieceCorners(figureId)[1].slice(1, 3)
+    : [
+        {x: 0, y: 0},
+        {x: 2, y: 0},
+      ];
+}
+
 export function TracingBoard(board: BoardProps<TracingQuestion, TracingDraft>) {
   const {question, draft, marking, explanationIndex, isLocked} = board;
   const stars = useMemo(() => listStars(question), [question]);
@@ -83,6 +93,9 @@ export function TracingBoard(board: BoardProps<TracingQuestion, TracingDraft>) {
     getPenStar(question, previewDraft);
   const isDemoShown =
     board.isFirstUse && !isLocked && !history.canUndo && !previewDraft;
+  const [demoStart, demoEnd] = listDemoStars(question).map(star =>
+    convertToPoints(star, cellSize),
+  );
 
   function renderDrawing() {
     if (explanationIndex !== null) {
@@ -137,12 +150,7 @@ export function TracingBoard(board: BoardProps<TracingQuestion, TracingDraft>) {
             onPress={handlePress}
           />
         ))}
-      {isDemoShown && (
-        <GestureDemo
-          from={convertToPoints(stars[0], cellSize)}
-          to={convertToPoints(stars[2], cellSize)}
-        />
-      )}
+      {isDemoShown && <GestureDemo from={demoStart} to={demoEnd} />}
     </DrawingFrame>
   );
 }

@@ -1,0 +1,124 @@
+import {Random} from 'random';
+import {TRACING_PUZZLES} from '../../../src/config/puzzles/tracingPuzzles';
+import {
+  EMPTY_TRACING_DRAFT,
+  removeLastSide,
+  startTraceStroke,
+  tapStar,
+} from '../../../src/engine/tracing/drawing';
+import {markTracing} from '../../../src/engine/tracing/markTracing';
+import type {TracingTask} from '../../../src/types/games/tracing';
+import type {Point} from '../../../src/types/geometry';
+import {createRange} from '../../../src/utils/numbers';
+import {parsePoints} from '../../../src/utils/pathData';
+import {computeShare, playStroke} from './simulation';
+
+const OPEN_TASK: TracingTask = {
+  shape: 'triangle',
+  givenLine: [],
+  sampleCorners: [],
+};
+const GIVEN_TASK: TracingTask = {
+  ...OPEN_TASK,
+  givenLine: parsePoints('0,2 0,0 2,0'),
+};
+
+function tapStars(task: TracingTask, stars: string) {
+  return parsePoints(stars).reduce(
+    (draft, star) => tapStar(task, draft, star),
+    EMPTY_TRACING_DRAFT,
+  ).lines;
+}
+
+function traceRoute(
+  task: TracingTask,
+  route: Point[],
+  getWobble?: () => number,
+) {
+  return playStroke(
+    start => startTraceStroke(task, EMPTY_TRACING_DRAFT, start),
+    route,
+    getWobble,
+  );
+}
+
+function isSolvedByStroke(
+  task: TracingTask,
+  getWobble?: () => number,
+): boolean {
+  const route = [...task.sampleCorners, task.sampleCorners[0]];
+  return (
+    markTracing(task, traceRoute(task, route, getWobble)).verdict === 'right'
+  );
+}
+
+describe('taps', () => {
+  test('a double tap adds one star', () => {
+    expect(tapStars(OPEN_TASK, '0,0 2,1 2,1')).toEqual([
+      parsePoints('0,0 2,1'),
+    ]);
+  });
+
+  test('the first tap continues the given line', () => {
+    expect(tapStars(GIVEN_TASK, '2,2')).toEqual([parsePoints('2,0 2,2')]);
+  });
+
+  test('the drawing can start at the other end of the given line', () => {
+    expect(tapStars(GIVEN_TASK, '0,2 2,2')).toEqual([parsePoints('0,2 2,2')]);
+  });
+
+  test('taps on both ends of the given line join them', () => {
+    expect(tapStars(GIVEN_TASK, '2,0 0,2')).toEqual([parsePoints('2,0 0,2')]);
+  });
+
+  test('a tap after a closed shape starts a new drawing', () => {
+    expect(tapStars(OPEN_TASK, '0,0 2,0 2,2 0,0 5,5')).toEqual([
+      parsePoints('5,5'),
+    ]);
+  });
+
+  test('removing the only side of a line removes the line', () => {
+    const lines = [parsePoints('0,0 1,1 2,0'), parsePoints('4,4 5,5')];
+    expect(removeLastSide({lines}).lines).toEqual([lines[0]]);
+  });
+});
+
+describe('strokes', () => {
+  test('a slanted side skips the stars that it passes', () => {
+    const route = parsePoints('0,0 7,1');
+    expect(traceRoute(OPEN_TASK, route).lines).toEqual([route]);
+  });
+
+  test('a shaky tap between two stars draws no line', () => {
+    expect(traceRoute(OPEN_TASK, parsePoints('1.3,1 1.7,1')).lines).toEqual([
+      parsePoints('1,1'),
+    ]);
+  });
+
+  test('overshooting the first star leaves no tail', () => {
+    expect(traceRoute(OPEN_TASK, parsePoints('2,2 5,2 5,5 1,1')).lines).toEqual(
+      [parsePoints('2,2 5,2 5,5 2,2')],
+    );
+  });
+
+  test('a stroke released just short of its first star closes', () => {
+    expect(
+      traceRoute(OPEN_TASK, parsePoints('2,2 5,2 2,5 2,2.6')).lines,
+    ).toEqual([parsePoints('2,2 5,2 2,5 2,2')]);
+  });
+
+  test.each(TRACING_PUZZLES)('one stroke solves $key', ({task}) => {
+    expect(isSolvedByStroke(task)).toBe(true);
+  });
+
+  test('a finger that shakes by a fifth of a cell still solves 99% of puzzles', () => {
+    const random = new Random('wobble');
+    const tasks = createRange(20).flatMap(() =>
+      TRACING_PUZZLES.map(puzzle => puzzle.task),
+    );
+    const solvedShare = computeShare(tasks, task =>
+      isSolvedByStroke(task, () => random.float(-0.2, 0.2)),
+    );
+    expect(solvedShare).toBeGreaterThanOrEqual(0.99);
+  });
+});
