@@ -23,3 +23,7 @@ export async function tapCenter(locator: Locator) {
   const {x, y} = await getCenter(locator);
   await locator.page().touchscreen.tap(x, y);
 }
+
+export function findSelected(page: Page): Locator {
+  return page.getByLabel(/^(Selected|Το διάλεξες)\./);
+}

@@ -1,6 +1,6 @@
 import type {Locator, Page} from 'playwright-core';
 import {findVisible, getCenter} from '../touch';
-import {dragPiece, readLabels, tapCenter} from './dragBoard';
+import {dragPiece, findSelected, readLabels, tapCenter} from './dragBoard';
 import type {Solver} from './solver';
 
 export function findSlots(page: Page): Locator {
@@ -64,10 +64,6 @@ async function fillSlots(page: Page, expectedSlots: number[]) {
   throw new Error(
     `The slots do not hold [${expectedSlots}] after ${maxMoveCount} moves.`,
   );
-}
-
-export function findSelected(page: Page): Locator {
-  return page.getByLabel(/^(Selected|Το διάλεξες)\./);
 }
 
 async function clearSelection(page: Page) {

@@ -22,8 +22,10 @@ export const CardOutlines = memo(function EmptyCardPositions({
   placeholders,
   isAwaitingSlot,
 }: CardOutlinesProps) {
+  // Slightly smaller than a card, so that a card hides it completely.
+  const outlineSize = {width: cardSize.width - 2, height: cardSize.height - 2};
   const getOutlineStyle = (center: Point) => ({
-    ...getFrameStyle(createCenteredFrame(center, cardSize)),
+    ...getFrameStyle(createCenteredFrame(center, outlineSize)),
     borderRadius: getCardRadius(cardSize),
   });
   return (

@@ -44,7 +44,8 @@ export function SharedLine({targets, states, layout}: SharedLineProps) {
     const startY = y + cardSize.height / 2;
     const endY = axisY - fireflySize * 0.85;
     const endX = getX(getHundredths(target));
-    return `M${x} ${startY}C${x} ${endY} ${endX} ${startY} ${endX} ${endY}`;
+    const middleY = (startY + endY) / 2;
+    return `M${x} ${startY}C${x} ${middleY} ${endX} ${middleY} ${endX} ${endY}`;
   }
 
   return (

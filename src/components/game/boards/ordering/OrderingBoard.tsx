@@ -61,9 +61,12 @@ export function OrderingBoard(
 
   function renderCard(cardIndex: number, size: Size) {
     if (cardIndex === wordsIndex && !step) {
+      // The longest numbers take three tight lines.
+      const fontSize = Math.min(size.width * 0.105, size.height * 0.27);
       return (
         <Typography
-          size={Math.min(size.width * 0.1, size.height * 0.235)}
+          size={fontSize}
+          style={{lineHeight: fontSize * 1.1}}
           align="center"
           color={COLORS.primaryDark}>
           {cardLabels[cardIndex]}

@@ -47,5 +47,9 @@ export const StepNumber = memo(function StepNumberText({
 });
 
 const styles = StyleSheet.create({
-  underlined: {color: COLORS.pinkDark, textDecorationLine: 'underline'},
+  underlined: {
+    backgroundColor: COLORS.blue,
+    color: COLORS.ink,
+    textDecorationLine: 'underline',
+  },
 });

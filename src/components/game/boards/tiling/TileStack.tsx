@@ -1,0 +1,71 @@
+import {StyleSheet, View} from 'react-native';
+import {COLORS} from '../../../../config/tokens';
+import {useMessages} from '../../../../hooks/useMessages';
+import type {TileKind} from '../../../../types/games/tiling';
+import type {Rectangle} from '../../../../types/geometry';
+import {clampNumber} from '../../../../utils/numbers';
+import {Typography} from '../../../common/Typography';
+import {getFrameStyle} from '../drag/frameStyle';
+import {TapArea} from '../drag/TapArea';
+import {describeTile} from './describeTiles';
+
+interface TileStackProps extends TileKind {
+  frame: Rectangle;
+  turns: number;
+  tileCount: number;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+/** The button and the counter over one stack of the tray. */
+export function TileStack({
+  frame,
+  tileCount,
+  isSelected,
+  onPress,
+  ...tile
+}: TileStackProps) {
+  const {translate} = useMessages();
+  const size = clampNumber(Math.min(frame.width, frame.height) * 0.26, 18, 32);
+  const counterFrame = {
+    x: frame.x + frame.width - size,
+    y: frame.y,
+    width: size,
+    height: size,
+  };
+  return (
+    <>
+      {tileCount > 1 && (
+        <View
+          aria-hidden
+          style={[
+            styles.counter,
+            getFrameStyle(counterFrame),
+            {borderRadius: size / 2},
+          ]}>
+          <Typography size={size * 0.66} color={COLORS.white}>
+            {tileCount}
+          </Typography>
+        </View>
+      )}
+      <TapArea
+        testID="tile-stack"
+        frame={frame}
+        label={translate('tiling.labels.stack', {
+          tile: describeTile(tile, translate),
+          count: tileCount,
+        })}
+        isSelected={isSelected}
+        onPress={onPress}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: COLORS.primaryDark,
+  },
+});

@@ -1,0 +1,105 @@
+import type {Mosaic} from '../../../../engine/tiling/mosaic';
+import {
+  listPlacements,
+  listTrayTileIndices,
+} from '../../../../engine/tiling/placements';
+import {
+  getFootprint,
+  listTileQuarters,
+} from '../../../../engine/tiling/quarters';
+import type {DragPiece, Zone} from '../../../../types/drag';
+import type {
+  Placement,
+  Quarter,
+  TileKind,
+  TileShape,
+  TilingDraft,
+} from '../../../../types/games/tiling';
+import type {Size} from '../../../../types/geometry';
+import {createZone, getFrameCenter} from '../../../../utils/zones';
+import {listQuarterVertices} from './regionPaths';
+import {toBoardPoint, type TilingLayout} from './tilingLayout';
+
+// Sides of the square zones, in cells.
+const DROP_ZONE_SIZE = 1.6;
+const GRIP_ZONE_SIZE = 1;
+
+export interface TilePiece extends DragPiece, TileKind {
+  turns: number;
+  scale: number;
+  /** The placement of each drop zone. */
+  placements: Placement[];
+}
+
+function getPlacementCenter(
+  layout: TilingLayout,
+  shape: TileShape,
+  {x, y, turns}: Placement,
+) {
+  const {width, height} = getFootprint(shape, turns);
+  return toBoardPoint(layout, {x: x + width / 2, y: y + height / 2});
+}
+
+/** Centered on the centroid, so that of two triangles in one cell the touched one is nearer. */
+function createGripZone(layout: TilingLayout, quarter: Quarter): Zone {
+  const [a, b, c] = listQuarterVertices(quarter);
+  const centroid = {x: (a.x + b.x + c.x) / 3, y: (a.y + b.y + c.y) / 3};
+  const side = GRIP_ZONE_SIZE * layout.cellSize;
+  return createZone(toBoardPoint(layout, centroid), {
+    width: side,
+    height: side,
+  });
+}
+
+/** The scale at which a tile fits its stack's frame at every turn. */
+function getTrayScale(shape: TileShape, frame: Size, cellSize: number): number {
+  const {width, height} = getFootprint(shape, 0);
+  const trayCellSize =
+    Math.min(frame.width, frame.height) / (Math.max(width, height) + 0.55);
+  return Math.min(1, trayCellSize / cellSize);
+}
+
+export function listTilePieces(
+  mosaic: Mosaic,
+  layout: TilingLayout,
+  draft: TilingDraft,
+  stackTurns: number[],
+): TilePiece[] {
+  const dropSide = DROP_ZONE_SIZE * layout.cellSize;
+  return mosaic.tiles.map(({shape, color, stackIndex}, tileIndex) => {
+    const placement = draft.placements[tileIndex];
+    const turns = placement?.turns ?? stackTurns[stackIndex];
+    const isTopOfStack =
+      listTrayTileIndices(mosaic, draft, stackIndex)[0] === tileIndex;
+    const placements =
+      placement || isTopOfStack
+        ? listPlacements(mosaic, draft, tileIndex, turns)
+        : [];
+    const dropZones = placements.map(target =>
+      createZone(getPlacementCenter(layout, shape, target), {
+        width: dropSide,
+        height: dropSide,
+      }),
+    );
+    const piece = {shape, color, turns, placements, dropZones};
+
+    if (placement) {
+      return {
+        ...piece,
+        center: getPlacementCenter(layout, shape, placement),
+        scale: 1,
+        gripZones: listTileQuarters({shape, ...placement}).map(quarter =>
+          createGripZone(layout, quarter),
+        ),
+      };
+    }
+    const frame = layout.stacks[stackIndex];
+    const center = getFrameCenter(frame);
+    return {
+      ...piece,
+      center,
+      scale: getTrayScale(shape, frame, layout.cellSize),
+      gripZones: isTopOfStack ? [{frame, center}] : [],
+    };
+  });
+}

@@ -1,0 +1,126 @@
+import {useState} from 'react';
+import type {Mosaic} from '../engine/tiling/mosaic';
+import {
+  findPlacementAtCell,
+  listTileIndicesInCell,
+  listTrayTileIndices,
+  placeTiles,
+} from '../engine/tiling/placements';
+import type {BoardProps} from '../types/board';
+import type {Placement, TilingDraft} from '../types/games/tiling';
+import type {Point} from '../types/geometry';
+import {useAudio} from './useAudio';
+import {useUndoableDraft} from './useUndoableDraft';
+
+/** Turns drops and taps on the tiling board into changes of its draft and of its tray. */
+export function useTileMoves(
+  board: BoardProps<unknown, TilingDraft>,
+  mosaic: Mosaic,
+) {
+  const {draft, isLocked} = board;
+  const audio = useAudio();
+  const {canUndo, changeDraft, undoChange} = useUndoableDraft(board);
+  const [selectedStackIndex, setSelectedStackIndex] = useState<number | null>(
+    null,
+  );
+  const [rejectedCell, setRejectedCell] = useState<Point | null>(null);
+  const [stackTurns, setStackTurns] = useState(
+    mosaic.puzzle.stacks.map(() => 0),
+  );
+
+  function selectStack(stackIndex: number | null) {
+    setSelectedStackIndex(stackIndex);
+    setRejectedCell(null);
+  }
+
+  /** Turns the selected stack, or all of them when none is selected. */
+  function turnTiles() {
+    audio.playEffect('key');
+    setRejectedCell(null);
+    setStackTurns(
+      stackTurns.map((turns, stackIndex) =>
+        selectedStackIndex === null || stackIndex === selectedStackIndex
+          ? (turns + 1) % 4
+          : turns,
+      ),
+    );
+  }
+
+  /** Returns laid tiles to the tray and selects the first, so that the next tap can lay it elsewhere. */
+  function liftTiles(tileIndices: number[]) {
+    const {stackIndex} = mosaic.tiles[tileIndices[0]];
+    const placement = draft.placements[tileIndices[0]];
+    setStackTurns(
+      stackTurns.map((turns, index) =>
+        placement && index === stackIndex ? placement.turns : turns,
+      ),
+    );
+    selectStack(stackIndex);
+    changeDraft(placeTiles(draft, tileIndices, null));
+  }
+
+  function dropTile(tileIndex: number, placement: Placement | null) {
+    selectStack(null);
+    changeDraft(placeTiles(draft, [tileIndex], placement));
+  }
+
+  function tapStack(stackIndex: number) {
+    if (stackIndex === selectedStackIndex) {
+      turnTiles();
+    } else if (listTrayTileIndices(mosaic, draft, stackIndex).length > 0) {
+      audio.playEffect('key');
+      selectStack(stackIndex);
+    }
+  }
+
+  function tapTile(tileIndex: number) {
+    if (draft.placements[tileIndex]) {
+      liftTiles([tileIndex]);
+    } else {
+      tapStack(mosaic.tiles[tileIndex].stackIndex);
+    }
+  }
+
+  function findSelectedMove(cell: Point) {
+    if (selectedStackIndex === null) {
+      return undefined;
+    }
+    const [tileIndex] = listTrayTileIndices(mosaic, draft, selectedStackIndex);
+    const placement = findPlacementAtCell(mosaic, draft, tileIndex, {
+      ...cell,
+      turns: stackTurns[selectedStackIndex],
+    });
+    return placement && {tileIndex, placement};
+  }
+
+  function tapCell(cell: Point) {
+    const move = findSelectedMove(cell);
+    const tileIndices = listTileIndicesInCell(mosaic, draft, cell);
+    if (move) {
+      dropTile(move.tileIndex, move.placement);
+    } else if (tileIndices.length > 0) {
+      liftTiles(tileIndices);
+    } else if (selectedStackIndex !== null) {
+      setRejectedCell(cell);
+    }
+  }
+
+  function undoMove() {
+    selectStack(null);
+    undoChange();
+  }
+
+  return {
+    selectedStackIndex: isLocked ? null : selectedStackIndex,
+    /** The tapped cell that the selected tile does not fit. */
+    rejectedCell: isLocked ? null : rejectedCell,
+    stackTurns,
+    canUndo,
+    dropTile,
+    tapCell,
+    tapStack,
+    tapTile,
+    turnTiles,
+    undoMove,
+  };
+}

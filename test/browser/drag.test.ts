@@ -1,0 +1,250 @@
+import type {Page} from 'playwright-core';
+import type {Point} from '../../src/types/geometry';
+import {VIEWPORTS, type AppOptions} from '../driver/browser';
+import {listLayoutDefects} from '../driver/layoutAudit';
+import {
+  getSolver,
+  openFirstProfile,
+  startUnit,
+  submitRightAnswer,
+  submitWrongAnswer,
+  tapNext,
+} from '../driver/play';
+import {
+  dragPiece,
+  findSelected,
+  readLabels,
+  tapCenter,
+} from '../driver/solvers/dragBoard';
+import {readStacks} from '../driver/solvers/tilingReader';
+import {findVisible, getCenter, readLabel, tapElement} from '../driver/touch';
+import {setUpBrowser} from './setUpBrowser';
+
+const MATCH_UNIT = 9;
+const TILING_UNIT = 11;
+const ORDERING_UNIT = 22;
+
+const openApp = setUpBrowser();
+
+async function openUnit(unitId: number, options: AppOptions = {}) {
+  const page = await openApp({
+    save: 'all-open',
+    hasReducedMotion: true,
+    viewport: VIEWPORTS.smallPhone,
+    ...options,
+  });
+  await openFirstProfile(page);
+  await startUnit(page, unitId);
+  await findPiece(page).waitFor();
+  return page;
+}
+
+function findPiece(page: Page) {
+  return findVisible(page, /^(tray-card|tile-stack)$/).first();
+}
+
+function findTarget(page: Page) {
+  return findVisible(page, /^(slot-|cell-floor)/).first();
+}
+
+/** The labels of the tray and of the targets say where every piece is. */
+function readBoard(page: Page) {
+  return readLabels(
+    findVisible(page, /^(tray-card|tile-stack|slot-|cell-floor)/),
+  );
+}
+
+async function dragFirstPiece(
+  page: Page,
+  beforeRelease?: () => Promise<unknown>,
+) {
+  await dragPiece(
+    page,
+    await getCenter(findPiece(page)),
+    await getCenter(findTarget(page)),
+    beforeRelease,
+  );
+}
+
+/** Waits until the picture of the first piece is centered on `point`. */
+function waitForFirstSprite(page: Page, point: Point) {
+  return page.waitForFunction(({x, y}) => {
+    const box = document
+      .querySelector('[data-testid=screen-activity] [data-testid=drag-sprite]')
+      ?.getBoundingClientRect();
+    return (
+      box &&
+      Math.hypot(box.x + box.width / 2 - x, box.y + box.height / 2 - y) < 2
+    );
+  }, point);
+}
+
+async function waitForReturnToTray(page: Page) {
+  await waitForFirstSprite(page, await getCenter(findPiece(page)));
+}
+
+// The dragging finger is still down, so these use the mouse.
+const INTERRUPTIONS: [string, (page: Page) => Promise<unknown>][] = [
+  ['Check', page => findVisible(page, 'check').click()],
+  [
+    'Pause',
+    async page => {
+      await findVisible(page, 'pause').click();
+      await findVisible(page, 'resume').click();
+    },
+  ],
+  [
+    'a resize',
+    async page => {
+      const {y} = await getCenter(findPiece(page));
+      await page.setViewportSize(VIEWPORTS.portraitTablet);
+      await page.waitForFunction(
+        previousY =>
+          (document
+            .querySelector('[data-testid=tray-card]')
+            ?.getBoundingClientRect().y ?? 0) > previousY,
+        y,
+      );
+    },
+  ],
+];
+
+describe('dragging', () => {
+  test('a piece follows the finger', async () => {
+    const page = await openUnit(TILING_UNIT, {hasReducedMotion: false});
+    const initialBoard = await readBoard(page);
+    await dragFirstPiece(page, async () =>
+      waitForFirstSprite(page, await getCenter(findTarget(page))),
+    );
+    expect(await readBoard(page)).not.toEqual(initialBoard);
+  });
+
+  test('a piece released away from every target returns to the tray', async () => {
+    const page = await openUnit(ORDERING_UNIT);
+    const expected = await readBoard(page);
+    await dragPiece(
+      page,
+      await getCenter(findPiece(page)),
+      await getCenter(findVisible(page, 'question')),
+    );
+    await waitForReturnToTray(page);
+    expect(await readBoard(page)).toEqual(expected);
+  });
+
+  test.each(INTERRUPTIONS)(
+    '%s cancels a drag',
+    async (_name, interruptDrag) => {
+      const page = await openUnit(MATCH_UNIT);
+      const expected = await readBoard(page);
+      await dragFirstPiece(page, async () => {
+        await interruptDrag(page);
+        await waitForReturnToTray(page);
+      });
+      expect(await readBoard(page)).toEqual(expected);
+      expect(await readLabel(page, 'tries')).toMatch(/^\D*2/);
+    },
+  );
+
+  test('a second finger cancels a drag', async () => {
+    const page = await openUnit(TILING_UNIT);
+    const expected = await readBoard(page);
+    const from = await getCenter(findPiece(page));
+    const to = await getCenter(findTarget(page));
+    const secondFinger = {
+      ...(await getCenter(findVisible(page, 'tile-stack').last())),
+      id: 1,
+    };
+    const session = await page.context().newCDPSession(page);
+    const sendTouch = (
+      type: 'touchStart' | 'touchMove' | 'touchEnd',
+      touchPoints: (Point & {id: number})[],
+    ) => session.send('Input.dispatchTouchEvent', {type, touchPoints});
+
+    await sendTouch('touchStart', [{...from, id: 0}]);
+    await sendTouch('touchMove', [{x: to.x + 5, y: to.y, id: 0}]);
+    await sendTouch('touchMove', [{...to, id: 0}]);
+    await waitForFirstSprite(page, to);
+    await sendTouch('touchStart', [{...to, id: 0}, secondFinger]);
+    await waitForReturnToTray(page);
+    await sendTouch('touchEnd', []);
+    expect(await readBoard(page)).toEqual(expected);
+  });
+
+  test('a drag held into the next question places nothing there', async () => {
+    const page = await openUnit(ORDERING_UNIT, {language: 'en'});
+    await (await getSolver(page)).enterRightAnswer(page);
+    const steps = findVisible(page, 'slot-step');
+    await dragPiece(
+      page,
+      await getCenter(steps.first()),
+      await getCenter(steps.last()),
+      async () => {
+        await page.keyboard.press('Enter');
+        await findVisible(page, 'cheer').waitFor();
+        await findVisible(page, 'next').click();
+        await findVisible(page, 'check').waitFor();
+      },
+    );
+    expect(
+      (await readLabels(steps)).filter(label => !label.endsWith('empty')),
+    ).toEqual([]);
+  });
+
+  test('a mouse drag between slots leaves no card selected', async () => {
+    const page = await openUnit(ORDERING_UNIT);
+    await (await getSolver(page)).enterRightAnswer(page);
+    const initialBoard = await readBoard(page);
+    const steps = findVisible(page, 'slot-step');
+    await steps.first().dragTo(steps.last(), {steps: 4});
+    expect(await readBoard(page)).not.toEqual(initialBoard);
+    expect(await findSelected(page).count()).toBe(0);
+  });
+});
+
+describe('tapping', () => {
+  test('a shaky tap selects a piece once', async () => {
+    const page = await openUnit(MATCH_UNIT);
+    const {x, y} = await getCenter(findPiece(page));
+    await dragPiece(page, {x, y}, {x: x + 9, y: y - 7});
+    expect(await findSelected(page).count()).toBe(1);
+  });
+
+  test('a second tap on a tile turns it', async () => {
+    const page = await openUnit(TILING_UNIT);
+    const triangle = findVisible(page, 'tile-stack')
+      .and(page.getByLabel(/τρίγωνο/))
+      .first();
+    await tapCenter(triangle);
+    await tapCenter(triangle);
+    expect(
+      (await readStacks(page)).filter(({turns}) => turns === 1),
+    ).toHaveLength(1);
+  });
+
+  test.each([MATCH_UNIT, TILING_UNIT])(
+    'undo reverts a move made by two taps in unit %d',
+    async unitId => {
+      const page = await openUnit(unitId);
+      const expected = await readBoard(page);
+      await tapCenter(findPiece(page));
+      await tapCenter(findTarget(page));
+      expect(await readBoard(page)).not.toEqual(expected);
+      await tapElement(page, 'undo');
+      expect(await readBoard(page)).toEqual(expected);
+    },
+  );
+});
+
+test.each([MATCH_UNIT, TILING_UNIT, ORDERING_UNIT])(
+  'the worked answer of unit %d fits the smallest phone',
+  async unitId => {
+    const page = await openUnit(unitId, {viewport: VIEWPORTS.smallestPhone});
+    await submitRightAnswer(page);
+    await tapNext(page);
+    await submitWrongAnswer(page);
+    await findVisible(page, 'hint').waitFor();
+    await submitWrongAnswer(page);
+    await findVisible(page, 'worked-answer').waitFor();
+    expect(await listLayoutDefects(page)).toEqual([]);
+  },
+);
