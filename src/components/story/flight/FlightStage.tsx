@@ -11,7 +11,7 @@ import {createOffset} from './flightMotion';
 import {FlyingShip} from './FlyingShip';
 import {StarStreaks} from './StarStreaks';
 
-const COCKPIT_ZOOM = 1.6;
+const COCKPIT_ZOOM = 1.5;
 
 const ARRIVAL: CSSAnimationProperties = {
   animationName: {
@@ -26,7 +26,7 @@ function computeShipFrame(area: Rectangle, isInSpace: boolean): Rectangle {
   const aspectRatio = SHIP_BOUNDS.width / SHIP_BOUNDS.height;
   const height = Math.min(
     area.height * (isInSpace ? 0.88 : 0.8),
-    area.width * 0.42,
+    area.width * 0.46,
   );
   const width = height * aspectRatio;
   return {

@@ -6,13 +6,13 @@ import type {Camera} from '../../../types/stage';
 
 const CAMERA_MOVE: CSSTransitionProperties = {
   transitionProperty: 'transform',
-  transitionDuration: 1200,
+  transitionDuration: 1000,
   transitionTimingFunction: 'ease-in-out',
 };
 
 interface CameraLayerProps {
   camera: Camera;
-  /** The share of the camera's move that the layer follows: under 1 is distant, over 1 is near. */
+  /** The share of the camera's move that the layer follows: 1 at the cast's distance, more when nearer. */
   parallax: number;
   children: ReactNode;
 }

@@ -21,6 +21,9 @@ export function ParallaxView({
   camera,
   children,
 }: ParallaxViewProps) {
+  // In space the land layer holds planets, which stay as still as the sky.
+  const isLandDistant = backdropId === 'space';
+
   function renderBackdrop(layer: BackdropLayer) {
     return (
       <View
@@ -34,11 +37,10 @@ export function ParallaxView({
   }
   return (
     <>
-      <CameraLayer camera={camera} parallax={0.3}>
-        {renderBackdrop('sky')}
-      </CameraLayer>
+      {renderBackdrop('sky')}
+      {isLandDistant && renderBackdrop('land')}
       <CameraLayer camera={camera} parallax={1}>
-        {renderBackdrop('land')}
+        {!isLandDistant && renderBackdrop('land')}
         {children}
       </CameraLayer>
       <CameraLayer camera={camera} parallax={1.5}>

@@ -5,7 +5,7 @@ import {clampNumber} from '../../../utils/numbers';
 
 export const WIDE_CAMERA: Camera = {zoom: 1, x: 0, y: 0};
 
-const MAX_GROUND_ZOOM = 1.55;
+const MAX_GROUND_ZOOM = 1.42;
 
 /** The height that an actor needs for a jump or a neighbour's thought cloud, relative to their own. */
 const HEADROOM_RATIO = 1.08;

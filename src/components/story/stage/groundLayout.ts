@@ -91,7 +91,8 @@ function layOutSideBySide(area: Rectangle, cast: CharacterId[]): GroundLayout {
 /** An upright screen has the subject further back and the cast in front of it. */
 function layOutInDepth(area: Rectangle, cast: CharacterId[]): GroundLayout {
   const bottom = area.y + area.height;
-  const rowHeight = area.width * 0.42;
+  const rowHeight = area.width * 0.4;
+  const subjectWidth = area.width * 0.88;
   return {
     actors: layOutActors(
       cast,
@@ -100,9 +101,9 @@ function layOutInDepth(area: Rectangle, cast: CharacterId[]): GroundLayout {
       rowHeight,
     ),
     subjectFrame: createFrame(
-      area.x + area.width / 2,
+      area.x + area.width - subjectWidth / 2,
       bottom - area.height * 0.19,
-      area.width / SUBJECT_ASPECT_RATIO,
+      subjectWidth / SUBJECT_ASPECT_RATIO,
       SUBJECT_ASPECT_RATIO,
     ),
   };
