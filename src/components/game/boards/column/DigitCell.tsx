@@ -10,7 +10,7 @@ import {Typography} from '../../../common/Typography';
 import {CellBadge} from './CellBadge';
 import {getFrame, type GridGeometry} from './gridGeometry';
 import type {CellTone} from './gridState';
-import {getPlaceValueKey} from './placeValues';
+import {formatCellLabel} from './cellLabels';
 
 const APPEARANCE_BY_TONE: Record<
   CellTone,
@@ -81,10 +81,7 @@ export const DigitCell = memo(function GridDigitCell({
     tone === 'empty' && styles.dashed,
   ];
   const label = [
-    translate(`column.numbers.${cell.name}`),
-    cell.exponent !== null &&
-      translate(getPlaceValueKey(cell.exponent, 'name')),
-    digit === undefined ? translate('common.empty') : String(digit),
+    formatCellLabel(cell, digit, translate),
     tone === 'wrong' && translate('column.cellStates.wrong'),
     hasCursor && translate('column.cellStates.cursor'),
   ]

@@ -12,6 +12,8 @@ const MIN_TEXT_SIZE = 11;
 const FULL_HEIGHT_EMS = 12;
 
 interface StepGuideProps extends Size {
+  /** Announced to screen readers in place of `location`. */
+  cellLabel: string;
   location: string;
   action: string;
   task: string;
@@ -21,6 +23,7 @@ interface StepGuideProps extends Size {
 
 /** Tells the child what the cell under the cursor asks for. */
 export const StepGuide = memo(function CursorGuide({
+  cellLabel,
   location,
   action,
   task,
@@ -29,7 +32,7 @@ export const StepGuide = memo(function CursorGuide({
   height,
   isHorizontal,
 }: StepGuideProps) {
-  useAnnouncement([location, action, task, note].filter(Boolean).join('. '));
+  useAnnouncement([cellLabel, action, task, note].filter(Boolean).join('. '));
   const textSize = Math.max(
     MIN_TEXT_SIZE,
     isHorizontal

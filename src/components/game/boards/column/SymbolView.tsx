@@ -7,7 +7,7 @@ import {getOperatorSign} from '../../../../utils/calculation';
 import {NOTATION} from '../../../../utils/notation';
 import {Typography} from '../../../common/Typography';
 import {getFrame, type GridGeometry} from './gridGeometry';
-import {getPlaceValueKey} from './placeValues';
+import {getPlaceValueKey} from './cellLabels';
 
 /** `x` and `y` locate the centre as fractions of the cell; `size` is a fraction of the row height. */
 const PLACEMENTS = {

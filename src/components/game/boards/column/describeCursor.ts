@@ -11,7 +11,7 @@ import type {
   PrintedCell,
   WrittenMethod,
 } from '../../../../types/writtenMethod';
-import {getPlaceValueKey} from './placeValues';
+import {formatCellLabel, getPlaceValueKey} from './cellLabels';
 
 /** Returns a printed digit as the borrow marks of its column have changed it. */
 function applyBorrowMarks(
@@ -103,6 +103,7 @@ export function describeCursor(
   );
   const noteKey = getNoteKey(cursor, digits, columnMarks.length > 0);
   return {
+    cellLabel: formatCellLabel(cell, digits[cell.id], translate),
     location: translate(
       field.name === 'result' && cell.exponent !== null
         ? getPlaceValueKey(cell.exponent, 'name')
