@@ -102,8 +102,11 @@ function markDivisionEntries(
 function markDivision(calculation: Calculation, answer: string): MarkedAnswer {
   const {value, remainder} = calculateAnswer(calculation);
   const parts = answer.replace(QUOTIENT_PREFIX, '').split(REMAINDER_SEPARATOR);
-  if (parts.length > 2) {
-    throw new InputError(`The answer "${answer}" has more than one remainder.`);
+  const isDecimalQuotient = remainder !== 0 && /^\d+[.,]\d\d?$/.test(answer);
+  if (parts.length > 2 || isDecimalQuotient) {
+    throw new InputError(
+      `The answer "${answer}" is not a quotient and a remainder such as 7 r 5.`,
+    );
   }
   const isRemainderOmitted = parts.length === 1 && remainder === 0;
   const [quotientText, remainderText = isRemainderOmitted ? '0' : ''] = parts;

@@ -1,36 +1,110 @@
 import {
   compareFractions,
+  compareNumbers,
   createFraction,
   RELATIONS,
 } from '../../src/engine/compare/fractions';
-import {
-  diagnoseRelations,
-  markRelations,
-} from '../../src/engine/compare/markRelations';
-import type {FractionPair} from '../../src/types/games/compare';
+import {diagnoseRelations} from '../../src/engine/compare/markRelations';
+import {predictMatchMistakes} from '../../src/engine/match/matchMistakes';
+import {createDecimal} from '../../src/engine/match/quantities';
+import {createWrongMarking} from '../../src/engine/diagnosis';
+import type {FractionPair, Relation} from '../../src/types/games/compare';
+import type {DecimalQuantity} from '../../src/types/games/match';
+import type {MistakePrediction, WrongMarking} from '../../src/types/marking';
 import {InputError} from './InputError';
 import type {MarkedAnswer} from './markedAnswer';
 import {parseFraction} from './parseFraction';
+import {parseOperand} from './parseNumber';
 
-function parseSide(text: string) {
-  return text === '1' ? createFraction(1, 1) : parseFraction(text);
+interface Comparison {
+  rightRelation: Relation;
+  diagnoseRelation(relation: Relation): WrongMarking;
+}
+
+function parseFractionComparison(operandTexts: string[]): Comparison {
+  const [left, right] = operandTexts.map(text =>
+    text === '1' ? createFraction(1, 1) : parseFraction(text),
+  );
+  const pair: FractionPair = [left, right];
+  return {
+    rightRelation: compareFractions(pair),
+    diagnoseRelation: relation => diagnoseRelations([pair], [relation]),
+  };
+}
+
+function parseDecimal(text: string): DecimalQuantity {
+  const {hundredths, decimalCount} = parseOperand(text);
+  if (hundredths >= 100) {
+    throw new InputError(
+      `Only fractions and decimals below 1 are compared, not ${text}.`,
+    );
+  }
+  return createDecimal(hundredths, decimalCount > 1 ? 2 : 1);
+}
+
+/** The app compares decimals on cards: a wrong "=" pairs two, and a wrong order swaps them on a line. */
+function listDecimalMistakes(
+  cards: DecimalQuantity[],
+  wrongRelation: Relation,
+): MistakePrediction[] {
+  const [left, right] = cards;
+  if (left.hundredths === right.hundredths) {
+    return left.decimalCount === right.decimalCount
+      ? []
+      : [
+          {
+            mistakeId: 'dec-trailing-zero',
+            answerKey: wrongRelation,
+            highlights: [],
+          },
+        ];
+  }
+  return predictMatchMistakes({
+    gameType: 'match',
+    key: 'comparison',
+    prompt: {key: 'compare.prompt'},
+    arrangement: wrongRelation === '=' ? 'pairs' : 'sharedLine',
+    targets: left.hundredths < right.hundredths ? cards : [right, left],
+    cards,
+  });
+}
+
+function parseDecimalComparison(operandTexts: string[]): Comparison {
+  const cards = operandTexts.map(parseDecimal);
+  return {
+    rightRelation: compareNumbers(cards[0].hundredths, cards[1].hundredths),
+    diagnoseRelation: relation =>
+      createWrongMarking(listDecimalMistakes(cards, relation), {
+        hintKey: 'hints.match.placeValue',
+        highlights: [],
+      }),
+  };
 }
 
 export function markComparison(
-  [left, right]: string[],
+  operandTexts: string[],
   answer: string,
 ): MarkedAnswer {
-  const pairs: FractionPair[] = [[parseSide(left), parseSide(right)]];
-  const relation = RELATIONS.find(sign => sign === answer) ?? null;
-  if (relation === null && answer !== '') {
+  const {rightRelation, diagnoseRelation} = operandTexts.some(text =>
+    text.includes('/'),
+  )
+    ? parseFractionComparison(operandTexts)
+    : parseDecimalComparison(operandTexts);
+  if (answer === '') {
+    return {
+      marking: {verdict: 'unfinished', reasonKey: 'compare.unfinished'},
+      rightText: rightRelation,
+    };
+  }
+  const relation = RELATIONS.find(sign => sign === answer);
+  if (!relation) {
     throw new InputError(`The answer "${answer}" is not one of <, = and >.`);
   }
-  const marking = markRelations(pairs, [relation]);
   return {
     marking:
-      marking.verdict === 'wrong'
-        ? diagnoseRelations(pairs, [relation])
-        : marking,
-    rightText: compareFractions(pairs[0]),
+      relation === rightRelation
+        ? {verdict: 'right'}
+        : diagnoseRelation(relation),
+    rightText: rightRelation,
   };
 }

@@ -1,6 +1,10 @@
 import type {QuestionRequest, UnitGenerator} from '../../types/generator';
 import type {Level} from '../../types/question';
-import {gradeFacts, selectFact} from '../keypad/generators/selectFact';
+import {
+  gradeFacts,
+  hasStory,
+  selectFact,
+} from '../keypad/generators/selectFact';
 import {selectStory} from '../keypad/generators/selectStory';
 import {createChoiceQuestion} from './createChoiceQuestion';
 
@@ -16,7 +20,7 @@ const GRADED_FACTS = gradeFacts(([divisor]) => LEVEL_BY_DIVISOR[divisor]);
 
 function generateQuestion(request: QuestionRequest) {
   const [table, factor] = selectFact(GRADED_FACTS, request);
-  if (!request.isStory || table * factor === 1) {
+  if (!request.isStory || !hasStory([table, factor])) {
     return createChoiceQuestion(table, factor);
   }
   // The stories put a plural noun after the divisor.

@@ -57,7 +57,7 @@ function solveOperation(left: string, sign: string, right: string): number[] {
 }
 
 /** Computes the value of each box from the expression that ends a question's label. */
-export function solveLabel(label: string, boxCount: number): number[] {
+function solveLabel(label: string, boxCount: number): number[] {
   const quantitySum = label.match(QUANTITY_SUM);
   if (quantitySum) {
     const [, left, sign, right] = quantitySum;
@@ -89,6 +89,7 @@ export function solveLabel(label: string, boxCount: number): number[] {
 /** Replaces the contents of the boxes with `texts`, in reading order. */
 export async function fillBoxes(page: Page, texts: string[]) {
   const boxes = findVisible(page, /^box-/);
+  await boxes.first().waitFor();
   const contents = await boxes.allTextContents();
   for (const [index, text] of texts.entries()) {
     if (texts.length > 1) {

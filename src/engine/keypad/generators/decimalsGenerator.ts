@@ -21,14 +21,19 @@ const LEVEL_RANGES: Record<Level, {maxInteger: number; digitCounts: DigitCounts[
   2: {maxInteger: 6,  digitCounts: [[1, 1], [2, 2]]},
   3: {maxInteger: 9,  digitCounts: [[2, 2], [1, 2]]},
   4: {maxInteger: 19, digitCounts: [[2, 2], [1, 2], [0, 2]]},
-  5: {maxInteger: 49, digitCounts: [[1, 2], [1, 2], [0, 2]]},
+  5: {maxInteger: 49, digitCounts: [[2, 2], [1, 2], [0, 2]]},
 };
 
-/** Every round holds unequal decimal lengths, and an integer with a decimal. */
+/**
+ * Every round holds an integer with a decimal, and unequal decimal lengths. The
+ * latter has four indices because up to three become stories, written as prices.
+ */
 const DIGIT_COUNTS_BY_INDEX: Record<number, DigitCounts | undefined> = {
   4: [0, 1],
   5: [1, 2],
+  7: [1, 2],
   8: [1, 2],
+  9: [1, 2],
 };
 
 const PRICE_INDEX = 6;

@@ -14,6 +14,11 @@ export function createFactKey(fact: TableFact): string {
   return `${Math.min(...fact)}x${Math.max(...fact)}`;
 }
 
+/** Every story needs one number above 1, for its plural noun. */
+export function hasStory(fact: TableFact): boolean {
+  return Math.max(...fact) > 1;
+}
+
 export function gradeFacts(getLevel: (fact: TableFact) => Level): GradedFact[] {
   return ALL_TABLES.flatMap(table =>
     ALL_TABLES.map(factor => {
@@ -33,8 +38,13 @@ export function selectFact(
   }
   // Levels 3–5 hold few facts each, so they also draw from the level below.
   const levelOffset = request.level >= 3 ? request.random.int(0, 1) : 0;
+  const facts = gradedFacts.filter(
+    ({key, fact}) =>
+      request.tables.includes(fact[0]) && !request.usedKeys.has(key),
+  );
+  const storyFacts = facts.filter(({fact}) => hasStory(fact));
   return selectPuzzle(
-    gradedFacts.filter(({fact}) => request.tables.includes(fact[0])),
+    request.isStory && storyFacts.length > 0 ? storyFacts : facts,
     {...request, level: (request.level - levelOffset) as Level},
   ).fact;
 }

@@ -3,7 +3,7 @@ import type {QuestionRequest, UnitGenerator} from '../../../types/generator';
 import type {Message} from '../../../types/message';
 import type {Level, TableFact} from '../../../types/question';
 import {createKeypadQuestion} from './createKeypadQuestion';
-import {createFactKey, gradeFacts, selectFact} from './selectFact';
+import {createFactKey, gradeFacts, hasStory, selectFact} from './selectFact';
 import {selectStory} from './selectStory';
 
 const STORIES = ['sparks', 'crystals', 'turns', 'cables'] as const;
@@ -34,10 +34,10 @@ function createQuestion(
 }
 
 function generateQuestion(request: QuestionRequest): KeypadQuestion {
-  const [first, second] = request.random.shuffle([
-    ...selectFact(GRADED_FACTS, request),
-  ]);
-  if (!request.isStory || first * second === 1) {
+  const [first, second] = request.random.shuffle(
+    selectFact(GRADED_FACTS, request),
+  );
+  if (!request.isStory || !hasStory([first, second])) {
     return createQuestion([first, second]);
   }
   // The stories put a plural noun after `left`.

@@ -23,9 +23,8 @@ export function predictProductMistakes(
       {mistakeId: 'tab-adds', answer: [left + right], highlights: ['operator']},
       {
         mistakeId: 'tab-reversed',
-        answer: [[...String(product)].reverse().join('')],
+        answer: [Number([...String(product)].reverse().join(''))],
         highlights: ['answer'],
-        isApplicable: product % 10 !== 0,
       },
       {
         mistakeId: 'tab-concatenates',

@@ -35,7 +35,6 @@ function regroupAtAssumedBase(
     mistakeId: measure === 'time' ? 'time-100-split' : 'unit-kilo-100',
     answer: [major + Math.floor(minor / ASSUMED_BASE), minor % ASSUMED_BASE],
     highlights,
-    isApplicable: minor >= ASSUMED_BASE,
   };
 }
 
@@ -80,13 +79,11 @@ export function predictQuantitySumMistakes(
   const right = splitQuantity(measure, task.right);
   const total = applyOperator(operator, task.left, task.right);
   const {major, minor} = splitQuantity(measure, total);
-  const additionMistakes = [
-    regroupAtAssumedBase(
-      measure,
-      left.major + right.major,
-      left.minor + right.minor,
-    ),
-  ];
+  const minorSum = left.minor + right.minor;
+  const additionMistakes =
+    minorSum >= ASSUMED_BASE
+      ? [regroupAtAssumedBase(measure, left.major + right.major, minorSum)]
+      : [];
   const subtractionMistakes: MistakeCandidate[] = [
     {
       mistakeId: 'time-100-borrow',

@@ -1,0 +1,86 @@
+import {keypadRules} from '../../../src/engine/keypad/keypadRules';
+import {createRange} from '../../../src/utils/numbers';
+import {generateQuestions} from '../support/rounds';
+
+export const KEYPAD_UNIT_IDS = [1, 5, 10, 17, 18, 19];
+
+export const BASES = {length: 100, mass: 1000, time: 60};
+
+export const LEVEL_LISTS = [
+  [1, 1, 1, 1, 1, 2, 2, 2, 3, 3],
+  [1, 1, 2, 2, 3, 3, 4, 4, 5, 5],
+  [3, 3, 4, 4, 4, 5, 5, 5, 5, 5],
+];
+
+/** Generates rounds that cycle through the easiest, default and hardest levels. */
+export function generateRounds(unitId, roundCount, overrides = {}) {
+  return createRange(roundCount).map(seed =>
+    generateQuestions(unitId, seed, {
+      levels: LEVEL_LISTS[seed % LEVEL_LISTS.length],
+      ...overrides,
+    }),
+  );
+}
+
+const KEY_BY_CHARACTER = {
+  ',': 'separator',
+  '.': 'separator',
+  ' ': 'next',
+  '<': 'erase',
+};
+
+/** Presses one key per character: a space is `next` and "<" is `erase`. */
+export function typeKeys(
+  question,
+  text,
+  draft = keypadRules.createDraft(question),
+) {
+  return [...text].reduce(
+    (current, character) =>
+      keypadRules.keypad.applyKey(
+        question,
+        current,
+        KEY_BY_CHARACTER[character] ?? character,
+      ),
+    draft,
+  );
+}
+
+export function markKeys(question, text) {
+  return keypadRules.markDraft(question, typeKeys(question, text));
+}
+
+/** Solves a task with BigInt arithmetic and returns the text of each box. */
+export function solveIndependently(task) {
+  const combineOperands = () =>
+    task.operator === 'add'
+      ? BigInt(task.left) + BigInt(task.right)
+      : BigInt(task.left) - BigInt(task.right);
+  const divideWithRemainder = (dividend, divisor) =>
+    [
+      BigInt(dividend) / BigInt(divisor),
+      BigInt(dividend) % BigInt(divisor),
+    ].map(String);
+  switch (task.kind) {
+    case 'product':
+      return [String(BigInt(task.left) * BigInt(task.right))];
+    case 'division':
+      return divideWithRemainder(task.dividend, task.divisor);
+    case 'decimal': {
+      const [units, hundredths] = divideWithRemainder(combineOperands(), 100);
+      return [`${units},${hundredths.padStart(2, '0')}`];
+    }
+    case 'fraction':
+      return [combineOperands(), task.denominator].map(String);
+    case 'conversion':
+      return task.target === 'minor'
+        ? [String(task.total)]
+        : divideWithRemainder(task.total, BASES[task.measure]);
+    default:
+      return divideWithRemainder(combineOperands(), BASES[task.measure]);
+  }
+}
+
+export function computeShare(items, predicate) {
+  return items.filter(predicate).length / items.length;
+}
