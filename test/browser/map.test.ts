@@ -14,6 +14,8 @@ async function openMap(options: AppOptions = {}): Promise<Page> {
     ...options,
   });
   await openFirstProfile(page);
+  // The figures come with the frame that draws the whole map.
+  await findVisible(page, 'map-lumi').waitFor();
   return page;
 }
 
@@ -26,9 +28,11 @@ async function openNewProfileMap(): Promise<Page> {
   await findVisible(page, 'name-input').fill('Νία');
   await tapElement(page, 'avatar-3');
   await tapElement(page, 'save');
-  const nextOrMap = findVisible(page, /^(scene-next|screen-map)$/);
-  while ((await nextOrMap.getAttribute('data-testid')) === 'scene-next') {
-    await nextOrMap.tap();
+  const map = findVisible(page, 'screen-map');
+  const {x, y} = await getCenter(findVisible(page, 'scene-next'));
+  // By position, because a line that ends by itself can remove the button mid-tap.
+  while (!(await map.isVisible())) {
+    await page.touchscreen.tap(x, y);
   }
   return page;
 }
@@ -107,6 +111,11 @@ test('the map keeps its scroll position under another screen', async () => {
   await node.waitFor({state: 'hidden'});
   await tapElement(page, 'back');
   expect(await getCenter(node)).toEqual(expectedCenter);
+});
+
+test('the finale is not offered with one unit left', async () => {
+  const page = await openMap();
+  expect(await findVisible(page, 'finale-open').count()).toBe(0);
 });
 
 test('the review button starts a round', async () => {

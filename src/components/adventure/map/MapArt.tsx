@@ -15,33 +15,37 @@ const TILES = [tile1, tile2, tile3, tile4, tile5, tile6, tile7, tile8];
 
 interface MapArtProps {
   layout: MapLayout;
+  /** Lets the tiles in view be decoded first. Both arguments are in art units. */
+  isSpanDrawn(centerX: number, spanWidth: number): boolean;
 }
 
-export function MapArt({layout: {scale, artTop}}: MapArtProps) {
-  const tileSize = {
-    width: MAP_TILE_WIDTH * scale,
-    height: MAP_SIZE.height * scale,
-  };
+export function MapArt({
+  layout: {scale, artTop, contentWidth},
+  isSpanDrawn,
+}: MapArtProps) {
+  const width = MAP_TILE_WIDTH * scale;
+  const height = MAP_SIZE.height * scale;
   return (
-    <View aria-hidden style={[styles.row, {top: artTop}]}>
-      {TILES.map((tile, index) => (
-        <Image
-          key={index}
-          source={tile}
-          resizeMode="stretch"
-          fadeDuration={0}
-          style={tileSize}
-        />
-      ))}
+    <View
+      aria-hidden
+      style={[styles.art, {top: artTop, width: contentWidth, height}]}>
+      {TILES.map(
+        (tile, index) =>
+          isSpanDrawn((index + 0.5) * MAP_TILE_WIDTH, MAP_TILE_WIDTH) && (
+            <Image
+              key={index}
+              source={tile}
+              resizeMode="stretch"
+              fadeDuration={0}
+              style={[styles.tile, {left: index * width, width, height}]}
+            />
+          ),
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    position: 'absolute',
-    left: 0,
-    flexDirection: 'row',
-    pointerEvents: 'none',
-  },
+  art: {position: 'absolute', left: 0, pointerEvents: 'none'},
+  tile: {position: 'absolute'},
 });

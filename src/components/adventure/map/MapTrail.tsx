@@ -22,10 +22,15 @@ import type {UnitId} from '../../../types/unit';
 import {CrashSite} from './CrashSite';
 import {FinaleNode} from './FinaleNode';
 import {MapArt} from './MapArt';
-import {createMapLayout, getCenteringOffset} from './mapLayout';
+import {createMapLayout, getCenteringOffset, isSpanInView} from './mapLayout';
 import {RegionBanner} from './RegionBanner';
 import {ShipPartMarker} from './ShipPartMarker';
-import {listRegionUnitIds} from './trailGeometry';
+import {
+  getRegionNameX,
+  getStopPosition,
+  listRegionUnitIds,
+  STOP_SPACING,
+} from './trailGeometry';
 import {TrailParty} from './TrailParty';
 import {UnitNode} from './UnitNode';
 
@@ -41,8 +46,6 @@ export const MapTrail = memo(function MapTrailView({journey}: MapTrailProps) {
     () => createMapLayout(metrics, paddingBottom),
     [metrics, paddingBottom],
   );
-  // The figures are the costliest part of the map, so they follow its first frame.
-  const hasFigures = useDeferredValue(true, false);
 
   const {currentStopId, departureUnitId} = journey;
   const {units} = journey.records.progress;
@@ -57,6 +60,11 @@ export const MapTrail = memo(function MapTrailView({journey}: MapTrailProps) {
   useLayoutEffect(() => {
     scrollRef.current?.scrollTo({...contentOffset, animated: false});
   }, [contentOffset]);
+
+  // The first frame draws only what is in view. The rest, and the figures, follow at once.
+  const isFullyDrawn = useDeferredValue(true, false);
+  const isSpanDrawn = (centerX: number, spanWidth: number) =>
+    isFullyDrawn || isSpanInView(layout, contentOffset.x, centerX, spanWidth);
 
   const openUnit = useCallback(
     (unitId: UnitId) => navigation.navigate('Unit', {unitId}),
@@ -73,23 +81,34 @@ export const MapTrail = memo(function MapTrailView({journey}: MapTrailProps) {
       indicatorStyle="white"
       contentOffset={contentOffset}
       contentContainerStyle={[styles.content, {width: layout.contentWidth}]}>
-      <MapArt layout={layout} />
-      {hasFigures && (
+      <MapArt layout={layout} isSpanDrawn={isSpanDrawn} />
+      {isFullyDrawn && (
         <CrashSite layout={layout} regionIds={completedRegionIds} />
+      )}
+      {isFullyDrawn && (
+        <TrailParty
+          key={currentStopId}
+          layout={layout}
+          startStopId={departureUnitId ?? currentStopId}
+          endStopId={currentStopId}
+        />
       )}
       {REGION_IDS.map(regionId => (
         <Fragment key={regionId}>
-          <RegionBanner layout={layout} regionId={regionId} />
+          {isSpanDrawn(getRegionNameX(regionId), STOP_SPACING) && (
+            <RegionBanner layout={layout} regionId={regionId} />
+          )}
           {listRegionUnitIds(regionId).map(unitId => (
             <UnitNode
               key={unitId}
               layout={layout}
               unit={units[unitId - 1]}
               isCurrent={unitId === currentStopId}
+              isDrawn={isSpanDrawn(getStopPosition(unitId).x, STOP_SPACING)}
               onOpen={openUnit}
             />
           ))}
-          {hasFigures && (
+          {isFullyDrawn && (
             <ShipPartMarker
               layout={layout}
               regionId={regionId}
@@ -104,14 +123,6 @@ export const MapTrail = memo(function MapTrailView({journey}: MapTrailProps) {
           onOpen={() =>
             navigation.navigate('Scene', {sceneId: 'finale', isReplay: true})
           }
-        />
-      )}
-      {hasFigures && (
-        <TrailParty
-          key={currentStopId}
-          layout={layout}
-          startStopId={departureUnitId ?? currentStopId}
-          endStopId={currentStopId}
         />
       )}
     </ScrollView>

@@ -46,7 +46,12 @@ export function TrailFigure({layout, member, partyX, pose}: TrailFigureProps) {
     <Animated.View
       aria-hidden
       testID={`map-${member.characterId}`}
-      style={[styles.figure, frame, positionStyle]}>
+      style={[
+        styles.figure,
+        pose === 'walk' && styles.walking,
+        frame,
+        positionStyle,
+      ]}>
       <Character
         characterId={member.characterId}
         height={height}
@@ -59,4 +64,6 @@ export function TrailFigure({layout, member, partyX, pose}: TrailFigureProps) {
 
 const styles = StyleSheet.create({
   figure: {position: 'absolute', alignItems: 'center', pointerEvents: 'none'},
+  // At rest a figure stands behind the nodes, so that it covers no title.
+  walking: {zIndex: 1},
 });

@@ -38,6 +38,8 @@ interface UnitNodeProps {
   layout: MapLayout;
   unit: UnitProgress;
   isCurrent: boolean;
+  /** When false, the node is only a labelled button. */
+  isDrawn: boolean;
   onOpen(unitId: UnitId): void;
 }
 
@@ -45,6 +47,7 @@ export const UnitNode = memo(function UnitNodeView({
   layout,
   unit: {unitId, state, stars},
   isCurrent,
+  isDrawn,
   onOpen,
 }: UnitNodeProps) {
   const {translate} = useMessages();
@@ -63,14 +66,18 @@ export const UnitNode = memo(function UnitNodeView({
       disabled={state === 'locked'}
       onPress={() => onOpen(unitId)}
       style={[styles.node, getStopFrame(layout, unitId)]}>
-      {isCurrent && <NodePulse size={nodeSize} />}
-      <NodeDisc size={nodeSize} {...disc}>
-        <Typography size={nodeSize * 0.42} color={numberColor}>
-          {unitId}
-        </Typography>
-      </NodeDisc>
-      <StopTitle title={title} size={titleSize} tone={titleTone} />
-      <NodeBadges nodeSize={nodeSize} state={state} starCount={stars} />
+      {isDrawn && (
+        <>
+          {isCurrent && <NodePulse size={nodeSize} />}
+          <NodeDisc size={nodeSize} {...disc}>
+            <Typography size={nodeSize * 0.42} color={numberColor}>
+              {unitId}
+            </Typography>
+          </NodeDisc>
+          <StopTitle title={title} size={titleSize} tone={titleTone} />
+          <NodeBadges nodeSize={nodeSize} state={state} starCount={stars} />
+        </>
+      )}
     </SpringButton>
   );
 });

@@ -73,3 +73,16 @@ export function getCenteringOffset(
   const offset = getStopPosition(stopId).x * scale - viewportWidth / 2;
   return Math.round(clampNumber(offset, 0, contentWidth - viewportWidth));
 }
+
+/** Whether a span centred on `centerX`, both in art units, shows at `scrollOffset`. */
+export function isSpanInView(
+  {scale, viewportWidth}: MapLayout,
+  scrollOffset: number,
+  centerX: number,
+  spanWidth: number,
+): boolean {
+  const distance = Math.abs(
+    centerX * scale - (scrollOffset + viewportWidth / 2),
+  );
+  return distance < (viewportWidth + spanWidth * scale) / 2;
+}
