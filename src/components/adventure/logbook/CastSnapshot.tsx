@@ -4,7 +4,7 @@ import type {Size} from '../../../types/geometry';
 import type {RegionId} from '../../../types/unit';
 import {Character} from '../../art/cast/Character';
 
-const POSES: Record<RegionId, Record<CharacterId, Pose>> = {
+const POSES_BY_REGION: Record<RegionId, Record<CharacterId, Pose>> = {
   valley: {danae: 'wave', lumi: 'wave', orestis: 'worry'},
   forest: {danae: 'point', lumi: 'idle', orestis: 'think'},
   city: {danae: 'cheer', lumi: 'think', orestis: 'wave'},
@@ -21,7 +21,7 @@ interface CastSnapshotProps {
 }
 
 export function CastSnapshot({regionId, size}: CastSnapshotProps) {
-  const poses = POSES[regionId];
+  const poses = POSES_BY_REGION[regionId];
   const lumiHeight = Math.min(size.height * 0.9, size.width * 0.58);
   const childHeight = lumiHeight * CHILD_HEIGHT_RATIO;
   return (

@@ -31,6 +31,7 @@ export function LogbookPage({children}: LogbookPageProps) {
         <Path d={linePath} stroke={COLORS.paperGrid} strokeWidth={1.5} />
       </Svg>
       <ScrollView
+        tabIndex={0}
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, spacingStyle]}>
         {children}

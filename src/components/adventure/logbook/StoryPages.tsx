@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {COLORS} from '../../../config/tokens';
 import {REGION_IDS} from '../../../engine/progress/rewards';
 import {useAppSelector} from '../../../hooks/useAppSelector';
 import {useMessages} from '../../../hooks/useMessages';
@@ -7,6 +8,7 @@ import {useMetrics} from '../../../hooks/useMetrics';
 import {selectActiveProfile} from '../../../store/selectors';
 import type {UnitProgress} from '../../../types/save';
 import {Character} from '../../art/cast/Character';
+import {Icon} from '../../common/Icon';
 import {Typography} from '../../common/Typography';
 import {CastSnapshot} from './CastSnapshot';
 import {FieldNote} from './FieldNote';
@@ -45,7 +47,15 @@ export function StoryPages({units}: StoryPagesProps) {
             backdropId={regionId}
             isFaded={!isReached}
             renderSubject={size =>
-              isReached && <CastSnapshot regionId={regionId} size={size} />
+              isReached ? (
+                <CastSnapshot regionId={regionId} size={size} />
+              ) : (
+                <Icon
+                  name="lock"
+                  size={scaleSize(56, 130)}
+                  color={COLORS.skyIndigo}
+                />
+              )
             }
           />
           <FieldNote
@@ -64,7 +74,7 @@ export function StoryPages({units}: StoryPagesProps) {
               <Character
                 characterId="orestis"
                 pose="think"
-                height={scaleSize(116, 280)}
+                height={isReached ? scaleSize(116, 240) : scaleSize(180, 340)}
               />
               <Typography style={styles.hintText}>
                 {translate('logbook.moreScenes')}
