@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.large,
     pointerEvents: 'none',
   },
-  text: {flex: 1, paddingVertical: 2},
+  text: {flex: 1, paddingVertical: 2, paddingRight: 6},
 });

@@ -32,12 +32,12 @@ import {PALETTE} from './palette';
 const LEAF: Shading = [PALETTE.green, PALETTE.greenShade];
 
 const SCREW = composeDrawing(
-  drawSolid('M-6 -10L6 -10L6 14L0 24L-6 14Z', PALETTE.steel, 3),
-  drawLine('M-6 0L6 -3M-6 7L6 4M-6 14L6 11', 2.4),
+  drawSolid('M-7 -10L7 -10L7 12L0 22L-7 12Z', PALETTE.steel, 2.4),
+  drawLine('M-8 0L8 -4M-8 10L8 6', 1.8),
   drawSolid(
     'M-14 -10Q-13 -23 -3 -23L-3 -17L3 -17L3 -23Q13 -23 14 -10Z',
     PALETTE.gold,
-    3,
+    2.4,
   ),
 );
 

@@ -32,7 +32,7 @@ function computeShipFrame(area: Rectangle, isInSpace: boolean): Rectangle {
   return {
     // Right of centre, to leave room for the exhaust and the lost parts.
     x: area.x + (area.width - width) * 0.58,
-    y: area.y + (area.height - height) * (isInSpace ? 0.4 : 1),
+    y: area.y + (area.height - height) * (isInSpace ? 0.4 : 0.9),
     width,
     height,
   };

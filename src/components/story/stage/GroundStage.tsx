@@ -61,8 +61,8 @@ export function GroundStage({
       {shot.hasOffstageGlow && (
         <Glow
           center={{x: 0, y: layout.actors[0].frame.y}}
-          size={viewport.width / 2}
-          color={PALETTE.teal}
+          size={viewport.width * 0.4}
+          color={PALETTE.gold}
         />
       )}
       {layout.actors.map(actor => (

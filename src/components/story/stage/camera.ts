@@ -11,7 +11,7 @@ const MAX_GROUND_ZOOM = 1.42;
 const HEADROOM_RATIO = 1.08;
 
 /** The width of a face, relative to its actor's frame. */
-const FACE_WIDTH_RATIO = 0.5;
+const FACE_WIDTH_RATIO = 0.4;
 
 /** Pans `target` towards `screenPoint` as far as possible without uncovering the edge of the backdrop. */
 export function aimCamera(
