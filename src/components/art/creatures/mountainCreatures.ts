@@ -48,14 +48,14 @@ function drawSnakeSegment(path: string): Drawing {
 
 export function drawForgetMeKnot(): Drawing {
   return composeDrawing(
-    drawSolid('M45 73Q26 62 10 74Q26 76 32 89Z', GREEN[0], 4),
-    drawSnakeSegment('M39 81C58 98 82 128 100 146C110 156 120 166 132 172'),
     drawSnakeSegment(
-      'M132 172C166 190 198 150 174 124C158 106 128 104 100 104',
+      'M39 81C58 98 82 128 100 146C110 156 120 166 132 172C166 190 198 150 174 124',
     ),
-    drawSnakeSegment('M100 104C72 104 42 106 26 124C2 150 34 190 68 172'),
-    drawSnakeSegment('M68 172C80 166 90 156 100 146C118 128 136 104 138 70'),
-    drawSnakeSegment('M174 124C162 110.5 142.1 106 121.2 104.6'),
+    drawSolid('M48 73Q28 56 8 68Q22 80 32 91', GREEN[0], 4),
+    drawSnakeSegment(
+      'M104 104C72 104 42 106 26 124C2 150 34 190 68 172C80 166 90 156 100 146C118 128 136 104 138 70',
+    ),
+    drawSnakeSegment('M175 125.1L174 124C158 106 128 104 100 104'),
     drawFill(
       mirrorPath(
         traceCircles(
