@@ -20,7 +20,7 @@ import {ChildReport} from './report/ChildReport';
 
 export function AdultScreen({navigation}: ScreenProps<'Adult'>) {
   const {translate} = useMessages();
-  const {isPhone, scaleSize, spacing} = useMetrics();
+  const {height, scaleSize, spacing} = useMetrics();
   const isMotionEnabled = useIsMotionEnabled();
   const profiles = useAppSelector(selectProfiles);
   const [selectedProfileId, setSelectedProfileId] = useState<string | null>(
@@ -37,7 +37,7 @@ export function AdultScreen({navigation}: ScreenProps<'Adult'>) {
 
   function selectProfile(profileId: string) {
     setSelectedProfileId(profileId);
-    if (isPhone) {
+    if (reportOffsetRef.current > height / 3) {
       scrollViewRef.current?.scrollTo({
         y: reportOffsetRef.current,
         animated: isMotionEnabled,

@@ -79,7 +79,11 @@ export const CoachCard = memo(function CoachLineCard({
   const {scaleSize, spacing} = useMetrics();
   const isMotionEnabled = useIsMotionEnabled();
   const {isSpeaking, replayLine} = useSpokenLine(voiceKey, {isAutoplayEnabled});
-  useAnnouncement(kind === 'instruction' ? null : text);
+  const spokenText =
+    kind === 'hint' || kind === 'cheer'
+      ? `${translate(`round.verdicts.${kind}`)} ${text}`
+      : text;
+  useAnnouncement(kind === 'instruction' ? null : spokenText);
 
   const offsetY = useSharedValue(0);
   const riseStyle = useAnimatedStyle(() => ({
@@ -103,6 +107,7 @@ export const CoachCard = memo(function CoachLineCard({
       <Pressable
         role="button"
         testID={kind}
+        aria-label={spokenText}
         accessibilityHint={
           voiceKey ? translate('common.listenAgain') : undefined
         }

@@ -111,7 +111,7 @@ export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
         <ObstacleView
           unitId={unitId}
           correctCount={countCorrect(round.outcomes)}
-          verdict={marking?.verdict ?? null}
+          verdict={marking?.verdict ?? 'unfinished'}
         />
       }
       controls={

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {COLORS} from '../../config/tokens';
+import {COLORS, RADII} from '../../config/tokens';
 import {useMessages} from '../../hooks/useMessages';
 import {useMetrics} from '../../hooks/useMetrics';
 import {IconButton} from '../common/IconButton';
@@ -25,15 +25,18 @@ export function ScreenHeader({title, children}: ScreenHeaderProps) {
         label={translate('common.back')}
         onPress={() => navigation.goBack()}
       />
-      <Typography
-        variant="title"
-        role="heading"
-        color={COLORS.white}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.title}>
-        {title}
-      </Typography>
+      <View style={styles.titleArea}>
+        <View style={[styles.titlePanel, {paddingHorizontal: spacing * 1.8}]}>
+          <Typography
+            variant="title"
+            role="heading"
+            color={COLORS.white}
+            numberOfLines={1}
+            adjustsFontSizeToFit>
+            {title}
+          </Typography>
+        </View>
+      </View>
       {children}
     </View>
   );
@@ -41,5 +44,11 @@ export function ScreenHeader({title, children}: ScreenHeaderProps) {
 
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center'},
-  title: {flex: 1},
+  titleArea: {flex: 1, flexDirection: 'row'},
+  titlePanel: {
+    flexShrink: 1,
+    paddingVertical: 6,
+    borderRadius: RADII.large,
+    backgroundColor: COLORS.panel,
+  },
 });

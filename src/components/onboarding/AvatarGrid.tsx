@@ -64,7 +64,7 @@ export function AvatarGrid({selectedId, takenIds, onSelect}: AvatarGridProps) {
   const {width, height, isPortrait, spacing} = useMetrics();
   const columnCount = isPortrait ? 3 : 6;
   const size = Math.min(
-    (width / columnCount) * 0.68,
+    (width / columnCount) * 0.74,
     Math.min(width, height) * 0.22,
   );
   return (

@@ -28,7 +28,7 @@ export function ProfileScreen({navigation, route}: ScreenProps<'Profile'>) {
   const dispatch = useAppDispatch();
   const openMap = useOpenMap();
   const {translate} = useMessages();
-  const {spacing} = useMetrics();
+  const {isPortrait, scaleSize, spacing} = useMetrics();
   const profiles = useAppSelector(selectProfiles);
   const editedProfile = profiles.find(({id}) => id === route.params.profileId);
   const otherProfiles = profiles.filter(profile => profile !== editedProfile);
@@ -105,7 +105,8 @@ export function ProfileScreen({navigation, route}: ScreenProps<'Profile'>) {
           onPress={saveProfile}
         />
       </ScreenHeader>
-      <Card style={styles.card}>
+      <Card
+        style={[styles.card, !isPortrait && {maxHeight: scaleSize(400, 560)}]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           automaticallyAdjustKeyboardInsets

@@ -106,7 +106,7 @@ export function StoryProgressCard({
         <RewardRow
           testID="reward-creature"
           caption={translate('results.newCreature')}
-          name={translate(`units.${unitId}`)}>
+          name={translate(`logbook.creatures.${unitId}.name`)}>
           <Creature unitId={unitId} size={rewardSize} />
         </RewardRow>
       )}

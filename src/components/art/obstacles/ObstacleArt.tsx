@@ -1,5 +1,8 @@
-import {View} from 'react-native';
+import {memo} from 'react';
 import type {UnitId} from '../../../types/unit';
+import {DrawingSvg} from '../drawing/DrawingSvg';
+import {OBSTACLE_HEIGHT, OBSTACLE_WIDTH} from './obstacle';
+import {drawObstacle} from './obstacles';
 
 interface ObstacleArtProps {
   unitId: UnitId;
@@ -9,6 +12,17 @@ interface ObstacleArtProps {
   width: number;
 }
 
-export function ObstacleArt({width}: ObstacleArtProps) {
-  return <View style={{width, height: width * 0.625}} />;
-}
+export const ObstacleArt = memo(function ObstacleDrawing({
+  unitId,
+  correctCount,
+  width,
+}: ObstacleArtProps) {
+  return (
+    <DrawingSvg
+      drawing={drawObstacle(unitId, correctCount)}
+      viewBox={`0 0 ${OBSTACLE_WIDTH} ${OBSTACLE_HEIGHT}`}
+      width={width}
+      height={(width * OBSTACLE_HEIGHT) / OBSTACLE_WIDTH}
+    />
+  );
+});

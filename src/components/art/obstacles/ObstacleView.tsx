@@ -1,15 +1,163 @@
+import {memo, useDeferredValue} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {CSSAnimationProperties} from 'react-native-reanimated';
+import {QUESTIONS_PER_ROUND} from '../../../config/limits';
+import {COLORS, RADII} from '../../../config/tokens';
+import {getUnit} from '../../../config/units';
+import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
+import {useMessages} from '../../../hooks/useMessages';
+import type {Pose} from '../../../types/cast';
+import type {Size} from '../../../types/geometry';
 import type {Marking} from '../../../types/marking';
 import type {UnitId} from '../../../types/unit';
+import {getToneStyle} from '../../common/toneStyle';
+import {Typography} from '../../common/Typography';
+import {Backdrop} from '../backdrops/Backdrop';
+import {Character} from '../cast/Character';
+import {KeyframeView} from '../props/KeyframeView';
+import {Sparkles} from '../props/Sparkles';
+import {OBSTACLE_HEIGHT, OBSTACLE_WIDTH} from './obstacle';
+import {ObstacleArt} from './ObstacleArt';
+import {OBSTACLES} from './obstacles';
+
+const FRAME_INSET = 12;
+const CAPTION_HEIGHT = 40;
+const MIN_CAST_HEIGHT = 56;
+const MAX_CAST_HEIGHT = 170;
+
+const BOUNCE: CSSAnimationProperties = {
+  animationName: {
+    from: {transform: [{scale: 1}]},
+    '40%': {transform: [{scale: 1.07}]},
+    to: {transform: [{scale: 1}]},
+  },
+  animationDuration: 450,
+};
+
+const POSE_BY_VERDICT: Record<Marking['verdict'], Pose> = {
+  right: 'cheer',
+  wrong: 'think',
+  unfinished: 'idle',
+};
 
 interface ObstacleViewProps {
   unitId: UnitId;
   /** 0 to 10. */
   correctCount: number;
   /** The verdict that the cast reacts to. */
-  verdict: Marking['verdict'] | null;
+  verdict: Marking['verdict'];
 }
 
+const ObstacleStage = memo(function Stage({
+  unitId,
+  correctCount,
+  verdict,
+  width,
+  height,
+}: ObstacleViewProps & Size) {
+  const {translate} = useMessages();
+  const scale = Math.max(
+    0,
+    Math.min(
+      (width - FRAME_INSET) / OBSTACLE_WIDTH,
+      (height - FRAME_INSET) / OBSTACLE_HEIGHT,
+    ),
+  );
+  // The friends and the caption appear only where the obstacle leaves room for them.
+  const spareHeight = height - FRAME_INSET - OBSTACLE_HEIGHT * scale;
+  const hasCaption = spareHeight >= CAPTION_HEIGHT + MIN_CAST_HEIGHT;
+  const castHeight = Math.min(
+    MAX_CAST_HEIGHT,
+    (spareHeight - (hasCaption ? CAPTION_HEIGHT : 0)) * 1.2,
+  );
+  const latestStep =
+    verdict === 'right' ? OBSTACLES[unitId].steps[correctCount - 1] : undefined;
+  const pose = POSE_BY_VERDICT[verdict];
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.stage]}>
+      {hasCaption && (
+        <View style={styles.caption}>
+          <Typography
+            size={Math.max(12, width / 20)}
+            align="center"
+            color={COLORS.white}>
+            {translate(`obstacles.goals.${unitId}`)}
+          </Typography>
+        </View>
+      )}
+      <KeyframeView animation={latestStep && BOUNCE}>
+        <ObstacleArt
+          unitId={unitId}
+          correctCount={correctCount}
+          width={OBSTACLE_WIDTH * scale}
+        />
+        {latestStep && (
+          <Sparkles
+            center={{x: latestStep.x * scale, y: latestStep.y * scale}}
+            size={150 * scale}
+            delayMs={0}
+          />
+        )}
+      </KeyframeView>
+      {castHeight >= MIN_CAST_HEIGHT && (
+        <View style={[styles.cast, {marginTop: -castHeight / 6}]}>
+          <Character characterId="danae" pose={pose} height={castHeight} />
+          <Character
+            characterId="orestis"
+            pose={pose}
+            facing="left"
+            height={castHeight}
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
 /** The framed obstacle and the cast, filling the parent. */
-export function ObstacleView(_props: ObstacleViewProps) {
-  return null;
-}
+export const ObstacleView = memo(function ObstacleFrame(
+  props: ObstacleViewProps,
+) {
+  const {unitId, correctCount} = props;
+  const {translate} = useMessages();
+  const [measuredSize, handleLayout] = useMeasuredSize();
+  // The board and the verdict paint first; the art follows.
+  const size = useDeferredValue(measuredSize);
+  const stageProps = useDeferredValue(props);
+  const goal = translate(`obstacles.goals.${unitId}`);
+  return (
+    <View
+      accessible
+      role="img"
+      testID="obstacle"
+      aria-label={translate('obstacles.progress', {
+        goal,
+        correctCount,
+        total: QUESTIONS_PER_ROUND,
+      })}
+      style={[styles.frame, getToneStyle('panel')]}
+      onLayout={handleLayout}>
+      <Backdrop backdropId={getUnit(unitId).regionId} />
+      {size && <ObstacleStage {...stageProps} {...size} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: {flex: 1, overflow: 'hidden', borderRadius: RADII.card},
+  stage: {alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 3},
+  caption: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    padding: 6,
+    backgroundColor: COLORS.panel,
+  },
+  cast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    justifyContent: 'space-around',
+  },
+});
