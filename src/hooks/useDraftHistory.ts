@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {useState} from 'react';
-import {useAudio} from './useAudio';
+import {useUndoableDraft} from './useUndoableDraft';
 
 interface DraftHistoryOptions<Draft> {
   draft: Draft;
@@ -10,35 +9,26 @@ interface DraftHistoryOptions<Draft> {
   onChangeDraft(draft: Draft): void;
 }
 
-/** Adds undo and an undoable clear to a board's draft. */
+/** The undo and clear tools of a drawing board. Clearing can be undone too. */
 export function useDraftHistory<Draft>({
   draft,
   emptyDraft,
   removeLastPart,
   onChangeDraft,
 }: DraftHistoryOptions<Draft>) {
-  const {playEffect} = useAudio();
-  const [history, setHistory] = useState<Draft[]>([]);
+  const {
+    canUndo: hasHistory,
+    changeDraft,
+    undoChange,
+  } = useUndoableDraft({draft, onChangeDraft});
   const canClear = !isEqual(draft, emptyDraft);
-
-  function commitDraft(nextDraft: Draft) {
-    if (!isEqual(nextDraft, draft)) {
-      playEffect('snap');
-      setHistory([...history, draft]);
-      onChangeDraft(nextDraft);
-    }
-  }
-
-  function undoChange() {
-    setHistory(history.slice(0, -1));
-    onChangeDraft(history[history.length - 1] ?? removeLastPart(draft));
-  }
-
   return {
     canClear,
-    canUndo: canClear || history.length > 0,
-    commitDraft,
-    undoChange,
-    clearDraft: () => commitDraft(emptyDraft),
+    canUndo: canClear || hasHistory,
+    commitDraft: changeDraft,
+    undoChange: hasHistory
+      ? undoChange
+      : () => onChangeDraft(removeLastPart(draft)),
+    clearDraft: () => changeDraft(emptyDraft),
   };
 }

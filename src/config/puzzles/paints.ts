@@ -19,6 +19,8 @@ export const PAINTS: Record<Paint, {hue: Hue; pattern: 'plain' | 'spot'}> = {
   B: {hue: 'blue', pattern: 'spot'},
 };
 
+const PAINT_LETTERS = new Set<unknown>(Object.keys(PAINTS));
+
 export function isPaint(value: unknown): value is Paint {
-  return typeof value === 'string' && value.length === 1 && value in PAINTS;
+  return PAINT_LETTERS.has(value);
 }

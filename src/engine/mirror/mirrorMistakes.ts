@@ -22,11 +22,12 @@ interface FaultyFigure {
   cells: PaintedCell[];
 }
 
+/** Packs each cell into one character, because a round compares hundreds of figures. Coordinates must be 0–15. */
 function getFigureKey(cells: PaintedCell[]): string {
-  return cells
-    .map(cell => getPointKey(cell) + cell.paint)
-    .sort()
-    .join('');
+  const codes = cells.map(
+    ({x, y, paint}) => (y * 16 + x) * 128 + paint.charCodeAt(0),
+  );
+  return String.fromCharCode(...codes.sort((first, second) => first - second));
 }
 
 function shiftCells(cells: PaintedCell[], offset: Point): PaintedCell[] {
@@ -60,7 +61,10 @@ function listMisorientedFigures(question: MirrorPicture): FaultyFigure[] {
     cells = sources,
   ) => ({
     mistakeId,
-    cells: cells.map(cell => ({...move(cell), paint: cell.paint})),
+    cells: cells.map(cell => {
+      const {x, y} = move(cell);
+      return {x, y, paint: cell.paint};
+    }),
   });
   const halfTurn = createFigure('sym-half-turn', ({x, y}) => ({
     x: width - 1 - x,
@@ -71,6 +75,7 @@ function listMisorientedFigures(question: MirrorPicture): FaultyFigure[] {
   if (hasSlantedAxis(question)) {
     const slope = question.axis === 'diagonal' ? 1 : -1;
     const shift = direction * Math.ceil(width / 2);
+    const givenCells = listPaintedCells(question);
     const levelFlips: ((cell: Point) => Point)[] = [
       ({x, y}) => ({x: width - 1 - x, y}),
       ({x, y}) => ({x, y: height - 1 - y}),
@@ -81,7 +86,7 @@ function listMisorientedFigures(question: MirrorPicture): FaultyFigure[] {
       // The child may or may not flip the cells on the axis too.
       ...levelFlips.flatMap(flip => [
         createFigure('sym-slanted-axis', flip),
-        createFigure('sym-slanted-axis', flip, listPaintedCells(question)),
+        createFigure('sym-slanted-axis', flip, givenCells),
       ]),
       createFigure('sym-translation', ({x, y}) => ({
         x: x + shift,

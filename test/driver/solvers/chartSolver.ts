@@ -1,5 +1,6 @@
 import type {Page} from 'playwright-core';
 import {findVisible, readLabel, tapElement, typeOnKeypad} from '../touch';
+import {readLabels} from './dragBoard';
 import type {Solver} from './solver';
 
 function parseFirstNumber(label: string): number {
@@ -10,10 +11,7 @@ function parseFirstNumber(label: string): number {
 async function computeAnswer(page: Page): Promise<number> {
   const prompt = (await readLabel(page, 'question')).toLowerCase();
   const scale = parseFirstNumber(await readLabel(page, 'chart-scale'));
-  const labels = await findVisible(page, 'chart-category').evaluateAll(
-    elements =>
-      elements.map(element => element.getAttribute('aria-label') ?? ''),
-  );
+  const labels = await readLabels(findVisible(page, 'chart-category'));
   const categories = labels.map(label => ({
     name: label.split(':')[0].toLowerCase(),
     count:

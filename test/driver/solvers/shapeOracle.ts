@@ -20,7 +20,7 @@ function getTurn(first: Vertex, second: Vertex, third: Vertex): number {
   );
 }
 
-export function isOnSegment(point: Vertex, [start, end]: Vertex[]): boolean {
+function isOnSegment(point: Vertex, [start, end]: Vertex[]): boolean {
   return isClose(
     measureLength(start, point) + measureLength(point, end),
     measureLength(start, end),

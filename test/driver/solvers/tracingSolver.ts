@@ -34,10 +34,7 @@ async function readShapeName(page: Page): Promise<string> {
 }
 
 /** Reads the polylines of a drawn path, in grid coordinates. */
-export async function readLines(
-  page: Page,
-  testID: string,
-): Promise<Vertex[][]> {
+async function readLines(page: Page, testID: string): Promise<Vertex[][]> {
   const pathData = await findVisible(page, 'board-tracing')
     .getByTestId(testID)
     .evaluateAll(paths => paths.map(path => path.getAttribute('d')).join(''));

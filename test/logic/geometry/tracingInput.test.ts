@@ -6,11 +6,13 @@ import {
   startTraceStroke,
   tapStar,
 } from '../../../src/engine/tracing/drawing';
+import {listFigureLines, listStars} from '../../../src/engine/tracing/figures';
 import {markTracing} from '../../../src/engine/tracing/markTracing';
 import type {TracingTask} from '../../../src/types/games/tracing';
 import type {Point} from '../../../src/types/geometry';
 import {createRange} from '../../../src/utils/numbers';
 import {parsePoints} from '../../../src/utils/pathData';
+import {searchShape} from '../../driver/solvers/shapeOracle';
 import {computeShare, playStroke} from './simulation';
 
 const OPEN_TASK: TracingTask = {
@@ -53,6 +55,23 @@ function isSolvedByStroke(
 }
 
 describe('taps', () => {
+  test.each(TRACING_PUZZLES)(
+    'taps on a solution found by search solve $key',
+    ({task}) => {
+      const figureLines = task.figureId ? listFigureLines(task.figureId) : [];
+      const corners = searchShape({
+        ...task,
+        stars: listStars(task),
+        figureLines,
+      });
+      const draft = [...corners, corners[0]].reduce(
+        (current, star) => tapStar(task, current, star),
+        EMPTY_TRACING_DRAFT,
+      );
+      expect(markTracing(task, draft).verdict).toBe('right');
+    },
+  );
+
   test('a double tap adds one star', () => {
     expect(tapStars(OPEN_TASK, '0,0 2,1 2,1')).toEqual([
       parsePoints('0,0 2,1'),

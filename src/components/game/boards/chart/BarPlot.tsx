@@ -114,7 +114,6 @@ export function BarPlot(props: ChartViewProps) {
           width={barWidth}
           height={getY(surplus.baseCount) - getY(counts[surplus.index])}
           fill={COLORS.greenTint}
-          fillOpacity={0.75}
           stroke={COLORS.greenDark}
           strokeWidth={3}
         />

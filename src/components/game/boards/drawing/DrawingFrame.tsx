@@ -41,7 +41,8 @@ export function DrawingFrame({
   };
   const tickStyle = {width: toolSize, height: toolSize, borderRadius: toolSize};
   return (
-    <View style={[toolPosition === 'beside' && styles.row, {gap}]}>
+    <View
+      style={[styles.centered, toolPosition === 'beside' && styles.row, {gap}]}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={gridStyle}>
           {children}

@@ -6,16 +6,22 @@ interface CellRingsProps {
   cells: Point[];
 }
 
-/** Amber frames with a dark edge, which show on every paint. */
+/** Dark frames set with amber lamps, which show on every paint. */
 export function CellRings({cells}: CellRingsProps) {
   const path = cells
-    .map(({x, y}) => `M${x - 0.44} ${y - 0.44}h.88v.88h-.88Z`)
+    .map(({x, y}) => `M${x - 0.4} ${y - 0.4}h.8v.8h-.8Z`)
     .join('');
   const lineProps = {d: path, fill: 'none', strokeLinejoin: 'round'} as const;
   return (
     <>
-      <Path {...lineProps} stroke={COLORS.ink} strokeWidth={0.2} />
-      <Path {...lineProps} stroke={COLORS.goldLight} strokeWidth={0.11} />
+      <Path {...lineProps} stroke={COLORS.ink} strokeWidth={0.24} />
+      <Path
+        {...lineProps}
+        stroke={COLORS.goldLight}
+        strokeWidth={0.13}
+        strokeLinecap="round"
+        strokeDasharray={[0.01, 0.19]}
+      />
     </>
   );
 }

@@ -127,9 +127,7 @@ export function PaintedCells({
                   fill={COLORS.ink}
                 />
                 <Path
-                  d={formatCells(({x, y}) =>
-                    formatCircle({x, y: y - 0.08}, 0.06),
-                  )}
+                  d={formatCells(cell => formatCircle(cell, 0.055))}
                   fill={COLORS.white}
                 />
               </>

@@ -36,8 +36,8 @@ export function DraftLines({question, draft, highlights}: DraftLinesProps) {
         {outline.kind === 'closed' && (
           <Path
             d={formatPolygon(outline.corners)}
-            fill={COLORS.primary}
-            fillOpacity={0.45}
+            fill={COLORS.primaryTint}
+            fillOpacity={0.22}
           />
         )}
         <GlowLine

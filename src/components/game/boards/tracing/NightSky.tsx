@@ -4,7 +4,6 @@ import {
   LinearGradient,
   Path,
   RadialGradient,
-  Rect,
   Stop,
 } from 'react-native-svg';
 import {STAR_GRID_SIZE} from '../../../../config/puzzles/shapes';
@@ -15,7 +14,12 @@ import {GridLayer} from '../drawing/GridLayer';
 import {FigureArt} from './FigureArt';
 
 const {width, height} = STAR_GRID_SIZE;
-const PANEL = {x: -0.5, y: -0.5, width, height, rx: 0.28};
+export const SKY_OUTLINE = [
+  `M-0.25 -0.5h${width - 0.5}q.25 0 .25 .25`,
+  `v${height - 0.5}q0 .25 -.25 .25`,
+  `h${0.5 - width}q-.25 0 -.25 -.25`,
+  `v${0.5 - height}q0 -.25 .25 -.25Z`,
+].join('');
 const GRID_LINES = [
   ...createRange(width).map(x => `M${x} -0.5v${height}`),
   ...createRange(height).map(y => `M-0.5 ${y}h${width}`),
@@ -49,9 +53,9 @@ export const NightSky = memo(function NightSkyLayer({figureId}: NightSkyProps) {
           </RadialGradient>
         ))}
       </Defs>
-      <Rect {...PANEL} fill={`url(#${id}sky)`} />
+      <Path d={SKY_OUTLINE} fill={`url(#${id}sky)`} />
       {NEBULAS.map(({color}, index) => (
-        <Rect key={color} {...PANEL} fill={`url(#${id}nebula${index})`} />
+        <Path key={color} d={SKY_OUTLINE} fill={`url(#${id}nebula${index})`} />
       ))}
       <Path
         d={GRID_LINES}

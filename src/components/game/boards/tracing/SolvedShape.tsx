@@ -7,6 +7,7 @@ import type {Point} from '../../../../types/geometry';
 import {formatPolygon} from '../../../../utils/pathData';
 import {GridLayer} from '../drawing/GridLayer';
 import {GlowLine} from './GlowLine';
+import {SKY_OUTLINE} from './NightSky';
 import {PropertyMarks} from './PropertyMarks';
 import {StarLayer} from './StarLayer';
 
@@ -16,12 +17,19 @@ interface SolvedShapeProps {
   properties: ShapeProperty[];
 }
 
+/** Outlines the shape in green and dims the rest of the sky. */
 export function SolvedShape({corners, properties}: SolvedShapeProps) {
   const path = formatPolygon(corners);
   return (
     <>
       <GridLayer gridSize={STAR_GRID_SIZE}>
-        <Path d={path} fill={COLORS.green} fillOpacity={0.3} />
+        <Path
+          d={SKY_OUTLINE + path}
+          fillRule="evenodd"
+          fill={COLORS.night}
+          fillOpacity={0.45}
+        />
+        <Path d={path} fill={COLORS.greenTint} fillOpacity={0.16} />
         <GlowLine path={path} color={HUES.green.fill} />
         <PropertyMarks corners={corners} properties={properties} />
       </GridLayer>

@@ -1,0 +1,196 @@
+import type {Page} from 'playwright-core';
+import type {Point} from '../../src/types/geometry';
+import {VIEWPORTS, type AppOptions} from '../driver/browser';
+import {listLayoutDefects} from '../driver/layoutAudit';
+import {
+  getSolver,
+  openFirstProfile,
+  startUnit,
+  submitRightAnswer,
+  submitWrongAnswer,
+  tapNext,
+} from '../driver/play';
+import {dragPiece} from '../driver/solvers/dragBoard';
+import {
+  clearDrawing,
+  readGridCells,
+  tapCells,
+} from '../driver/solvers/gridCells';
+import {findRightRoute} from '../driver/solvers/tracingSolver';
+import {dragThrough, findVisible, tapElement} from '../driver/touch';
+import {setUpBrowser} from './setUpBrowser';
+
+const openApp = setUpBrowser();
+
+async function openUnit(unitId: number, options?: AppOptions) {
+  const page = await openApp({
+    save: 'all-open',
+    viewport: VIEWPORTS.smallPhone,
+    hasReducedMotion: true,
+    ...options,
+  });
+  await openFirstProfile(page);
+  await startUnit(page, unitId);
+  return page;
+}
+
+/** Three cells down the right edge, which take input in the first question of both boards. */
+async function readEdgeCells(page: Page) {
+  const cells = await readGridCells(page);
+  const maxX = Math.max(...cells.map(cell => cell.x));
+  return cells.filter(cell => cell.x === maxX).slice(0, 3);
+}
+
+async function readEdgeContents(page: Page) {
+  // Two frames: a gesture's callbacks run in the first, and React commits by the second.
+  await page.evaluate(
+    'new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)))',
+  );
+  return (await readEdgeCells(page)).map(cell => cell.content);
+}
+
+async function dragAlongEdge(
+  page: Page,
+  beforeRelease?: () => Promise<unknown>,
+) {
+  const [start, , end] = await readEdgeCells(page);
+  await dragPiece(page, start.center, end.center, beforeRelease);
+}
+
+async function dragWithSecondFinger(page: Page) {
+  const [start, middle, end] = (await readEdgeCells(page)).map(
+    cell => cell.center,
+  );
+  const session = await page.context().newCDPSession(page);
+  const sendTouches = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    points: Point[],
+  ) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map((point, id) => ({...point, id})),
+    });
+  await sendTouches('touchStart', [start]);
+  await sendTouches('touchMove', [middle]);
+  await sendTouches('touchMove', [end]);
+  await sendTouches('touchStart', [end, start]);
+  await sendTouches('touchEnd', []);
+}
+
+const INTERRUPTED_DRAGS: Record<string, (page: Page) => Promise<void>> = {
+  'second finger': dragWithSecondFinger,
+  Check: page =>
+    dragAlongEdge(page, async () => {
+      await page.keyboard.press('Enter');
+      await findVisible(page, 'unfinished').waitFor();
+    }),
+  Pause: async page => {
+    await dragAlongEdge(page, () => findVisible(page, 'pause').press('Space'));
+    await findVisible(page, 'resume').press('Space');
+  },
+  resize: async page => {
+    const [before] = await readEdgeCells(page);
+    await dragAlongEdge(page, async () => {
+      await page.setViewportSize(VIEWPORTS.tablet);
+      await page.waitForFunction(
+        `document.querySelector('[data-testid=cell-${before.x}-${before.y}]').offsetWidth > 80`,
+      );
+    });
+  },
+};
+
+describe.each([
+  ['mirror', 12],
+  ['tracing', 14],
+])('%s board', (_, unitId) => {
+  test('an interrupted stroke leaves no trace, and the next stroke draws', async () => {
+    const page = await openUnit(unitId);
+    const emptyContents = await readEdgeContents(page);
+    for (const [interruption, dragAndInterrupt] of Object.entries(
+      INTERRUPTED_DRAGS,
+    )) {
+      await dragAndInterrupt(page);
+      expect([interruption, await readEdgeContents(page)]).toEqual([
+        interruption,
+        emptyContents,
+      ]);
+    }
+    await dragAlongEdge(page);
+    expect(await readEdgeContents(page)).not.toEqual(emptyContents);
+  });
+
+  test('a stroke does not carry over into the next question', async () => {
+    const page = await openUnit(unitId);
+    await (await getSolver(page)).enterRightAnswer(page);
+    await dragAlongEdge(page, async () => {
+      await findVisible(page, 'check').press('Space');
+      await findVisible(page, 'cheer').waitFor();
+      await findVisible(page, 'next').press('Space');
+      await findVisible(page, 'check').waitFor();
+    });
+    await readEdgeContents(page);
+    expect(await findVisible(page, 'undo').isDisabled()).toBe(true);
+  });
+
+  test('a shaky tap acts as one tap', async () => {
+    const page = await openUnit(unitId);
+    const [cell] = await readEdgeCells(page);
+    await tapCells(page, [cell]);
+    const expected = await readEdgeContents(page);
+    await clearDrawing(page);
+    await dragPiece(page, cell.center, {
+      x: cell.center.x,
+      y: cell.center.y + 18,
+    });
+    expect(await readEdgeContents(page)).toEqual(expected);
+  });
+
+  test('undo reverts a clear, then the stroke before it', async () => {
+    const page = await openUnit(unitId);
+    const emptyContents = await readEdgeContents(page);
+    await dragAlongEdge(page);
+    const drawnContents = await readEdgeContents(page);
+    await tapElement(page, 'clear');
+    await tapElement(page, 'undo');
+    expect(await readEdgeContents(page)).toEqual(drawnContents);
+    await tapElement(page, 'undo');
+    expect(await readEdgeContents(page)).toEqual(emptyContents);
+  });
+});
+
+test('a shape traced in one stroke is right', async () => {
+  const page = await openUnit(14);
+  const route = (await findRightRoute(page)).map(star => star.center);
+  const {x, y} = route[route.length - 1];
+  // The slow last segment prevents a fling, which would swallow the next tap.
+  await dragThrough(page, [...route, {x: x + 1, y}]);
+  await tapElement(page, 'check');
+  await findVisible(page, 'next').waitFor();
+  expect(await findVisible(page, 'cheer').count()).toBe(1);
+});
+
+test.each([12, 14, 15])(
+  'unit %i fits a small phone from the hint to the last step',
+  async unitId => {
+    const page = await openUnit(unitId);
+    await submitWrongAnswer(page);
+    await findVisible(page, 'hint').waitFor();
+    const defects = await listLayoutDefects(page);
+    await submitWrongAnswer(page);
+    await findVisible(page, 'worked-answer').waitFor();
+    while (await findVisible(page, 'step-next').isVisible()) {
+      await tapElement(page, 'step-next');
+      defects.push(...(await listLayoutDefects(page)));
+    }
+    expect(defects).toEqual([]);
+  },
+);
+
+test('both kinds of chart can be solved from their English screen-reader labels', async () => {
+  const page = await openUnit(15, {language: 'en'});
+  for (let index = 0; index < 6; index++) {
+    await submitRightAnswer(page);
+    await tapNext(page);
+  }
+  expect(await findVisible(page, 'question-index').innerText()).toBe('7/10');
+});
