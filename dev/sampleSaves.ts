@@ -10,6 +10,7 @@ import type {
 } from '../src/types/save';
 import {createRange} from '../src/utils/numbers';
 import {addFinishedRound} from '../test/simulation/addFinishedRound';
+import {simulateChild} from '../test/simulation/simulateChild';
 
 const CHILDREN: [name: string, avatarId: AvatarId][] = [
   ['Νεφέλη', 3],
@@ -22,7 +23,9 @@ const CHILDREN: [name: string, avatarId: AvatarId][] = [
   ['Ιάσονας', 12],
 ];
 
-function encodeSave(childRecords: ProfileRecords[]): Record<string, string> {
+export function encodeSave(
+  childRecords: ProfileRecords[],
+): Record<string, string> {
   const profiles = childRecords.map((_, index): Profile => {
     const [name, avatarId] = CHILDREN[index];
     const id = `sample-${index}`;
@@ -65,6 +68,12 @@ const SAMPLES: Record<string, (() => ProfileRecords[]) | undefined> = {
     {...EMPTY_RECORDS, progress: completeUnits([6, 10, 8]).progress},
   ],
   expert: () => [completeUnits([10])],
+  class: () => [
+    ...[0.62, 0.95, 0.8, 0.45, 1.1, 0.7, 0.88].map(successRate =>
+      simulateChild(10, successRate),
+    ),
+    EMPTY_RECORDS,
+  ],
 };
 
 export function createSampleSave(sampleName: string): Record<string, string> {

@@ -8,6 +8,7 @@ import {
 import {UNITS} from '../config/units';
 import type {AttemptLog, ProfileList, Progress, Settings} from '../types/save';
 import {createUnitProgress, DEFAULT_SETTINGS} from './defaults';
+import {diagnosedAnswerSchema} from './diagnosedAnswerSchema';
 import {
   countSchema,
   createIntegerSchema,
@@ -81,6 +82,7 @@ export const attemptLogSchema: RecordSchema<AttemptLog> = v.object({
           level: createIntegerSchema(1, 5),
           result: v.picklist(['firstTry', 'secondTry', 'wrong']),
           fact: v.optional(factSchema),
+          diagnosedAnswer: v.optional(diagnosedAnswerSchema),
         }),
       ),
     }),

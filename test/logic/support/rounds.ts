@@ -9,7 +9,7 @@ import type {UnitId} from '../../../src/types/unit';
 
 export function generateQuestions(
   unitId: UnitId,
-  seed: number,
+  seed: number | string,
   overrides: Partial<RoundRequest> = {},
 ) {
   return generateRound({
