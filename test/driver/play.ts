@@ -59,15 +59,19 @@ export function tapNext(page: Page) {
   return findVisible(page, 'next').tap({position: {x: 30, y: 22}});
 }
 
+export async function solveQuestions(page: Page, questionCount: number) {
+  for (let index = 0; index < questionCount; index++) {
+    await submitRightAnswer(page);
+    await tapNext(page);
+  }
+}
+
 /** Plays a whole round, the first `correctCount` questions right, and waits for the results. */
 export async function playRound(page: Page, correctCount = 10) {
-  for (let index = 0; index < 10; index++) {
-    if (index < correctCount) {
-      await submitRightAnswer(page);
-    } else {
-      await submitWrongAnswer(page);
-      await submitWrongAnswer(page);
-    }
+  await solveQuestions(page, correctCount);
+  for (let index = correctCount; index < 10; index++) {
+    await submitWrongAnswer(page);
+    await submitWrongAnswer(page);
     await tapNext(page);
   }
   await findVisible(page, 'screen-results').waitFor();

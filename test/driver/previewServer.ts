@@ -1,24 +1,32 @@
 import {execFileSync, spawn} from 'node:child_process';
+import path from 'node:path';
 
-const CONFIG_FILE = 'dev/vite.config.mts';
+const VITE_ENVIRONMENT = {
+  ...process.env,
+  NODE_ENV: 'production',
+  NO_COLOR: '1',
+};
 
-/** Builds the optimised browser app and serves it on a free loopback port. */
-export async function startPreviewServer() {
+/** Builds the optimised browser app in `rootDirectory` and serves it on a free loopback port. */
+export async function startPreviewServer(
+  rootDirectory = 'dev',
+  outputDirectory = 'dist/web',
+) {
   const getViteArguments = (command: string) => [
     'node_modules/vite/bin/vite.js',
     command,
-    '--config',
-    CONFIG_FILE,
+    rootDirectory,
+    '--config=dev/vite.config.mts',
+    `--outDir=${path.resolve(outputDirectory)}`,
   ];
-  const env = {...process.env, NODE_ENV: 'production', NO_COLOR: '1'};
   execFileSync(
     process.execPath,
     [...getViteArguments('build'), '--logLevel=error'],
-    {env, stdio: 'inherit'},
+    {env: VITE_ENVIRONMENT, stdio: 'inherit'},
   );
 
   const server = spawn(process.execPath, getViteArguments('preview'), {
-    env,
+    env: VITE_ENVIRONMENT,
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const url = await new Promise<string>((resolve, reject) => {

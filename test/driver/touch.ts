@@ -67,3 +67,20 @@ export async function typeOnKeypad(page: Page, text: string) {
     );
   }
 }
+
+/** Waits until deferred content has rendered and every image is decoded. */
+export async function waitForPaint(page: Page) {
+  await page.evaluate(async () => {
+    await new Promise(resolve =>
+      requestAnimationFrame(() =>
+        requestIdleCallback(resolve, {timeout: 1000}),
+      ),
+    );
+    await Promise.allSettled([...document.images].map(image => image.decode()));
+    await new Promise(resolve =>
+      requestAnimationFrame(() =>
+        requestIdleCallback(resolve, {timeout: 1000}),
+      ),
+    );
+  });
+}
