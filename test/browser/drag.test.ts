@@ -209,6 +209,14 @@ describe('tapping', () => {
     expect(await findSelected(page).count()).toBe(1);
   });
 
+  test('a shaky tap on a slot places the selected card', async () => {
+    const page = await openUnit(MATCH_UNIT, {language: 'en'});
+    await tapCenter(findPiece(page));
+    const {x, y} = await getCenter(findTarget(page));
+    await dragPiece(page, {x, y}, {x: x + 9, y: y - 7});
+    expect(await findTarget(page).getAttribute('aria-label')).toMatch(/\d$/);
+  });
+
   test('a second tap on a tile turns it', async () => {
     const page = await openUnit(TILING_UNIT);
     const triangle = findVisible(page, 'tile-stack')

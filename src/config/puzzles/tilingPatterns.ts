@@ -22,7 +22,7 @@ export const TILING_PATTERNS: TilingPuzzle[] = [
       ['square', 'gold', 1],
       ['square', 'pink', 1],
     ],
-    pattern: ['a0 a0', 'b0 c0', 'a2 a2'],
+    pattern: ['a0 a0', 'b0 c0', 'a0 a0'],
   },
   {
     key: 'basket',

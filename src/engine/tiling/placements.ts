@@ -99,9 +99,11 @@ export function findPlacementAtCell(
       listQuarters(placement).some(quarter => cellQuarters.includes(quarter)),
     )
     .reverse();
+  // A tap on a covered cell is more likely meant to lift its tile than to cross the edge.
+  const isCellEmpty = listTileIndicesInCell(mosaic, draft, cell).length === 0;
   return (
     candidates.find(placement =>
       listQuarters(placement).every(quarter => mosaic.floor.includes(quarter)),
-    ) ?? candidates[0]
+    ) ?? (isCellEmpty ? candidates[0] : undefined)
   );
 }

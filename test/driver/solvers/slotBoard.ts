@@ -20,22 +20,21 @@ export function readCards(page: Page): Promise<string[]> {
 }
 
 /** Returns the index of the card in each slot, or -1 for an empty slot. */
-export async function readSlots(page: Page): Promise<number[]> {
+async function readSlots(page: Page): Promise<number[]> {
   const cards = await readCards(page);
   return (await readCardTexts(findSlots(page))).map(text =>
     cards.indexOf(text),
   );
 }
 
-export async function dragCardToSlot(
+async function dragCardToSlot(
   page: Page,
   cardIndex: number,
   slotIndex: number,
-  beforeRelease?: () => Promise<unknown>,
 ) {
   const from = await getCenter(findVisible(page, 'tray-card').nth(cardIndex));
   const to = await getCenter(findSlots(page).nth(slotIndex));
-  await dragPiece(page, from, to, beforeRelease);
+  await dragPiece(page, from, to);
 }
 
 /** Drags the first card and moves the others by taps, which are quicker, until the slots hold `expectedSlots`. */

@@ -5,7 +5,7 @@ import {readLabels} from './dragBoard';
 /** A point in cells. Four of them sample each cell, one near each edge. */
 export type Sample = [x: number, y: number];
 
-export interface Stack {
+interface Stack {
   /** The tile's shape and colour, in words. */
   name: string;
   turns: number;

@@ -18,12 +18,14 @@ import {
 
 const MAX_CLEARING_TAPS = 32;
 
-/** A tap on a covered cell returns its tiles to the tray. */
+/** A tap on a covered cell lifts its tiles, unless it lays the selected tile there first. */
 async function clearFloor(page: Page) {
+  let cellIndex = 0;
   for (let tapCount = 0; tapCount < MAX_CLEARING_TAPS; tapCount++) {
-    const cellIndex = (await readCells(page, 'cell-floor')).findIndex(
-      cell => cell.tiles.length > 0,
-    );
+    const cells = await readCells(page, 'cell-floor');
+    if (cells[cellIndex].tiles.length === 0) {
+      cellIndex = cells.findIndex(cell => cell.tiles.length > 0);
+    }
     if (cellIndex === -1) {
       return;
     }
@@ -64,23 +66,13 @@ async function toPagePoint(
   };
 }
 
-export async function dragTile(
-  page: Page,
-  board: Board,
-  move: Move,
-  beforeRelease?: () => Promise<unknown>,
-) {
+async function dragTile(page: Page, board: Board, move: Move) {
   const from = await prepareTile(page, move);
-  await dragPiece(
-    page,
-    from,
-    await toPagePoint(page, board, move.center),
-    beforeRelease,
-  );
+  await dragPiece(page, from, await toPagePoint(page, board, move.center));
 }
 
 /** Lays a tile within the floor by a tap on its first cell. */
-export async function tapTile(page: Page, {floorCells}: Board, move: Move) {
+async function tapTile(page: Page, {floorCells}: Board, move: Move) {
   await prepareTile(page, move);
   const cellIndex = floorCells.findIndex(cell =>
     move.samples.some(sample => isInCell(sample, cell)),

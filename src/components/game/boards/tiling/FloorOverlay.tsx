@@ -46,19 +46,17 @@ export function FloorOverlay({
         <>
           <Path
             d={regionsPath}
-            fill={COLORS.goldLight}
-            fillOpacity={0.15}
-            stroke={COLORS.goldDark}
-            strokeWidth={0.15}
+            fill={COLORS.white}
+            fillOpacity={0.2}
+            stroke={COLORS.gold}
+            strokeWidth={0.17}
             strokeLinejoin="round"
           />
           <Path
-            testID="floor-highlight"
             d={regionsPath}
             fill="none"
-            stroke={COLORS.goldTint}
-            strokeWidth={0.08}
-            strokeDasharray="0.16 0.09"
+            stroke={COLORS.white}
+            strokeWidth={0.06}
             strokeLinejoin="round"
           />
         </>

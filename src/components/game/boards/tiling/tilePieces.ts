@@ -20,9 +20,10 @@ import {createZone, getFrameCenter} from '../../../../utils/zones';
 import {listQuarterVertices} from './regionPaths';
 import {toBoardPoint, type TilingLayout} from './tilingLayout';
 
-// Sides of the square zones, in cells.
+// Lengths in cells.
 const DROP_ZONE_SIZE = 1.6;
 const GRIP_ZONE_SIZE = 1;
+const TRAY_MARGIN = 0.45;
 
 export interface TilePiece extends DragPiece, TileKind {
   turns: number;
@@ -51,12 +52,22 @@ function createGripZone(layout: TilingLayout, quarter: Quarter): Zone {
   });
 }
 
-/** The scale at which a tile fits its stack's frame at every turn. */
-function getTrayScale(shape: TileShape, frame: Size, cellSize: number): number {
+function getLongSide({shape}: TileKind): number {
   const {width, height} = getFootprint(shape, 0);
-  const trayCellSize =
-    Math.min(frame.width, frame.height) / (Math.max(width, height) + 0.55);
-  return Math.min(1, trayCellSize / cellSize);
+  return Math.max(width, height);
+}
+
+/** The cell size at which a tile fits its stack at every turn. Beside larger tiles, a one-cell tile looks small. */
+function getTrayCellSize(
+  tile: TileKind,
+  trayTiles: TileKind[],
+  frame: Size,
+): number {
+  const minSide = trayTiles.some(other => getLongSide(other) > 1) ? 2 : 1;
+  return (
+    Math.min(frame.width, frame.height) /
+    (Math.max(getLongSide(tile), minSide) + TRAY_MARGIN)
+  );
 }
 
 export function listTilePieces(
@@ -98,7 +109,10 @@ export function listTilePieces(
     return {
       ...piece,
       center,
-      scale: getTrayScale(shape, frame, layout.cellSize),
+      scale: Math.min(
+        1,
+        getTrayCellSize(piece, mosaic.tiles, frame) / layout.cellSize,
+      ),
       gripZones: isTopOfStack ? [{frame, center}] : [],
     };
   });
