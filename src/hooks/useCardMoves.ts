@@ -1,20 +1,24 @@
 import {useState} from 'react';
-import {moveCard} from '../engine/slots';
+import {clearLastEntry, createSlotDraft, moveCard} from '../engine/slots';
 import type {BoardProps} from '../types/board';
 import type {SlotDraft} from '../types/drag';
 import {useAudio} from './useAudio';
-import {useUndoableDraft} from './useUndoableDraft';
+import {useDraftHistory} from './useDraftHistory';
 
 /** Turns drops and taps on a board of cards and slots into changes of its draft. */
 export function useCardMoves(board: BoardProps<unknown, SlotDraft>) {
   const {slots} = board.draft;
   const audio = useAudio();
-  const {canUndo, changeDraft, undoChange} = useUndoableDraft(board);
+  const {canUndo, commitDraft, undoChange} = useDraftHistory({
+    ...board,
+    emptyDraft: createSlotDraft(slots.length),
+    removeLastPart: draft => ({slots: clearLastEntry(draft.slots)}),
+  });
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   function dropCard(cardIndex: number, slotIndex: number | null) {
     setSelectedIndex(null);
-    changeDraft({slots: moveCard(slots, cardIndex, slotIndex)});
+    commitDraft({slots: moveCard(slots, cardIndex, slotIndex)});
   }
 
   function toggleSelection(cardIndex: number) {

@@ -1,5 +1,6 @@
 import {useState} from 'react';
-import type {Mosaic} from '../engine/tiling/mosaic';
+import {clearLastEntry} from '../engine/slots';
+import {createEmptyDraft, type Mosaic} from '../engine/tiling/mosaic';
 import {
   findPlacementAtCell,
   listTileIndicesInCell,
@@ -10,7 +11,7 @@ import type {BoardProps} from '../types/board';
 import type {Placement, TilingDraft} from '../types/games/tiling';
 import type {Point} from '../types/geometry';
 import {useAudio} from './useAudio';
-import {useUndoableDraft} from './useUndoableDraft';
+import {useDraftHistory} from './useDraftHistory';
 
 /** Turns drops and taps on the tiling board into changes of its draft and of its tray. */
 export function useTileMoves(
@@ -19,7 +20,13 @@ export function useTileMoves(
 ) {
   const {draft, isLocked} = board;
   const audio = useAudio();
-  const {canUndo, changeDraft, undoChange} = useUndoableDraft(board);
+  const {canUndo, commitDraft, undoChange} = useDraftHistory({
+    ...board,
+    emptyDraft: createEmptyDraft(mosaic),
+    removeLastPart: ({placements}) => ({
+      placements: clearLastEntry(placements),
+    }),
+  });
   const [selectedStackIndex, setSelectedStackIndex] = useState<number | null>(
     null,
   );
@@ -56,12 +63,12 @@ export function useTileMoves(
       ),
     );
     selectStack(stackIndex);
-    changeDraft(placeTiles(draft, tileIndices, null));
+    commitDraft(placeTiles(draft, tileIndices, null));
   }
 
   function dropTile(tileIndex: number, placement: Placement | null) {
     selectStack(null);
-    changeDraft(placeTiles(draft, [tileIndex], placement));
+    commitDraft(placeTiles(draft, [tileIndex], placement));
   }
 
   function tapStack(stackIndex: number) {

@@ -2,7 +2,7 @@ import type {OrderingQuestion} from '../../types/games/ordering';
 import type {Message} from '../../types/message';
 import {findDecidingDigitIndex, solveOrdering} from './numberOrder';
 
-export interface OrderingStep {
+interface OrderingStep {
   caption: Message;
   /** The number of cards on the stair. */
   solvedCount: number;

@@ -11,6 +11,7 @@ import type {
 } from '../../types/games/tiling';
 import type {Size} from '../../types/geometry';
 import {createRange} from '../../utils/numbers';
+import {listGridPoints} from '../../utils/vectors';
 import {listTileQuarters, parseFootprint} from './quarters';
 
 const STACK_LETTERS = 'abcd';
@@ -37,16 +38,14 @@ export interface Mosaic extends Size {
 function repeatPattern(
   {stacks}: TilingPuzzle,
   tokenRows: string[][],
-  {width, height}: Size,
+  gridSize: Size,
 ): PlacedTile[] {
-  return createRange(height).flatMap(y => {
+  return listGridPoints(gridSize).flatMap(({x, y}) => {
     const tokens = tokenRows[y % tokenRows.length];
-    return createRange(width).flatMap(x => {
-      const entries = tokens[x % tokens.length].match(/[a-d]\d/g) ?? [];
-      return entries.map(([letter, turns]) => {
-        const [shape, color] = stacks[STACK_LETTERS.indexOf(letter)];
-        return {shape, color, x, y, turns: Number(turns)};
-      });
+    const entries = tokens[x % tokens.length].match(/[a-d]\d/g) ?? [];
+    return entries.map(([letter, turns]) => {
+      const [shape, color] = stacks[STACK_LETTERS.indexOf(letter)];
+      return {shape, color, x, y, turns: Number(turns)};
     });
   });
 }
@@ -82,6 +81,10 @@ export function getMosaic(key: TilingPuzzleKey): Mosaic {
   const mosaic = mosaicCache.get(key) ?? parsePuzzle(puzzle);
   mosaicCache.set(key, mosaic);
   return mosaic;
+}
+
+export function createEmptyDraft({tiles}: Mosaic): TilingDraft {
+  return {placements: tiles.map(() => null)};
 }
 
 export function listPlacedTiles(

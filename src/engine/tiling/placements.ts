@@ -1,6 +1,7 @@
 import type {Placement, TilingDraft} from '../../types/games/tiling';
 import type {Point} from '../../types/geometry';
 import {createRange} from '../../utils/numbers';
+import {listGridPoints} from '../../utils/vectors';
 import {listPlacedTiles, type Mosaic} from './mosaic';
 import {getFootprint, listCellQuarters, listTileQuarters} from './quarters';
 
@@ -67,10 +68,11 @@ export function listPlacements(
     [...mosaic.fixedTiles, ...otherTiles].flatMap(listTileQuarters),
   );
   const floor = new Set(mosaic.floor);
-  return createRange(mosaic.height - height + 1)
-    .flatMap(y =>
-      createRange(mosaic.width - width + 1).map(x => ({x, y, turns})),
-    )
+  return listGridPoints({
+    width: mosaic.width - width + 1,
+    height: mosaic.height - height + 1,
+  })
+    .map(({x, y}) => ({x, y, turns}))
     .filter(placement => {
       const quarters = listTileQuarters({shape, ...placement});
       return (

@@ -54,7 +54,7 @@ function parseQuarters(rows: string[]): Quarter[] {
   );
 }
 
-export interface Footprint extends Size {
+interface Footprint extends Size {
   /** In reading order, with the bounding box at the origin. */
   quarters: Quarter[];
 }

@@ -10,11 +10,17 @@ import type {VoiceKey} from '../../types/message';
 import type {GameRules} from '../../types/rules';
 import {createRange} from '../../utils/numbers';
 import {createWrongMarking} from '../diagnosis';
-import {getMosaic, getTileKey, listPlacedTiles, type Mosaic} from './mosaic';
+import {
+  createEmptyDraft,
+  getMosaic,
+  getTileKey,
+  listPlacedTiles,
+  type Mosaic,
+} from './mosaic';
 import {listPlacements, listTrayTileIndices} from './placements';
 import {listTileQuarters} from './quarters';
 import {getTilingAnswerKey, predictTilingMistakes} from './tilingMistakes';
-import {createEmptyDraft, listTilingSteps} from './tilingSteps';
+import {listTilingSteps} from './tilingSteps';
 
 function canPlaceAnotherTile(mosaic: Mosaic, draft: TilingDraft): boolean {
   return mosaic.puzzle.stacks.some(([shape], stackIndex) => {

@@ -1,8 +1,7 @@
 import type {PlacedTile, Quarter, TilingDraft} from '../../types/games/tiling';
-import type {Size} from '../../types/geometry';
 import type {Message, MessageKey} from '../../types/message';
-import {createRange} from '../../utils/numbers';
-import {getTileKey, type Mosaic} from './mosaic';
+import {listGridPoints} from '../../utils/vectors';
+import {createEmptyDraft, getTileKey, type Mosaic} from './mosaic';
 import {placeTiles} from './placements';
 import {listCellQuarters, listCells, listTileQuarters} from './quarters';
 import {solveTiling} from './solveTiling';
@@ -13,10 +12,6 @@ interface TilingStep {
   draft: TilingDraft;
   /** The regions that the caption refers to. */
   regions: Quarter[][];
-}
-
-export function createEmptyDraft({tiles}: Mosaic): TilingDraft {
-  return {placements: tiles.map(() => null)};
 }
 
 function getFloorCaptionKey(solution: PlacedTile[], index: number): MessageKey {
@@ -51,12 +46,6 @@ function listRepeatedTiles(
     .slice(0, 1);
 }
 
-function listBlockQuarters({width, height}: Size): Quarter[] {
-  return createRange(height).flatMap(y =>
-    createRange(width).flatMap(x => listCellQuarters({x, y})),
-  );
-}
-
 export function listTilingSteps(mosaic: Mosaic): TilingStep[] {
   const {tiles, period} = mosaic;
   const solution = solveTiling(mosaic);
@@ -66,7 +55,7 @@ export function listTilingSteps(mosaic: Mosaic): TilingStep[] {
         {
           caption: {key: 'tiling.steps.block'},
           draft,
-          regions: [listBlockQuarters(period)],
+          regions: [listGridPoints(period).flatMap(listCellQuarters)],
         },
       ]
     : [];

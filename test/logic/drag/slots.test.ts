@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import {createSlotDraft, moveCard} from '../../../src/engine/slots';
+import {
+  clearLastEntry,
+  createSlotDraft,
+  moveCard,
+} from '../../../src/engine/slots';
 import {slotDraftSchema} from '../../../src/storage/games/slotDraftSchema';
 import {
   createZone,
@@ -37,6 +41,10 @@ describe('moveCard', () => {
       {seed: 1},
     );
   });
+});
+
+test('clearLastEntry empties the last filled slot, even one with card 0', () => {
+  expect(clearLastEntry([3, 0, null])).toEqual([3, null, null]);
 });
 
 test('a stored draft with one card in two slots is rejected', () => {

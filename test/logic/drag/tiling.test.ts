@@ -4,6 +4,7 @@ import {TILE_SHAPES} from '../../../src/config/puzzles/tileShapes';
 import {TILING_FLOORS} from '../../../src/config/puzzles/tilingFloors';
 import {TILING_PATTERNS} from '../../../src/config/puzzles/tilingPatterns';
 import {
+  createEmptyDraft,
   getMosaic,
   listPlacedTiles,
   TILING_PUZZLES,
@@ -21,10 +22,7 @@ import {
 } from '../../../src/engine/tiling/quarters';
 import {createTilingQuestion} from '../../../src/engine/tiling/tilingGenerators';
 import {tilingRules} from '../../../src/engine/tiling/tilingRules';
-import {
-  createEmptyDraft,
-  listTilingSteps,
-} from '../../../src/engine/tiling/tilingSteps';
+import {listTilingSteps} from '../../../src/engine/tiling/tilingSteps';
 import {
   tilingDraftSchema,
   tilingQuestionSchema,

@@ -66,8 +66,7 @@ export function SlotBoard({
   const slots: Slots = isExplaining
     ? solution.slice(0, solvedCount)
     : draft.slots;
-  const isUntouched =
-    !canUndo && selectedIndex === null && slots.every(slot => slot === null);
+  const isUntouched = !canUndo && selectedIndex === null;
   const pieces = trayCenters.map((trayCenter, cardIndex) => {
     const center = slotZones[slots.indexOf(cardIndex)]?.center ?? trayCenter;
     return {

@@ -35,12 +35,12 @@ function getTargetState(
 }
 
 export function MatchBoard(board: MatchBoardProps) {
-  const {question, explanationIndex, width, height} = board;
+  const {question, explanationIndex, width, height, isExample} = board;
   const {arrangement, targets, cards} = question;
   const messages = useMessages();
   const layout = useMemo(
-    () => createMatchLayout(question, {width, height}),
-    [question, width, height],
+    () => createMatchLayout(question, {width, height}, !isExample),
+    [question, width, height, isExample],
   );
   const slotLabels = useMemo(
     () =>

@@ -1,6 +1,8 @@
+import {MIN_TARGET_SIZE} from '../../../../config/tokens';
 import type {SlotLayout} from '../../../../types/drag';
 import type {MatchQuestion} from '../../../../types/games/match';
 import type {Size} from '../../../../types/geometry';
+import {clampNumber} from '../../../../utils/numbers';
 import {getBoardSpacing} from '../drag/boardSpacing';
 
 const ATTEMPT_SCALE = 0.6;
@@ -15,11 +17,15 @@ export interface MatchLayout extends SlotLayout {
 export function createMatchLayout(
   {arrangement, targets, cards}: MatchQuestion,
   size: Size,
+  hasUndo: boolean,
 ): MatchLayout {
   const {width, height} = size;
   const {gap, buttonSize} = getBoardSpacing(size);
-  const trayPitch = (width - buttonSize) / cards.length;
-  const cardHeight = Math.min(trayPitch, Math.max(44, height * 0.19));
+  const trayPitch = (hasUndo ? width - buttonSize : width + gap) / cards.length;
+  const cardHeight = Math.min(
+    trayPitch,
+    clampNumber(MIN_TARGET_SIZE, height * 0.19, height * 0.24),
+  );
   const cardSize = {
     width: Math.min(trayPitch - gap, cardHeight * 1.4),
     height: cardHeight,

@@ -48,7 +48,7 @@ export const StepNumber = memo(function StepNumberText({
 
 const styles = StyleSheet.create({
   underlined: {
-    backgroundColor: COLORS.blue,
+    backgroundColor: COLORS.goldLight,
     color: COLORS.ink,
     textDecorationLine: 'underline',
   },

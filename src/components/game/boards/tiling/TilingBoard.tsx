@@ -57,8 +57,8 @@ export function TilingBoard(board: BoardProps<TilingQuestion, TilingDraft>) {
   const {translate} = useMessages();
   const mosaic = getMosaic(question.key);
   const layout = useMemo(
-    () => createTilingLayout(mosaic, {width, height}),
-    [mosaic, width, height],
+    () => createTilingLayout(mosaic, {width, height}, !isExample),
+    [mosaic, width, height, isExample],
   );
   const moves = useTileMoves(board, mosaic);
   const {selectedStackIndex, rejectedCell, stackTurns, canUndo} = moves;
@@ -74,10 +74,7 @@ export function TilingBoard(board: BoardProps<TilingQuestion, TilingDraft>) {
   const regions = step?.regions ?? listHintRegions(marking, rejectedCell);
   const isComplete =
     marking?.verdict === 'right' || explanationIndex === steps.length - 1;
-  const isUntouched =
-    !canUndo &&
-    selectedStackIndex === null &&
-    draft.placements.every(placement => !placement);
+  const isUntouched = !canUndo && selectedStackIndex === null;
 
   function renderPreview(tileIndex: number) {
     const {shape, color, turns} = pieces[tileIndex];

@@ -22,8 +22,8 @@ export interface TilingLayout {
 
 function createLayoutWithTrayBelow(
   gridSize: Size,
-  stackCount: number,
   size: Size,
+  {stackCount, hasTools}: {stackCount: number; hasTools: boolean},
 ): TilingLayout {
   const {width, height} = size;
   const {gap, buttonSize} = getBoardSpacing(size);
@@ -44,7 +44,7 @@ function createLayoutWithTrayBelow(
   const cellSize = Math.floor(
     clampNumber(MIN_TARGET_SIZE, fitCellSize(GRID_MARGIN), fitCellSize(0)),
   );
-  const toolsWidth = 2 * buttonSize + gap;
+  const toolsWidth = hasTools ? 2 * buttonSize + gap : 0;
   const stackPitch = (width - toolsWidth) / stackCount;
   const button = {
     y: trayTop + (trayHeight - buttonSize) / 2,
@@ -85,13 +85,17 @@ function transposeFrame(frame: Rectangle): Rectangle {
 }
 
 /** Puts the tray below or beside the floor, whichever gives the larger cells. */
-export function createTilingLayout(mosaic: Mosaic, size: Size): TilingLayout {
-  const stackCount = mosaic.puzzle.stacks.length;
-  const below = createLayoutWithTrayBelow(mosaic, stackCount, size);
+export function createTilingLayout(
+  mosaic: Mosaic,
+  size: Size,
+  hasTools: boolean,
+): TilingLayout {
+  const tray = {stackCount: mosaic.puzzle.stacks.length, hasTools};
+  const below = createLayoutWithTrayBelow(mosaic, size, tray);
   const transposed = createLayoutWithTrayBelow(
     transposeSize(mosaic),
-    stackCount,
     transposeSize(size),
+    tray,
   );
   if (below.cellSize >= transposed.cellSize) {
     return below;
