@@ -22,7 +22,7 @@ const GROUND = createRegionBand('forest', 500, 1000);
 export const drawForestRegion: DrawRegion = random => ({
   skyColors: ['#0A1A45', '#0B3A60', '#0F6E7E', '#38B09A', '#C4F5B0'],
   sky: drawAt(2450, 130, 1.1, drawNebula(random, '#2DD4BF'), -6),
-  distance: createRange(10).map(index =>
+  distance: createRange(9).map(index =>
     drawAt(
       1990 + index * 122,
       490,

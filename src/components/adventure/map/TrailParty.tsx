@@ -1,5 +1,10 @@
 import {useEffect, useState} from 'react';
-import {Easing, useSharedValue, withTiming} from 'react-native-reanimated';
+import {
+  Easing,
+  ReduceMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import {useIsMotionEnabled} from '../../../hooks/useIsMotionEnabled';
 import type {Pose} from '../../../types/cast';
 import type {MapLayout} from './mapLayout';
@@ -38,7 +43,14 @@ export function TrailParty({layout, startStopId, endStopId}: TrailPartyProps) {
     }
     const duration =
       (Math.abs(endX - startX) / STOP_SPACING) * WALK_PER_STOP_MS;
-    partyX.set(withTiming(endX, {duration, easing: Easing.inOut(Easing.sin)}));
+    partyX.set(
+      withTiming(endX, {
+        duration,
+        easing: Easing.inOut(Easing.sin),
+        // Reanimated reads the system setting only at launch; isMotionEnabled is current.
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
     const timeouts = [
       setTimeout(() => setPose('cheer'), duration),
       setTimeout(() => setPose('idle'), duration + CHEER_DURATION_MS),
