@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {COLORS} from '../../config/tokens';
 import type {NotebookAction} from '../../engine/notebook/reduceNotebook';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {useMessages} from '../../hooks/useMessages';
@@ -29,16 +30,32 @@ export function EntryForm({entry, dispatch}: EntryFormProps) {
   const [size, handleLayout] = useMeasuredSize();
 
   function renderOperand(side: OperandSide, {width, height}: Size) {
+    const label = translate(`notebook.operands.${side}`);
+    const fontSize = Math.min(height * 0.155, width * 0.105);
     return (
-      <AnswerBox
-        testID={`box-${side}`}
-        label={translate(`notebook.operands.${side}`)}
-        text={formatEntry(entry[side], language)}
-        state={side === entry.activeSide ? 'active' : 'idle'}
-        fontSize={Math.min(height * 0.155, width * 0.105)}
-        digitCount={BOX_DIGIT_COUNT}
-        onPress={() => dispatch({type: 'selectSide', side})}
-      />
+      <View>
+        <AnswerBox
+          testID={`box-${side}`}
+          label={label}
+          text={formatEntry(entry[side], language)}
+          state={side === entry.activeSide ? 'active' : 'idle'}
+          fontSize={fontSize}
+          digitCount={BOX_DIGIT_COUNT}
+          onPress={() => dispatch({type: 'selectSide', side})}
+        />
+        {entry[side] === '' && (
+          <View
+            aria-hidden
+            style={[StyleSheet.absoluteFill, styles.placeholder]}>
+            <Typography
+              size={fontSize / 2}
+              isBold={false}
+              color={COLORS.inkMuted}>
+              {label}
+            </Typography>
+          </View>
+        )}
+      </View>
     );
   }
 
@@ -67,5 +84,10 @@ export function EntryForm({entry, dispatch}: EntryFormProps) {
 
 const styles = StyleSheet.create({
   area: {flex: 1},
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   form: {alignItems: 'center', justifyContent: 'space-evenly'},
 });

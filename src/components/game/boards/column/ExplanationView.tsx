@@ -11,6 +11,7 @@ import {AreaGrid} from './AreaGrid';
 import {BoardLayout} from './BoardLayout';
 import {DivisionCheck} from './DivisionCheck';
 import {DivisionSteps} from './DivisionSteps';
+import {getColumnRange} from './gridGeometry';
 import {createStepState} from './gridState';
 import {OwnWorking} from './OwnWorking';
 import {PANEL_GAP, planBoard} from './planBoard';
@@ -26,16 +27,22 @@ const MIN_ROW_HEIGHT = 20;
 const CHECK_HEIGHT_SHARE = 0.24;
 const MAX_AREA_GRID_FACTOR = 999;
 
+/** With less, a division needs the whole board to keep its digits readable. */
+const MIN_WIDTH_PER_COLUMN = 32;
+
 function selectPanel(
   {operator, left, right}: ColumnQuestion,
   method: WrittenMethod,
   digits: CellDigits,
+  width: number,
 ) {
   if (method.fields.some(field => isFieldStarted(field, digits))) {
     return 'ownWorking';
   }
   if (operator === 'divide') {
-    return 'divisionSteps';
+    return width / getColumnRange(method).columnCount >= MIN_WIDTH_PER_COLUMN
+      ? 'divisionSteps'
+      : null;
   }
   const hasAreaGrid =
     operator === 'multiply' && left * right > 0 && left <= MAX_AREA_GRID_FACTOR;
@@ -56,7 +63,7 @@ export function ExplanationView({
   height,
 }: ExplanationViewProps) {
   const state = createStepState(method, stepIndex);
-  const panel = selectPanel(question, method, digits);
+  const panel = selectPanel(question, method, digits, width);
   if (!panel) {
     return (
       <WorkingGrid

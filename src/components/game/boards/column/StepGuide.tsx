@@ -49,7 +49,7 @@ export const StepGuide = memo(function CursorGuide({
       width={width}
       textSize={textSize}
       isHorizontal={isHorizontal}
-      style={{height: Math.min(height, fullHeight)}}>
+      style={{minHeight: Math.min(height, fullHeight)}}>
       {hasTitle && (
         <View>
           <Typography size={textSize} align="center" color={COLORS.tealDark}>

@@ -41,8 +41,12 @@ function formatTask(
   const carry = cell.carryCell && values[cell.carryCell.id];
   const carries = carry === undefined ? [] : [carry];
   const operator = field.task?.operator;
-  if (operator === undefined || operator === 'add') {
-    return [...operands, ...carries].join(' + ');
+  if (operator === undefined) {
+    return operands.join('');
+  }
+  if (operator === 'add') {
+    const addends = [...operands, ...carries];
+    return addends.length > 1 ? addends.join(' + ') : '';
   }
   if (operands.length < 2) {
     return '';
@@ -65,23 +69,25 @@ function getNoteKey(
   if (isOnCarry) {
     return 'column.guide.carry';
   }
-  if (isOnSpareCell(cursor, digits)) {
-    return isLastCell ? 'column.guide.lastRowEnd' : 'column.guide.rowEnd';
-  }
   if (isLastCell && cell.id in digits) {
     return 'column.guide.done';
   }
-  if (cell.borrowId) {
+  if (field.cells.some(({borrowId}) => borrowId)) {
     const noteKey =
       cellIndex === 0 ? 'column.guide.borrowNote' : 'column.guide.repayNote';
     return hasBorrowMarks ? null : noteKey;
+  }
+  if (isOnSpareCell(cursor, digits)) {
+    return isLastCell ? 'column.guide.lastRowEnd' : 'column.guide.rowEnd';
   }
   if (cell.carryCell) {
     return cell.carryCell.id in digits ? null : 'column.guide.carryNote';
   }
   const isWrittenLeftwards =
     cellIndex === 0 && field.cells[1]?.columnIndex < cell.columnIndex;
-  return isWrittenLeftwards ? 'column.guide.unitsFirst' : null;
+  return isWrittenLeftwards && !(cell.id in digits)
+    ? 'column.guide.unitsFirst'
+    : null;
 }
 
 /** Puts into words what the cell under the cursor asks for. */

@@ -24,7 +24,7 @@ export interface GridGeometry extends Size {
   firstColumnIndex: number;
 }
 
-function getColumnRange({printedCells, fields, symbols}: WrittenMethod) {
+export function getColumnRange({printedCells, fields, symbols}: WrittenMethod) {
   const columnIndices = [
     ...[
       ...printedCells,

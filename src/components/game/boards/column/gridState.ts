@@ -25,7 +25,7 @@ export type CellTone =
   | 'right'
   | 'worked';
 
-interface CellState {
+interface VisibleCell {
   cell: GridCell;
   digit: number | undefined;
   tone: CellTone;
@@ -34,7 +34,7 @@ interface CellState {
 
 /** What the grid shows at one moment. */
 export interface GridState {
-  cells: CellState[];
+  cells: VisibleCell[];
   symbols: GridSymbol[];
   /** The row that scrolling keeps in view. */
   focusRowIndex: number;
@@ -67,7 +67,7 @@ function createGridState(
   );
   const isReached = ({stageIndex = 0}) => stageIndex <= lastStageIndex;
 
-  function listFieldCells(field: Field): CellState[] {
+  function listFieldCells(field: Field): VisibleCell[] {
     // Partial products share one carry row, which shows those of the active one.
     const hasCarries =
       field === active?.field ||
