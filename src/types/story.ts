@@ -63,7 +63,13 @@ export type FlightPhase = 'cruise' | 'breakdown' | 'landing' | 'liftOff';
 
 /** What stands on the ground beside the cast. */
 export type GroundSubject =
-  | {kind: 'obstacle'; unitId: UnitId; isCleared: boolean}
+  | {
+      kind: 'obstacle';
+      unitId: UnitId;
+      isCleared: boolean;
+      /** Mirrors the obstacle, so that the cast stands on its far side. */
+      isCrossed?: boolean;
+    }
   | {kind: 'repair'; regionId: RegionId}
   | {kind: 'camp'; regionId: RegionId}
   | {kind: 'box'; isBuried: boolean}
@@ -71,8 +77,12 @@ export type GroundSubject =
   | {kind: 'wreck'}
   | {kind: 'ship'};
 
+export type Atmosphere = 'darkness' | 'fog';
+
 export interface Shot {
   backdropId: BackdropId;
+  /** A tint over the backdrop. */
+  atmosphere?: Atmosphere;
   /** In a flight the cast is aboard the ship. */
   subject: GroundSubject | {kind: 'flight'; phase: FlightPhase};
   /** From left to right. With no cast, the shot is a close-up of its subject. */

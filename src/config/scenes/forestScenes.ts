@@ -21,7 +21,7 @@ export const FOREST_SCENES = {
     {key: 'story.before7.1', speaker: 'danae', action: 'think', framing: 'wide'},
     {key: 'story.before7.2', speaker: 'lumi', action: 'point', framing: 'subject'},
     {key: 'story.before7.3', speaker: 'orestis', action: 'worry', framing: 'cast'},
-  ]),
+  ], 'darkness'),
   after7: createAfterScene(7, [
     {key: 'story.after7.1', speaker: 'orestis', action: 'cheer', framing: 'wide', reactions: {lumi: 'cheer'}, thought: 'mushroom'},
     {key: 'story.after7.2', speaker: 'danae', action: 'point', framing: 'wide', signal: [20, 22, 24]},

@@ -39,7 +39,7 @@ export const ISLANDS_SCENES = {
     {key: 'story.before17.1', speaker: 'orestis', action: 'worry', framing: 'wide'},
     {key: 'story.before17.2', speaker: 'danae', action: 'think', framing: 'cast', reactions: {orestis: 'gasp'}},
     {key: 'story.before17.3', speaker: 'lumi', action: 'point', framing: 'subject'},
-  ]),
+  ], 'fog'),
   after17: createAfterScene(17, [
     {key: 'story.after17.1', speaker: 'danae', action: 'gasp', framing: 'wide', reactions: {orestis: 'gasp'}},
     {key: 'story.after17.2', speaker: 'lumi', action: 'talk', framing: 'cast'},

@@ -1,5 +1,5 @@
 import type {CharacterId} from '../../types/cast';
-import type {Line, Scene, Shot} from '../../types/story';
+import type {Atmosphere, Line, Scene, Shot} from '../../types/story';
 import type {RegionId, UnitId} from '../../types/unit';
 import {getUnit} from '../units';
 
@@ -24,19 +24,28 @@ function createRegionScene(
   };
 }
 
-export function createBeforeScene(unitId: UnitId, lines: Line[]): Scene {
+export function createBeforeScene(
+  unitId: UnitId,
+  lines: Line[],
+  atmosphere?: Atmosphere,
+): Scene {
   return createRegionScene(getUnit(unitId).regionId, [
     {
       subject: {kind: 'obstacle', unitId, isCleared: false},
+      atmosphere,
       entering: FULL_CAST,
       lines,
     },
   ]);
 }
 
-export function createAfterScene(unitId: UnitId, lines: Line[]): Scene {
+export function createAfterScene(
+  unitId: UnitId,
+  lines: Line[],
+  {isCrossed = false} = {},
+): Scene {
   return createRegionScene(getUnit(unitId).regionId, [
-    {subject: {kind: 'obstacle', unitId, isCleared: true}, lines},
+    {subject: {kind: 'obstacle', unitId, isCleared: true, isCrossed}, lines},
   ]);
 }
 

@@ -12,7 +12,7 @@ export const VALLEY_SCENES = {
     {key: 'story.before1.2', speaker: 'lumi', action: 'point', framing: 'subject'},
     {key: 'story.before1.3', speaker: 'danae', action: 'insist', framing: 'cast', reactions: {lumi: 'gasp'}, thought: 'television'},
     {key: 'story.before1.4', speaker: 'lumi', action: 'worry', framing: 'wide', reactions: {danae: 'think'}},
-  ]),
+  ], 'darkness'),
   after1: createAfterScene(1, [
     {key: 'story.after1.1', speaker: 'danae', action: 'cheer', framing: 'subject', reactions: {orestis: 'cheer', lumi: 'cheer'}},
     {key: 'story.after1.2', speaker: 'lumi', action: 'talk', framing: 'cast', reactions: {danae: 'gasp'}},
@@ -26,7 +26,7 @@ export const VALLEY_SCENES = {
   after2: createAfterScene(2, [
     {key: 'story.after2.1', speaker: 'danae', action: 'cheer', framing: 'wide', reactions: {lumi: 'cheer'}},
     {key: 'story.after2.2', speaker: 'orestis', action: 'think', framing: 'cast', reactions: {danae: 'laugh', lumi: 'laugh'}, thought: 'broccoli'},
-  ]),
+  ], {isCrossed: true}),
   before3: createBeforeScene(3, [
     {key: 'story.before3.1', speaker: 'danae', action: 'insist', framing: 'wide', reactions: {lumi: 'gasp'}},
     {key: 'story.before3.2', speaker: 'orestis', action: 'think', framing: 'cast', reactions: {danae: 'gasp'}},
@@ -36,7 +36,7 @@ export const VALLEY_SCENES = {
     {key: 'story.after3.1', speaker: 'lumi', action: 'sigh', framing: 'subject'},
     {key: 'story.after3.2', speaker: 'danae', action: 'cheer', framing: 'cast', reactions: {orestis: 'worry'}},
     {key: 'story.after3.3', speaker: 'orestis', action: 'think', framing: 'wide', thought: 'radio', signal: [8, 10, 12]},
-  ]),
+  ], {isCrossed: true}),
   before4: createBeforeScene(4, [
     {key: 'story.before4.1', speaker: 'orestis', action: 'think', framing: 'wide'},
     {key: 'story.before4.2', speaker: 'lumi', action: 'point', framing: 'subject', reactions: {orestis: 'gasp'}},

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useHasElapsed} from '../../../hooks/useHasElapsed';
 import {useIsMotionEnabled} from '../../../hooks/useIsMotionEnabled';
 import type {Viewport} from '../../../types/stage';
-import type {Cue, GroundSubject} from '../../../types/story';
+import type {Atmosphere, Cue, GroundSubject} from '../../../types/story';
 import {Glow} from '../../art/props/Glow';
 import {PALETTE} from '../../art/props/palette';
 import {Actor} from './Actor';
@@ -14,6 +14,11 @@ import {SubjectArt} from './SubjectArt';
 import {ThoughtBubble} from './ThoughtBubble';
 
 const OPENING_HOLD_MS = 600;
+
+const ATMOSPHERE_COLORS: Record<Atmosphere, string> = {
+  darkness: 'rgba(12, 8, 44, 0.55)',
+  fog: 'rgba(226, 232, 250, 0.7)',
+};
 
 interface GroundStageProps {
   cue: Cue;
@@ -49,13 +54,27 @@ export function GroundStage({
   const speaker = layout.actors.find(
     ({characterId}) => characterId === line.speaker,
   );
+  const isSubjectMirrored = subject.kind === 'obstacle' && subject.isCrossed;
 
   return (
     <ParallaxView
       backdropId={shot.backdropId}
       viewport={viewport}
       camera={camera}>
-      <View style={[getFrameStyle(layout.subjectFrame), styles.subject]}>
+      {shot.atmosphere && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            {backgroundColor: ATMOSPHERE_COLORS[shot.atmosphere]},
+          ]}
+        />
+      )}
+      <View
+        style={[
+          getFrameStyle(layout.subjectFrame),
+          styles.subject,
+          isSubjectMirrored && styles.mirrored,
+        ]}>
         <SubjectArt subject={subject} width={layout.subjectFrame.width} />
       </View>
       {shot.hasOffstageGlow && (
@@ -87,4 +106,5 @@ export function GroundStage({
 
 const styles = StyleSheet.create({
   subject: {alignItems: 'center', justifyContent: 'flex-end'},
+  mirrored: {transform: [{scaleX: -1}]},
 });

@@ -21,12 +21,10 @@ export function SignalCount({numbers, area}: SignalCountProps) {
   const {scaleSize} = useMetrics();
   const size = scaleSize(40, 78) * (1 + (0.4 * numbers[0]) / FINAL_COUNT);
   const discSize = {width: size, height: size, borderRadius: size / 2};
+  // Skip and Play take the top right corner.
+  const frame = {...area, width: area.width * 0.62, height: scaleSize(50, 200)};
   return (
-    <View
-      style={[
-        getFrameStyle({...area, height: area.height * 0.26}),
-        styles.row,
-      ]}>
+    <View style={[getFrameStyle(frame), styles.row]}>
       {numbers.map((number, index) => (
         <KeyframeView
           key={number}

@@ -67,9 +67,10 @@ function layOutSideBySide(area: Rectangle, cast: CharacterId[]): GroundLayout {
   const bottom = area.y + area.height;
   const rowHeight = Math.min(area.height * 0.74, area.width * 0.29);
   const castWidth = rowHeight * CAST_WIDTH_RATIO;
+  // On a phone, the top fifth of the action area holds Skip and Play.
   const subjectWidth = Math.min(
     area.width - castWidth,
-    area.height * 0.86 * SUBJECT_ASPECT_RATIO,
+    area.height * 0.81 * SUBJECT_ASPECT_RATIO,
   );
   const gap = (area.width - castWidth - subjectWidth) / 3;
   return {
