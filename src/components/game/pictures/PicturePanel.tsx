@@ -28,12 +28,13 @@ export function PicturePanel({
   };
   return (
     <View aria-hidden testID="picture" style={[styles.panel, {width, height}]}>
-      <View style={size}>{renderPicture(size)}</View>
+      <View style={[styles.content, size]}>{renderPicture(size)}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  content: {alignItems: 'center', justifyContent: 'center'},
   panel: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,17 +1,31 @@
 import {StyleSheet, View} from 'react-native';
 import {COLORS, RADII} from '../../../../config/tokens';
 import {useMessages} from '../../../../hooks/useMessages';
-import {clampNumber} from '../../../../utils/numbers';
+import {clampNumber, sumNumbers} from '../../../../utils/numbers';
 import {StackedFraction} from '../../../common/StackedFraction';
 import {Typography} from '../../../common/Typography';
 import type {Term} from './terms';
 
 const LABEL_KEYS = ['keypad.tries.first', 'keypad.tries.second'] as const;
+
+// Ratios to the text size.
+const LABEL_WIDTH_RATIO = 6;
+const CHARACTER_WIDTH_RATIO = 0.62;
 const ROW_HEIGHT_RATIO = 1.9;
 const MARGIN_WIDTH_RATIO = 6.8;
 
 function getTextSize(boardWidth: number): number {
   return clampNumber(boardWidth / 32, 10, 20);
+}
+
+/** Estimates the width of all the chips, as a ratio to their text size. */
+function estimateRowWidthRatio(tries: Term[][]): number {
+  const characterCount = sumNumbers(
+    tries.flat().map(term => (term.type === 'fraction' ? 0 : term.text.length)),
+  );
+  return (
+    tries.length * LABEL_WIDTH_RATIO + characterCount * CHARACTER_WIDTH_RATIO
+  );
 }
 
 function isStacked(answer: Term[]): boolean {
@@ -38,10 +52,13 @@ interface EarlierTriesProps {
 
 export function EarlierTries({tries, boardWidth}: EarlierTriesProps) {
   const {translate} = useMessages();
-  const size = getTextSize(boardWidth);
   if (tries.length === 0) {
     return null;
   }
+  const size = Math.min(
+    getTextSize(boardWidth),
+    boardWidth / estimateRowWidthRatio(tries),
+  );
 
   function renderTerm(term: Term, index: number) {
     const isWord = term.type === 'word' || term.type === 'unit';
