@@ -175,7 +175,7 @@ export function drawBalloon(color: string): Markup {
   ];
 }
 
-export function drawSkyFish(color: string): Markup {
+function drawSkyFish(color: string): Markup {
   const finColor = lightenColor(color, 0.55);
   return [
     drawPath(
