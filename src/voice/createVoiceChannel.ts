@@ -8,11 +8,13 @@ import type {
 
 const LOAD_TIMEOUT_MS = 3000;
 const END_TIMEOUT_MARGIN_MS = 2000;
+// Clips are trimmed, so without a gap one speaker would cut in on another.
+const LINE_GAP_MS = 350;
 
 /** One run of a request. A request runs again after the app was suspended. */
 interface Playback {
   request: LineRequest;
-  phase: 'loading' | 'playing' | 'reading' | 'disposed';
+  phase: 'loading' | 'playing' | 'ending' | 'disposed';
   player: ClipPlayer | null;
   timeout?: ReturnType<typeof setTimeout>;
 }
@@ -63,12 +65,12 @@ export function createVoiceChannel(
     }
   }
 
-  function endAfterReading(
+  function endAfterDelay(
     playback: Playback,
     delayMs: number,
     result: PlaybackResult,
   ) {
-    playback.phase = 'reading';
+    playback.phase = 'ending';
     releasePlayer(playback);
     reportAudibility();
     replaceTimeout(playback, delayMs, () =>
@@ -78,7 +80,7 @@ export function createVoiceChannel(
 
   function handleFailure(playback: Playback) {
     if (playback.phase === 'loading' || playback.phase === 'playing') {
-      endAfterReading(playback, playback.request.readingTimeMs, 'failed');
+      endAfterDelay(playback, playback.request.readingTimeMs, 'failed');
       playback.request.onClipFailure();
     }
   }
@@ -87,12 +89,13 @@ export function createVoiceChannel(
     if (playback.phase !== 'playing') {
       return;
     }
-    const remainingReadingMs = playback.request.readingTimeMs - clip.durationMs;
-    if (gain === 0 && remainingReadingMs > 0) {
-      endAfterReading(playback, remainingReadingMs, 'finished');
-    } else {
-      endRequest(playback.request, 'finished');
-    }
+    const remainingReadingMs =
+      gain === 0 ? playback.request.readingTimeMs - clip.durationMs : 0;
+    endAfterDelay(
+      playback,
+      Math.max(LINE_GAP_MS, remainingReadingMs),
+      'finished',
+    );
   }
 
   function handleLoad(playback: Playback, clip: VoiceClip, player: ClipPlayer) {

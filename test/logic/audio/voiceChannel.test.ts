@@ -11,6 +11,7 @@ describe('a line', () => {
   it('ends as finished and releases its player', async () => {
     const {clip, onEnd} = await setUpController().startLine();
     clip.reportEnd(true);
+    jest.advanceTimersByTime(350);
     expect(onEnd.mock.calls).toEqual([['finished']]);
     expect(clip.state).toBe('released');
   });
