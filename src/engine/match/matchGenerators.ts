@@ -167,7 +167,7 @@ function generateQuestion(request: QuestionRequest): MatchQuestion {
   const {random, index, isStory} = request;
   return SHARED_LINE_INDICES.includes(index)
     ? createQuestion(
-        isStory ? 'match.stories.branch' : 'match.prompts.sharedLine',
+        isStory ? 'match.stories.rope' : 'match.prompts.sharedLine',
         generateSharedLine(request),
       )
     : createQuestion(

@@ -24,14 +24,12 @@ interface HundredSquareProps {
   hundredths: number;
   /** The side of one square, in points. */
   size: number;
-  color?: string;
 }
 
 /** Decorative: the parent gives the accessibility label. */
 export const HundredSquare = memo(function HundredSquarePicture({
   hundredths,
   size,
-  color = COLORS.teal,
 }: HundredSquareProps) {
   const squareCount = Math.max(1, Math.ceil(hundredths / 100));
   const createPath = (createPart: (left: number, index: number) => string) =>
@@ -51,7 +49,7 @@ export const HundredSquare = memo(function HundredSquarePicture({
         d={createPath((left, index) =>
           createCellsPath(clampNumber(hundredths - index * 100, 0, 100), left),
         )}
-        fill={color}
+        fill={COLORS.teal}
       />
       <Path
         d={createPath(left => createLinesPath(row => `M${left} ${row}h10`))}

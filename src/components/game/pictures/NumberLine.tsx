@@ -16,7 +16,6 @@ interface NumberLineProps {
   marker: number;
   width: number;
   height: number;
-  color?: string;
 }
 
 /** A line of ten intervals with labelled ends. Decorative: the parent gives the accessibility label. */
@@ -26,7 +25,6 @@ export const NumberLine = memo(function NumberLinePicture({
   marker,
   width,
   height,
-  color = COLORS.pink,
 }: NumberLineProps) {
   const {language} = useMessages();
   const fontSize = Math.min(height * 0.28, width * 0.17);
@@ -54,7 +52,7 @@ export const NumberLine = memo(function NumberLinePicture({
       <Svg width={width} height={height}>
         <Path
           d={`M${left} ${axisY}H${markerX}`}
-          stroke={color}
+          stroke={COLORS.pink}
           strokeOpacity={0.55}
           strokeWidth={2 * tickHeight}
         />
@@ -66,7 +64,7 @@ export const NumberLine = memo(function NumberLinePicture({
         />
         <Path
           d={markerPath}
-          fill={color}
+          fill={COLORS.pink}
           stroke={COLORS.ink}
           strokeWidth={strokeWidth}
           strokeLinejoin="round"
