@@ -59,11 +59,11 @@ export const HORIZONTAL_AXIS_PUZZLES: MirrorPuzzle[] = [
     '.gyg.gGp',
   ]},
   {key: 'whale', level: 5, axis: 'horizontal', rows: [
-    'v....b..',
-    'vv.vvvv.',
-    '.vvvvBvp',
-    '.vvvvBvp',
-    'vv.vvvv.',
-    'v....b..',
+    'v....v..',
+    'vv.bbbb.',
+    '.bbbbBbb',
+    '.bbbbBbb',
+    'vv.bbbb.',
+    'v....v..',
   ]},
 ];

@@ -42,6 +42,8 @@ export const TRACING_PUZZLES: TracingPuzzle[] = [
   createDrawPuzzle(1, 'rectangle', 2, '1,1 1,4 6,4 6,1'),
   createDrawPuzzle(1, 'square', 1, '3,4 5,4 5,2 3,2'),
   createDrawPuzzle(1, 'rectangle', 0, '1,1 6,1 6,4 1,4'),
+  createDrawPuzzle(1, 'rectangle', 2, '5,5 5,0 3,0 3,5'),
+  createDrawPuzzle(1, 'square', 1, '2,5 2,1 6,1 6,5'),
   createFindPuzzle(1, 'square', 'house', '1,2 4,2 4,5 1,5'),
   createFindPuzzle(1, 'rectangle', 'rocket', '2,2 5,2 5,4 2,4'),
   createFindPuzzle(1, 'triangle', 'plane', '0,0 2,2 0,2'),
@@ -51,6 +53,7 @@ export const TRACING_PUZZLES: TracingPuzzle[] = [
   createDrawPuzzle(2, 'rhombus', 2, '1,3 4,1 7,3 4,5'),
   createDrawPuzzle(2, 'parallelogram', 2, '2,1 1,4 5,4 6,1'),
   createDrawPuzzle(2, 'pentagon', 2, '1,2 3,0 5,2 4,4 2,4'),
+  createDrawPuzzle(2, 'rhombus', 2, '4,0 3,2 4,4 5,2'),
   createFindPuzzle(2, 'trapezoid', 'boat', '0,4 7,4 6,5 1,5'),
 
   createDrawPuzzle(3, 'square', 2, '2,2 4,0 6,2 4,4'),

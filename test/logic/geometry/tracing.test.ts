@@ -5,7 +5,7 @@ import {
   TRACING_EXAMPLE,
   TRACING_PUZZLES,
 } from '../../../src/config/puzzles/tracingPuzzles';
-import {listStars} from '../../../src/engine/tracing/figures';
+import {listPieceCorners, listStars} from '../../../src/engine/tracing/figures';
 import {markTracing} from '../../../src/engine/tracing/markTracing';
 import {createTracingQuestion} from '../../../src/engine/tracing/tracingGenerators';
 import {tracingQuestionSchema} from '../../../src/storage/games/tracingSchema';
@@ -18,6 +18,7 @@ import type {
 import type {Point} from '../../../src/types/geometry';
 import {createRange} from '../../../src/utils/numbers';
 import {parsePoints} from '../../../src/utils/pathData';
+import {chooseItem} from '../../../src/utils/random';
 import {
   getVertexCount,
   isSimplePolygon,
@@ -294,6 +295,16 @@ describe('simulated children', () => {
       listMistakeIds(marking).some(id => misconceptionIds.includes(id)),
     );
     expect(share).toBeLessThan(0.05);
+  });
+
+  test('a guesser who traces any piece of a figure passes under 5% of rounds', () => {
+    const passRate = computeGuessPassRate(14, (question, random) => {
+      const task = question as TracingQuestion;
+      return task.figureId
+        ? markLoop(task, chooseItem(random, listPieceCorners(task.figureId)))
+        : markRandomLoop(task, random);
+    });
+    expect(passRate).toBeLessThan(0.05);
   });
 
   test('a blind guesser passes under 5% of rounds', () => {

@@ -126,10 +126,6 @@ export function PaintedCells({
                   d={formatCells(cell => formatCircle(cell, 0.18))}
                   fill={COLORS.ink}
                 />
-                <Path
-                  d={formatCells(cell => formatCircle(cell, 0.055))}
-                  fill={COLORS.white}
-                />
               </>
             )}
           </G>
