@@ -5,6 +5,7 @@ import {StackedFraction} from './StackedFraction';
 import {Typography, type TypographyProps} from './Typography';
 
 const FRACTION_PATTERN = /(\d+)\/(\d+)/;
+const OPERATOR_PATTERN = /(\d) ([+−×:÷=<>]) (?=\d)/g;
 const FRACTION_SIZE_RATIO = 0.8;
 const WORD_GAP_RATIO = 0.3;
 
@@ -15,11 +16,15 @@ interface MathTextProps extends Pick<
   text: string;
 }
 
-/** Running text in which every "3/4" is drawn as a stacked fraction. */
+/** Running text in which every "3/4" is drawn as a stacked fraction and no sum is split across lines. */
 export function MathText({text, ...typographyProps}: MathTextProps) {
   const {scaleSize} = useMetrics();
   if (!FRACTION_PATTERN.test(text)) {
-    return <Typography {...typographyProps}>{text}</Typography>;
+    return (
+      <Typography {...typographyProps}>
+        {text.replace(OPERATOR_PATTERN, '$1\u00A0$2\u00A0')}
+      </Typography>
+    );
   }
 
   const {variant = 'body', color, align} = typographyProps;

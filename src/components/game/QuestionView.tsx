@@ -1,5 +1,5 @@
 import {useCallback, useMemo, useState, type ReactNode} from 'react';
-import {CHEER_KEYS} from '../../config/coachLines';
+import {CHEER_KEYS, EXPLAIN_KEYS} from '../../config/coachLines';
 import {getRules} from '../../engine/gameRules';
 import {countCorrect} from '../../engine/round/scoring';
 import {
@@ -119,6 +119,7 @@ export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
           {explanation && (
             <WorkedAnswerPanel
               answer={explanation.answer}
+              voiceKey={EXPLAIN_KEYS[questionIndex % EXPLAIN_KEYS.length]}
               stepIndex={stepIndex}
               stepCount={explanation.captions.length}
               onSelectStep={setStepIndex}

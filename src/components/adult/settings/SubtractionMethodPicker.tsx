@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BORDER_WIDTH, COLORS, RADII} from '../../../config/tokens';
-import {getGenerator} from '../../../engine/generators';
+import {createColumnQuestion} from '../../../engine/column/createColumnQuestion';
 import {useMessages} from '../../../hooks/useMessages';
 import {useMetrics} from '../../../hooks/useMetrics';
 import type {SubtractionMethod} from '../../../types/question';
@@ -22,7 +22,13 @@ function MethodOption({method, isSelected, onPress}: MethodOptionProps) {
   const {translate} = useMessages();
   const {scaleSize, spacing} = useMetrics();
   const question = useMemo(
-    () => getGenerator(7).createExample(method),
+    () =>
+      createColumnQuestion({
+        operator: 'subtract',
+        left: 532,
+        right: 178,
+        subtractionMethod: method,
+      }),
     [method],
   );
   const label = translate(`settings.${method}`);
