@@ -4,7 +4,7 @@ import {InputError} from './InputError';
 const GROUPED_NUMBER = /^[1-9]\d{0,2}([. ]\d{3})+(,\d*)?$/;
 const ENGLISH_GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 
-export interface Operand {
+interface Operand {
   hundredths: number;
   /** The number of digits written after the decimal separator. */
   decimalCount: number;

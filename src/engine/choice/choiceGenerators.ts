@@ -12,7 +12,7 @@ const STORIES = ['jumps', 'frogs', 'jars', 'pebbles'] as const;
 
 // prettier-ignore
 const LEVEL_BY_DIVISOR: Record<number, Level> = {
-  1: 1, 2: 1, 5: 1, 10: 1, 3: 2, 4: 2, 6: 3, 9: 4, 7: 5, 8: 5,
+  1: 1, 2: 1, 10: 1, 3: 2, 5: 2, 4: 3, 6: 3, 9: 4, 7: 5, 8: 5,
 };
 
 // The level ignores the quotient, so that no stone is a better guess than another.

@@ -65,9 +65,9 @@ function drawOperand(random: Random, maxInteger: number, digitCount: number) {
 
 function drawDistinctOperands({random, level, index}: QuestionRequest) {
   const range = LEVEL_RANGES[level];
-  const digitCounts = random.shuffle([
-    ...(DIGIT_COUNTS_BY_INDEX[index] ?? chooseItem(random, range.digitCounts)),
-  ]);
+  const digitCounts = random.shuffle(
+    DIGIT_COUNTS_BY_INDEX[index] ?? chooseItem(random, range.digitCounts),
+  );
   // A round at level 1 opens with tenths alone.
   const maxInteger = level === 1 && index === 0 ? 0 : range.maxInteger;
   let operands: number[];

@@ -36,8 +36,8 @@ export function selectFact(
   if (request.fact) {
     return request.fact;
   }
-  // Levels 3–5 hold few facts each, so they also draw from the level below.
-  const levelOffset = request.level >= 3 ? request.random.int(0, 1) : 0;
+  // Levels 4 and 5 hold few facts each, so they also draw from the level below.
+  const levelOffset = request.level >= 4 ? request.random.int(0, 1) : 0;
   const facts = gradedFacts.filter(
     ({key, fact}) =>
       request.tables.includes(fact[0]) && !request.usedKeys.has(key),

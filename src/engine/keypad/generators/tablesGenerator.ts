@@ -17,10 +17,10 @@ function getFactLevel(fact: TableFact): Level {
   if (smaller === 5 || larger <= 5) {
     return 2;
   }
-  if (smaller <= 4) {
+  if (smaller * larger < 35) {
     return 3;
   }
-  return smaller === larger ? 4 : 5;
+  return smaller * larger < 50 ? 4 : 5;
 }
 
 const GRADED_FACTS = gradeFacts(getFactLevel);
