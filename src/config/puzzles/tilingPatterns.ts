@@ -56,14 +56,15 @@ export const TILING_PATTERNS: TilingPuzzle[] = [
     pattern: ['a1 a0', 'c0 c0', 'b0 b1'],
   },
   {
-    key: 'flowers',
+    key: 'corners',
     level: 3,
-    floor: ['······', '····■■', '····■■', '·····■'],
+    floor: ['····■■', '····■■', '····■■', '····■■'],
     stacks: [
-      ['petal', 'pink', 4],
-      ['petal', 'violet', 4],
+      ['corner', 'pink', 2],
+      ['corner', 'violet', 2],
+      ['square', 'gold', 3],
     ],
-    pattern: ['a0 a1 b0 b1', 'a1 a0 b1 b0', 'b0 b1 a0 a1', 'b1 b0 a1 a0'],
+    pattern: ['a0 c0', '.. ..', 'b2 ..', 'c0 ..'],
   },
   {
     key: 'zigzag',
@@ -74,6 +75,16 @@ export const TILING_PATTERNS: TilingPuzzle[] = [
       ['triangle', 'blue', 4],
     ],
     pattern: ['a3b1 a0b2', 'a1b3 a2b0'],
+  },
+  {
+    key: 'flowers',
+    level: 4,
+    floor: ['······', '····■■', '····■■', '·····■'],
+    stacks: [
+      ['petal', 'pink', 4],
+      ['petal', 'violet', 4],
+    ],
+    pattern: ['a0 a1 b0 b1', 'a1 a0 b1 b0', 'b0 b1 a0 a1', 'b1 b0 a1 a0'],
   },
   {
     key: 'windmills',
@@ -87,7 +98,7 @@ export const TILING_PATTERNS: TilingPuzzle[] = [
   },
   {
     key: 'frieze',
-    level: 4,
+    level: 5,
     floor: ['·····■', '····■·', '·····■', '····■■'],
     stacks: [
       ['meander', 'violet', 2],
@@ -107,16 +118,5 @@ export const TILING_PATTERNS: TilingPuzzle[] = [
       ['square', 'violet', 2],
     ],
     pattern: ['d0   b0c2 d0', 'b3c1 a0   b1c3', 'd0   b2c0 d0'],
-  },
-  {
-    key: 'corners',
-    level: 5,
-    floor: ['···■■■', '···■■■', '···■■■', '···■■■'],
-    stacks: [
-      ['corner', 'gold', 2],
-      ['corner', 'pink', 2],
-      ['corner', 'violet', 2],
-    ],
-    pattern: ['a0 b2 ..', '.. .. ..', 'c1 a3 ..', '.. .. ..'],
   },
 ];

@@ -34,7 +34,7 @@ export function CardFace({size, state, children}: CardFaceProps) {
   const {fill, border, badge} = APPEARANCE_BY_STATE[state];
   const shortSide = Math.min(size.width, size.height);
   const borderWidth = Math.min(BORDER_WIDTH, shortSide / 24);
-  const badgeSize = clampNumber(shortSide * 0.3, 15, 32);
+  const badgeSize = clampNumber(shortSide * 0.34, 10, 32);
   const cardStyle = {
     backgroundColor: fill,
     borderColor: border,
