@@ -11,10 +11,11 @@ import {Stone, type StoneState} from './Stone';
 
 const STONES_PER_ROW = 5;
 const STONE_COUNT = 10;
+const MAX_STONE_STRETCH = 1.2;
 
 // Ratios to the river's size. The second row is shifted, as stones in a ford are.
 const STONE_WIDTH_RATIO = 0.18;
-const STONE_HEIGHT_RATIO = 0.42;
+const ROW_HEIGHT_RATIO = 0.42;
 const ROW_LEFT_RATIOS = [0.02, 0.08];
 
 interface SteppingStonesProps extends Size {
@@ -35,7 +36,8 @@ export function SteppingStones({
   const {translate} = useMessages();
   const audio = useAudio();
   const stoneWidth = width * STONE_WIDTH_RATIO;
-  const stoneHeight = height * STONE_HEIGHT_RATIO;
+  const rowHeight = height * ROW_HEIGHT_RATIO;
+  const stoneHeight = Math.min(rowHeight, stoneWidth * MAX_STONE_STRETCH);
 
   const handleSelect = useCallback(
     (value: number) => {
@@ -70,7 +72,7 @@ export function SteppingStones({
               width * ROW_LEFT_RATIOS[row] +
               (index % STONES_PER_ROW) * stoneWidth
             }
-            y={height / 2 + (row - 1) * stoneHeight}
+            y={(height - stoneHeight) / 2 + (row - 0.5) * rowHeight}
             width={stoneWidth}
             height={stoneHeight}
             onSelect={handleSelect}
