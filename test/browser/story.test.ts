@@ -16,7 +16,13 @@ function openAppWithClock(options: AppOptions): Promise<Page> {
   return openPage({
     viewport: VIEWPORTS.smallPhone,
     hasReducedMotion: true,
-    preparePage: page => page.clock.install(),
+    async preparePage(page) {
+      await page.clock.install();
+      // A clip would end in real time, whatever the page's clock says.
+      await page.addInitScript(
+        'HTMLMediaElement.prototype.play = async () => {}',
+      );
+    },
     ...options,
   });
 }
@@ -76,7 +82,7 @@ test('a double tap on the picture moves on by one line', async () => {
 });
 
 test('a line that ends moves on by itself', async () => {
-  const page = await openUnitScene();
+  const page = await openUnitScene({preparePage: ({clock}) => clock.install()});
   await page.clock.resume();
   await expect(
     page.getByText(greekStory.before23[2]).waitFor(),

@@ -37,7 +37,7 @@ export const CITY_SCENES = {
     {key: 'story.after12.3', speaker: 'orestis', action: 'think', framing: 'cast', reactions: {danae: 'laugh', lumi: 'laugh'}},
   ]),
   before13: createBeforeScene(13, [
-    {key: 'story.before13.1', speaker: 'danae', action: 'point', framing: 'subject'},
+    {key: 'story.before13.1', speaker: 'danae', action: 'point', framing: 'wide'},
     {key: 'story.before13.2', speaker: 'lumi', action: 'think', framing: 'cast', reactions: {danae: 'laugh'}},
     {key: 'story.before13.3', speaker: 'orestis', action: 'insist', framing: 'wide'},
   ]),

@@ -39,7 +39,7 @@ export const FOREST_SCENES = {
   before9: createBeforeScene(9, [
     {key: 'story.before9.1', speaker: 'orestis', action: 'point', framing: 'wide', thought: 'bun'},
     {key: 'story.before9.2', speaker: 'lumi', action: 'talk', framing: 'subject'},
-    {key: 'story.before9.3', speaker: 'danae', action: 'cheer', framing: 'cast'},
+    {key: 'story.before9.3', speaker: 'danae', action: 'point', framing: 'wide'},
   ]),
   after9: createRepairScene(9, [
     {key: 'story.after9.1', speaker: 'danae', action: 'cheer', framing: 'wide', reactions: {lumi: 'cheer'}},

@@ -14,7 +14,7 @@ export const ISLANDS_SCENES = {
   ]),
   after14: createAfterScene(14, [
     {key: 'story.after14.1', speaker: 'lumi', action: 'point', framing: 'subject', reactions: {danae: 'cheer'}},
-    {key: 'story.after14.2', speaker: 'orestis', action: 'cheer', framing: 'cast', reactions: {danae: 'laugh', lumi: 'laugh'}, thought: 'cheesePie'},
+    {key: 'story.after14.2', speaker: 'orestis', action: 'cheer', framing: 'wide', reactions: {danae: 'laugh', lumi: 'laugh'}, thought: 'cheesePie'},
   ]),
   before15: createBeforeScene(15, [
     {key: 'story.before15.1', speaker: 'danae', action: 'point', framing: 'wide'},

@@ -20,7 +20,7 @@ export const VALLEY_SCENES = {
   ]),
   before2: createBeforeScene(2, [
     {key: 'story.before2.1', speaker: 'orestis', action: 'cheer', framing: 'wide'},
-    {key: 'story.before2.2', speaker: 'lumi', action: 'worry', framing: 'subject', reactions: {danae: 'cheer'}},
+    {key: 'story.before2.2', speaker: 'lumi', action: 'worry', framing: 'wide', reactions: {danae: 'cheer'}, addressee: 'danae'},
     {key: 'story.before2.3', speaker: 'danae', action: 'worry', framing: 'cast', reactions: {orestis: 'laugh'}, thought: 'boot'},
   ]),
   after2: createAfterScene(2, [
