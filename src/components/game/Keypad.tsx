@@ -59,6 +59,7 @@ export const Keypad = memo(function KeypadKeys({
     );
   }
 
+  const hasCursorKeys = optionalKeys.includes('previous');
   const hasSeparator = optionalKeys.includes('separator');
   return (
     <View style={{gap}}>
@@ -88,18 +89,25 @@ export const Keypad = memo(function KeypadKeys({
           {renderTextKey('0', '0')}
         </View>
       </View>
-      {optionalKeys.includes('next') && (
+      {optionalKeys.includes('next') && !hasCursorKeys && (
+        <ActionButton
+          isSmall
+          icon="right"
+          tone="lilac"
+          label={translate('keys.next')}
+          {...getKeyProps('next')}
+        />
+      )}
+      {hasCursorKeys && (
         <View style={[styles.row, {gap}]}>
-          {optionalKeys.includes('previous') && (
-            <IconButton
-              icon="left"
-              tone="lilac"
-              size={keySize}
-              label={translate('keys.previous')}
-              {...getKeyProps('previous')}
-              style={styles.stretched}
-            />
-          )}
+          <IconButton
+            icon="left"
+            tone="lilac"
+            size={keySize}
+            label={translate('keys.previous')}
+            {...getKeyProps('previous')}
+            style={styles.stretched}
+          />
           {optionalKeys.includes('carry') && (
             <ActionButton
               isSmall

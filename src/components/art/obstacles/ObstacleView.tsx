@@ -9,7 +9,7 @@ import {useMessages} from '../../../hooks/useMessages';
 import type {Pose} from '../../../types/cast';
 import type {Size} from '../../../types/geometry';
 import type {Marking} from '../../../types/marking';
-import type {UnitId} from '../../../types/unit';
+import type {RegionId, UnitId} from '../../../types/unit';
 import {getToneStyle} from '../../common/toneStyle';
 import {Typography} from '../../common/Typography';
 import {Backdrop} from '../backdrops/Backdrop';
@@ -22,8 +22,17 @@ import {OBSTACLES} from './obstacles';
 
 const FRAME_INSET = 12;
 const CAPTION_HEIGHT = 40;
+const HORIZON_HEIGHT = 84;
 const MIN_CAST_HEIGHT = 56;
 const MAX_CAST_HEIGHT = 170;
+
+const GROUND_COLORS: Record<RegionId, string> = {
+  valley: '#9B7FE6',
+  forest: '#3CC4A4',
+  city: '#E99BBE',
+  islands: '#8FDD9A',
+  mountain: '#B9788A',
+};
 
 const BOUNCE: CSSAnimationProperties = {
   animationName: {
@@ -70,12 +79,24 @@ const ObstacleStage = memo(function Stage({
     MAX_CAST_HEIGHT,
     (spareHeight - (hasCaption ? CAPTION_HEIGHT : 0)) * 1.2,
   );
+  const hasCast = castHeight >= MIN_CAST_HEIGHT;
+  const groundHeight =
+    HORIZON_HEIGHT * scale + (hasCast ? (castHeight * 5) / 6 : 0);
   const latestStep =
     verdict === 'right' ? OBSTACLES[unitId].steps[correctCount - 1] : undefined;
   const pose = POSE_BY_VERDICT[verdict];
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.stage]}>
+      <View
+        style={[
+          styles.ground,
+          {
+            height: groundHeight,
+            backgroundColor: GROUND_COLORS[getUnit(unitId).regionId],
+          },
+        ]}
+      />
       {hasCaption && (
         <View style={styles.caption}>
           <Typography
@@ -100,7 +121,7 @@ const ObstacleStage = memo(function Stage({
           />
         )}
       </KeyframeView>
-      {castHeight >= MIN_CAST_HEIGHT && (
+      {hasCast && (
         <View style={[styles.cast, {marginTop: -castHeight / 6}]}>
           <Character characterId="danae" pose={pose} height={castHeight} />
           <Character
@@ -125,6 +146,7 @@ export const ObstacleView = memo(function ObstacleFrame(
   // The board and the verdict paint first; the art follows.
   const size = useDeferredValue(measuredSize);
   const stageProps = useDeferredValue(props);
+  const {regionId} = getUnit(unitId);
   const goal = translate(`obstacles.goals.${unitId}`);
   return (
     <View
@@ -138,7 +160,8 @@ export const ObstacleView = memo(function ObstacleFrame(
       })}
       style={[styles.frame, getToneStyle('panel')]}
       onLayout={handleLayout}>
-      <Backdrop backdropId={getUnit(unitId).regionId} />
+      <Backdrop backdropId={regionId} layer="sky" />
+      <View style={[StyleSheet.absoluteFill, styles.haze]} />
       {size && <ObstacleStage {...stageProps} {...size} />}
     </View>
   );
@@ -146,6 +169,9 @@ export const ObstacleView = memo(function ObstacleFrame(
 
 const styles = StyleSheet.create({
   frame: {flex: 1, overflow: 'hidden', borderRadius: RADII.card},
+  // Lightens the sky, so that the obstacle's dark outline stands out at phone size.
+  haze: {backgroundColor: COLORS.white, opacity: 0.25},
+  ground: {position: 'absolute', left: 0, right: 0, bottom: 0},
   stage: {alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 3},
   caption: {
     position: 'absolute',
