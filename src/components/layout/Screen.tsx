@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   MotionContext,
@@ -24,7 +24,8 @@ export function Screen({testID, backdropId, overlay, children}: ScreenProps) {
   const safePadding = useSafePadding();
   const isMotionEnabled = useIsMotionEnabled();
   // A covered screen stays mounted; its looping animations must not keep running.
-  const isFocused = useIsFocused();
+  // Deferred, so that stopping them does not delay the next screen.
+  const isFocused = useDeferredValue(useIsFocused());
   return (
     <MotionContext value={isMotionEnabled && isFocused}>
       <View testID={testID} style={styles.screen}>

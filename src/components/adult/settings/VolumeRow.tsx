@@ -31,6 +31,8 @@ export function VolumeRow({
       </SettingRow>
       <Slider
         testID={testID}
+        // The native slider does not translate aria-label.
+        accessibilityLabel={label}
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -62,7 +62,7 @@ export function OrderingBoard(
   function renderCard(cardIndex: number, size: Size) {
     if (cardIndex === wordsIndex && !step) {
       // The longest numbers take three tight lines.
-      const fontSize = Math.min(size.width * 0.105, size.height * 0.27);
+      const fontSize = Math.min(size.width * 0.105, size.height * 0.25);
       return (
         <Typography
           size={fontSize}
