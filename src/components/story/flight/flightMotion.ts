@@ -27,8 +27,8 @@ export const FLIGHT_MOTIONS: Record<FlightPhase, FlightMotion> = {
     stillStyle: createOffset(0, 0, -4),
     animation: {
       animationName: {
-        from: createOffset(-1, 2.5, -1),
-        to: createOffset(1, -2.5, -5),
+        from: createOffset(-1, 2.5, 0),
+        to: createOffset(1, -2.5, 0),
       },
       animationDuration: 1900,
       animationDirection: 'alternate',
