@@ -58,3 +58,22 @@ test('plurals work without Intl.PluralRules, as on Hermes', () => {
     Intl.PluralRules = PluralRules;
   }
 });
+
+test.each([
+  ['expressions.multiply', {left: 24, right: 35}, '24 × 35', '24 × 35'],
+  ['expressions.divide', {left: 47, right: 6}, '47 : 6', '47 ÷ 6'],
+  [
+    'expressions.remainder',
+    {quotient: 7, remainder: 5},
+    '7 και υπόλοιπο 5',
+    '7 remainder 5',
+  ],
+  ['keypad.expressions.price', {value: 350}, '3,50\u00A0€', '€3.50'],
+])(
+  '%s follows the notation of each language',
+  (key, values, greek, english) => {
+    expect(
+      ['el', 'en'].map(language => createTranslator(language)(key, values)),
+    ).toEqual([greek, english]);
+  },
+);
