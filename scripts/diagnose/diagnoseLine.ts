@@ -49,11 +49,11 @@ export function diagnoseLine(line: string): Diagnosis | {error: string} {
   }
   try {
     const {question, answer} = exercise.output;
-    const {marking, rightText} = markExercise(question, String(answer));
+    const {marking, expectedText} = markExercise(question, String(answer));
     const mistakeIds = marking.verdict === 'wrong' ? marking.mistakeIds : [];
     return {
       verdict: marking.verdict,
-      right: rightText,
+      right: expectedText,
       mistake: mistakeIds[0] ?? null,
       hint: getHint(marking),
     };

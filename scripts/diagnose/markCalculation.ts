@@ -57,7 +57,7 @@ function markDecimalSum(
       },
       [entry],
     ),
-    rightText: formatHundredths(value, 'el'),
+    expectedText: formatHundredths(value, 'el'),
   };
 }
 
@@ -110,15 +110,15 @@ function markDivision(calculation: Calculation, answer: string): MarkedAnswer {
   }
   const isRemainderOmitted = parts.length === 1 && remainder === 0;
   const [quotientText, remainderText = isRemainderOmitted ? '0' : ''] = parts;
-  const rightQuotient = formatInteger(value, 'el');
+  const expectedQuotient = formatInteger(value, 'el');
   return {
     marking: markDivisionEntries(
       calculation,
       [quotientText, remainderText].map(parseGreekEntry),
     ),
-    rightText: isRemainderOmitted
-      ? rightQuotient
-      : `${rightQuotient} r ${remainder}`,
+    expectedText: isRemainderOmitted
+      ? expectedQuotient
+      : `${expectedQuotient} r ${remainder}`,
   };
 }
 
@@ -146,6 +146,6 @@ export function markCalculation(
   }
   return {
     marking: markIntegerEntry(calculation, parseGreekEntry(answer)),
-    rightText: formatInteger(calculateAnswer(calculation).value, 'el'),
+    expectedText: formatInteger(calculateAnswer(calculation).value, 'el'),
   };
 }

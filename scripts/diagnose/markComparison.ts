@@ -17,7 +17,7 @@ import {parseFraction} from './parseFraction';
 import {parseOperand} from './parseNumber';
 
 interface Comparison {
-  rightRelation: Relation;
+  expectedRelation: Relation;
   diagnoseRelation(relation: Relation): WrongMarking;
 }
 
@@ -27,7 +27,7 @@ function parseFractionComparison(operandTexts: string[]): Comparison {
   );
   const pair: FractionPair = [left, right];
   return {
-    rightRelation: compareFractions(pair),
+    expectedRelation: compareFractions(pair),
     diagnoseRelation: relation => diagnoseRelations([pair], [relation]),
   };
 }
@@ -72,7 +72,7 @@ function listDecimalMistakes(
 function parseDecimalComparison(operandTexts: string[]): Comparison {
   const cards = operandTexts.map(parseDecimal);
   return {
-    rightRelation: compareNumbers(cards[0].hundredths, cards[1].hundredths),
+    expectedRelation: compareNumbers(cards[0].hundredths, cards[1].hundredths),
     diagnoseRelation: relation =>
       createWrongMarking(listDecimalMistakes(cards, relation), {
         hintKey: 'hints.match.placeValue',
@@ -85,7 +85,7 @@ export function markComparison(
   operandTexts: string[],
   answer: string,
 ): MarkedAnswer {
-  const {rightRelation, diagnoseRelation} = operandTexts.some(text =>
+  const {expectedRelation, diagnoseRelation} = operandTexts.some(text =>
     text.includes('/'),
   )
     ? parseFractionComparison(operandTexts)
@@ -93,7 +93,7 @@ export function markComparison(
   if (answer === '') {
     return {
       marking: {verdict: 'unfinished', reasonKey: 'compare.unfinished'},
-      rightText: rightRelation,
+      expectedText: expectedRelation,
     };
   }
   const relation = RELATIONS.find(sign => sign === answer);
@@ -102,9 +102,9 @@ export function markComparison(
   }
   return {
     marking:
-      relation === rightRelation
+      relation === expectedRelation
         ? {verdict: 'right'}
         : diagnoseRelation(relation),
-    rightText: rightRelation,
+    expectedText: expectedRelation,
   };
 }

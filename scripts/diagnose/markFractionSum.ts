@@ -50,6 +50,6 @@ export function markFractionSum(
       },
       parseFractionEntries(answer),
     ),
-    rightText: `${numerator}/${denominator}`,
+    expectedText: `${numerator}/${denominator}`,
   };
 }

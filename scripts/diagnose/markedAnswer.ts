@@ -3,5 +3,5 @@ import type {Marking} from '../../src/types/marking';
 export interface MarkedAnswer {
   marking: Marking;
   /** The right answer in Greek notation. */
-  rightText: string;
+  expectedText: string;
 }

@@ -1,6 +1,6 @@
 import type {DigitKey, InputKey} from '../types/keypad';
 
-export function isDigitKey(key: InputKey): key is DigitKey {
+function isDigitKey(key: InputKey): key is DigitKey {
   return /^\d$/.test(key);
 }
 

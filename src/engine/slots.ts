@@ -2,6 +2,7 @@ import type {SlotDraft, Slots} from '../types/drag';
 import type {Marking, MistakePrediction, WrongMarking} from '../types/marking';
 import {createRange} from '../utils/numbers';
 import {createWrongMarking} from './diagnosis';
+import {filterByAnswerKey} from './predictions';
 
 export function createSlotDraft(slotCount: number): SlotDraft {
   return {slots: createRange(slotCount).map(() => null)};
@@ -47,9 +48,8 @@ export function diagnoseSlots(
   predictions: MistakePrediction[],
   defaultHint: Pick<WrongMarking, 'hintKey' | 'highlights'>,
 ): Marking {
-  const answerKey = getSlotsKey(slots);
   return createWrongMarking(
-    predictions.filter(prediction => prediction.answerKey === answerKey),
+    filterByAnswerKey(predictions, getSlotsKey(slots)),
     defaultHint,
   );
 }

@@ -5,7 +5,7 @@ export const DATABASE_NAME = 'arithmonauts';
 export const PROFILES_KEY = 'profiles';
 export const SETTINGS_KEY = 'settings';
 
-export type RecordGroup = keyof ProfileRecords;
+type RecordGroup = keyof ProfileRecords;
 
 /** In write order: the attempt log commits a round and the later groups derive from it. */
 export const RECORD_GROUPS: RecordGroup[] = [

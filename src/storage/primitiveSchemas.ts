@@ -30,3 +30,8 @@ export const timestampSchema = v.pipe(
 );
 
 export const unitIdSchema = v.picklist(UNITS.map(unit => unit.id));
+
+export const subtractionMethodSchema = v.picklist([
+  'equalAdditions',
+  'regrouping',
+]);

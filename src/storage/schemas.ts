@@ -15,6 +15,7 @@ import {
   createListSchema,
   factorSchema,
   factSchema,
+  subtractionMethodSchema,
   timestampSchema,
   unitIdSchema,
   type RecordSchema,
@@ -103,7 +104,7 @@ export const settingsSchema: RecordSchema<Settings> = v.object({
     DEFAULT_SETTINGS.language,
   ),
   subtractionMethod: v.fallback(
-    v.picklist(['equalAdditions', 'regrouping']),
+    subtractionMethodSchema,
     DEFAULT_SETTINGS.subtractionMethod,
   ),
 });

@@ -30,7 +30,10 @@ export type GeneratorKey =
 export interface QuestionRequest {
   random: Random;
   level: Level;
-  /** Index in the round, 0–9. Content that every round must hold is tied to an index. */
+  /**
+   * Index in the round, 0–9. Content that every round must hold is tied to an
+   * index. A review round may request an index at any level, and more than once.
+   */
   index: number;
   /** True for two or three questions of a round. Puzzle units ignore it. */
   isStory: boolean;
@@ -45,6 +48,6 @@ export interface QuestionRequest {
 
 export interface UnitGenerator {
   generateQuestion(request: QuestionRequest): Question;
-  /** The fixed question whose worked answer illustrates the unit's method card. */
-  createExample(subtractionMethod: SubtractionMethod): Question;
+  /** One or more fixed questions, whose worked answers the unit's method card shows in order. */
+  createExamples(subtractionMethod: SubtractionMethod): Question[];
 }

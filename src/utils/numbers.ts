@@ -7,6 +7,11 @@ export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+/** Returns a copy of `values` in ascending order. */
+export function sortNumbers(values: number[]): number[] {
+  return [...values].sort((first, second) => first - second);
+}
+
 export function sumNumbers(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }

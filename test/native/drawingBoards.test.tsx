@@ -48,7 +48,7 @@ function isDemoShown(): boolean {
 }
 
 describe.each([12, 14] as const)('unit %i', unitId => {
-  const question = getGenerator(unitId).createExample('equalAdditions');
+  const [question] = getGenerator(unitId).createExamples('equalAdditions');
 
   test('the gesture is demonstrated on first use, until the first tap', () => {
     renderBoard({question, isFirstUse: true});

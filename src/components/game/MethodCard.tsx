@@ -17,18 +17,24 @@ import {BoardView} from './BoardView';
 import {PaperSheet} from './PaperSheet';
 import {QuestionPrompt} from './QuestionPrompt';
 
-function createWorkedExample(
+/** Lists the steps of the unit's worked examples, one example after another. */
+function listExampleSteps(
   unitId: UnitId,
   subtractionMethod: SubtractionMethod,
 ) {
-  const question = getGenerator(unitId).createExample(subtractionMethod);
-  const rules = getRules(question.gameType);
-  const draft = rules.createDraft(question);
-  return {
-    question,
-    draft,
-    captions: rules.explainAnswer(question, draft).captions,
-  };
+  return getGenerator(unitId)
+    .createExamples(subtractionMethod)
+    .flatMap(question => {
+      const rules = getRules(question.gameType);
+      const draft = rules.createDraft(question);
+      const {captions} = rules.explainAnswer(question, draft);
+      return captions.map((caption, explanationIndex) => ({
+        question,
+        draft,
+        caption,
+        explanationIndex,
+      }));
+    });
 }
 
 interface MethodCardProps {
@@ -42,12 +48,12 @@ export function MethodCard({unitId, children}: MethodCardProps) {
   const {translate} = useMessages();
   const {isPortrait, scaleSize, spacing: gap} = useMetrics();
   const {subtractionMethod} = useAppSelector(selectSettings);
-  const {question, draft, captions} = useMemo(
-    () => createWorkedExample(unitId, subtractionMethod),
+  const steps = useMemo(
+    () => listExampleSteps(unitId, subtractionMethod),
     [unitId, subtractionMethod],
   );
   const [stepIndex, setStepIndex] = useState(0);
-  const caption = captions[stepIndex];
+  const {question, draft, caption, explanationIndex} = steps[stepIndex];
   const methodKey = `lessons.${unitId}.method` as const;
 
   return (
@@ -60,7 +66,7 @@ export function MethodCard({unitId, children}: MethodCardProps) {
           question={question}
           draft={draft}
           marking={null}
-          explanationIndex={stepIndex}
+          explanationIndex={explanationIndex}
           isLocked
           isExample
           isFirstUse={false}
@@ -89,7 +95,7 @@ export function MethodCard({unitId, children}: MethodCardProps) {
         <Card style={{padding: gap / 2}}>
           <StepControls
             stepIndex={stepIndex}
-            stepCount={captions.length}
+            stepCount={steps.length}
             onSelectStep={setStepIndex}
           />
         </Card>

@@ -60,8 +60,10 @@ function createChartQuestion(data: ChartData): ChartQuestion {
 /** Returns distinct positive counts in descending order, so "the most" never ties. */
 function generateCounts(random: Random, level: Level, scale: number): number[] {
   const {categoryCount, hasHalves} = LEVEL_SETTINGS[level];
+  const symbolCounts = createRange(getMaxCount(scale) / scale, 1);
+  // At least one is left out: otherwise every chart of scale 5 would have the same counts.
   const counts = random
-    .sample(createRange(getMaxCount(scale) / scale, 1), categoryCount)
+    .sample(symbolCounts, Math.min(categoryCount, symbolCounts.length - 1))
     .map(symbolCount => symbolCount * scale)
     .sort((first, second) => second - first);
   if (hasHalves && scale % 2 === 0) {
@@ -79,7 +81,10 @@ function generateQuestion({
   isStory,
 }: QuestionRequest): ChartQuestion {
   const [kind, chartKind] = ROUND_PLAN[index];
-  const scale = chooseItem(random, LEVEL_SETTINGS[level].scales);
+  const {scales} = LEVEL_SETTINGS[level];
+  // On a coarser scale the largest count is nearly always the top of the axis, and so can be guessed.
+  const scale =
+    kind === 'most' ? Math.min(...scales) : chooseItem(random, scales);
   const sortedCounts = generateCounts(random, level, scale);
   if (index === ZERO_COUNT_INDEX) {
     sortedCounts[sortedCounts.length - 1] = 0;
@@ -90,10 +95,11 @@ function generateQuestion({
   function createTask(): ChartTask {
     switch (kind) {
       case 'read': {
+        // The fallback is not the largest count, which the task 'most' already asks for.
         const countWithHalf = sortedCounts.find(count => count % scale !== 0);
         return {
           kind,
-          index: findIndex(countWithHalf ?? sortedCounts[random.int(0, 1)]),
+          index: findIndex(countWithHalf ?? sortedCounts[1]),
         };
       }
       case 'difference':
@@ -107,9 +113,7 @@ function generateQuestion({
     }
   }
 
-  const topic = isStory
-    ? chooseItem(random, STORY_TOPICS)
-    : PLAIN_TOPICS[index % PLAIN_TOPICS.length];
+  const topic = chooseItem(random, isStory ? STORY_TOPICS : PLAIN_TOPICS);
   return createChartQuestion({
     chartKind,
     topic,
@@ -121,7 +125,7 @@ function generateQuestion({
 
 const generator: UnitGenerator = {
   generateQuestion,
-  createExample: () =>
+  createExamples: () => [
     createChartQuestion({
       chartKind: 'pictogram',
       topic: 'fish',
@@ -129,6 +133,7 @@ const generator: UnitGenerator = {
       scale: 2,
       task: {kind: 'difference', largerIndex: 1, smallerIndex: 0},
     }),
+  ],
 };
 
 export const chartGenerators = {charts: generator};

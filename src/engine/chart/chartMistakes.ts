@@ -1,6 +1,6 @@
 import type {ChartQuestion} from '../../types/games/chart';
 import type {MistakePrediction} from '../../types/marking';
-import type {MistakeId} from '../../types/message';
+import {createPredictions, type MistakeCandidate} from '../predictions';
 import {
   computeAnswer,
   listOperandIndices,
@@ -9,20 +9,14 @@ import {
   splitCount,
 } from './chartValues';
 
-interface FaultyAnswer {
-  mistakeId: MistakeId;
-  answer: number;
-  highlights: string[];
-}
-
-function listMisreadings(question: ChartQuestion): FaultyAnswer[] {
+function listMisreadings(question: ChartQuestion): MistakeCandidate[] {
   const {chartKind, counts, scale} = question;
   const countWholes = (count: number) => splitCount(count, scale).wholeCount;
   if (chartKind === 'bars') {
     return [
       {
         mistakeId: 'data-scale-one',
-        answer: computeAnswer(question, countWholes),
+        answer: [computeAnswer(question, countWholes)],
         highlights: [SCALE_HIGHLIGHT],
       },
     ];
@@ -31,12 +25,12 @@ function listMisreadings(question: ChartQuestion): FaultyAnswer[] {
     {
       mistakeId: 'data-key-ignored',
       // Without the key, a half symbol is one more thing to count.
-      answer: computeAnswer(question, count => Math.ceil(count / scale)),
+      answer: [computeAnswer(question, count => Math.ceil(count / scale))],
       highlights: [SCALE_HIGHLIGHT],
     },
     {
       mistakeId: 'data-half-ignored',
-      answer: computeAnswer(question, count => countWholes(count) * scale),
+      answer: [computeAnswer(question, count => countWholes(count) * scale)],
       highlights: listOperandIndices(question)
         .filter(index => splitCount(counts[index], scale).hasHalf)
         .map(String),
@@ -44,26 +38,23 @@ function listMisreadings(question: ChartQuestion): FaultyAnswer[] {
   ];
 }
 
-function listMisreadComparisons(question: ChartQuestion): FaultyAnswer[] {
+function listMisreadComparisons(question: ChartQuestion): MistakeCandidate[] {
   if (question.task.kind !== 'difference') {
     return [];
   }
   const [larger, smaller] = listOperands(question);
   const highlights = listOperandIndices(question).map(String);
   return [
-    {mistakeId: 'data-more-is-value', answer: larger, highlights},
-    {mistakeId: 'data-more-is-add', answer: larger + smaller, highlights},
+    {mistakeId: 'data-more-is-value', answer: [larger], highlights},
+    {mistakeId: 'data-more-is-add', answer: [larger + smaller], highlights},
   ];
 }
 
 export function predictChartMistakes(
   question: ChartQuestion,
 ): MistakePrediction[] {
-  const expected = computeAnswer(question);
-  return [...listMisreadings(question), ...listMisreadComparisons(question)]
-    .filter(({answer}) => answer !== expected)
-    .map(({answer, ...prediction}) => ({
-      ...prediction,
-      answerKey: String(answer),
-    }));
+  return createPredictions(
+    [computeAnswer(question)],
+    [...listMisreadings(question), ...listMisreadComparisons(question)],
+  );
 }

@@ -3,6 +3,7 @@ import type {ChartDraft, ChartQuestion} from '../../types/games/chart';
 import type {Marking} from '../../types/marking';
 import type {GameRules} from '../../types/rules';
 import {createWrongMarking} from '../diagnosis';
+import {filterByAnswerKey} from '../predictions';
 import {editDigits} from '../digitEntry';
 import {predictChartMistakes} from './chartMistakes';
 import {createChartCaption, listChartSteps} from './chartSteps';
@@ -22,9 +23,7 @@ function markDraft(question: ChartQuestion, {digits}: ChartDraft): Marking {
   const hintName =
     kind === 'read' || kind === 'most' ? question.chartKind : kind;
   return createWrongMarking(
-    predictChartMistakes(question).filter(
-      ({answerKey}) => answerKey === String(answer),
-    ),
+    filterByAnswerKey(predictChartMistakes(question), String(answer)),
     {
       hintKey: `hints.chart.${hintName}`,
       highlights: listOperandIndices(question).map(String),

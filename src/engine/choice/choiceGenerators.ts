@@ -1,11 +1,7 @@
 import type {QuestionRequest, UnitGenerator} from '../../types/generator';
 import type {Level} from '../../types/question';
-import {
-  gradeFacts,
-  hasStory,
-  selectFact,
-} from '../keypad/generators/selectFact';
-import {selectStory} from '../keypad/generators/selectStory';
+import {gradeFacts, hasStory, selectFact} from '../round/selectFact';
+import {selectStory} from '../round/selectStory';
 import {createChoiceQuestion} from './createChoiceQuestion';
 
 const STORIES = ['jumps', 'frogs', 'jars', 'pebbles'] as const;
@@ -34,7 +30,7 @@ function generateQuestion(request: QuestionRequest) {
 
 const exactDivision: UnitGenerator = {
   generateQuestion,
-  createExample: () => createChoiceQuestion(4, 6),
+  createExamples: () => [createChoiceQuestion(4, 6)],
 };
 
 export const choiceGenerators = {exactDivision};

@@ -1,7 +1,7 @@
 import type {ChoiceQuestion} from '../../types/games/choice';
 import type {MessageKey} from '../../types/message';
 import type {TableFact} from '../../types/question';
-import {createFactKey} from '../keypad/generators/selectFact';
+import {createFactKey} from '../round/selectFact';
 
 export function createChoiceQuestion(
   divisor: number,

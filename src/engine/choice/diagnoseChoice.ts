@@ -1,6 +1,7 @@
 import type {ChoiceQuestion} from '../../types/games/choice';
 import type {WrongMarking} from '../../types/marking';
 import {createWrongMarking} from '../diagnosis';
+import {filterByAnswerKey} from '../predictions';
 import {predictQuotientMistakes} from './predictQuotientMistakes';
 
 export const METHOD_HINT_KEY = 'hints.choice.method';
@@ -10,8 +11,9 @@ export function diagnoseChoice(
   choice: number,
 ): WrongMarking {
   return createWrongMarking(
-    predictQuotientMistakes(dividend, divisor).filter(
-      ({answerKey}) => answerKey === String(choice),
+    filterByAnswerKey(
+      predictQuotientMistakes(dividend, divisor),
+      String(choice),
     ),
     {hintKey: METHOD_HINT_KEY, highlights: []},
   );

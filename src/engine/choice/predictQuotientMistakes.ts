@@ -1,5 +1,5 @@
 import type {MistakePrediction} from '../../types/marking';
-import {createPredictions} from '../keypad/predictions';
+import {createPredictions} from '../predictions';
 
 /** Mistakes in an exact division. Each answerKey is the wrong quotient in digits. */
 export function predictQuotientMistakes(

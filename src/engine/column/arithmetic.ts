@@ -67,8 +67,10 @@ export function traceColumns(
 
 /** Reads the digits written under the columns, after `leadingDigit`, as one number. */
 export function joinDigits(traces: ColumnTrace[], leadingDigit = 0): number {
-  return Number(
-    traces.reduceRight((text, {digit}) => text + digit, String(leadingDigit)),
+  // A faulty rule can write two digits under one column.
+  return traces.reduceRight(
+    (value, {digit}) => value * (digit < 10 ? 10 : 100) + digit,
+    leadingDigit,
   );
 }
 

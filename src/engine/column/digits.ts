@@ -1,4 +1,8 @@
 import type {Calculation} from '../../types/games/column';
+import {createRange} from '../../utils/numbers';
+
+// A round reads thousands of digits, and a lookup is faster than `**`.
+const POWERS_OF_TEN = createRange(16).map(exponent => 10 ** exponent);
 
 export function countDigits(value: number): number {
   return String(value).length;
@@ -6,7 +10,7 @@ export function countDigits(value: number): number {
 
 /** Returns the digit of `value` that is worth 10 ** `exponent`. */
 export function getDigit(value: number, exponent: number): number {
-  return Math.floor(value / 10 ** exponent) % 10;
+  return Math.floor(value / POWERS_OF_TEN[exponent]) % 10;
 }
 
 /** Lists the digits of `value`, least significant first. */

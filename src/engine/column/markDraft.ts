@@ -36,19 +36,19 @@ export function markDraft(
   const firstWrong = findCursor(method, wrongCells[0].id);
   const {cell, field} = firstWrong;
   const isRowMissing = !isFieldStarted(field, digits);
-  const unfinished: Marking = {
+  const unfinishedMarking: Marking = {
     verdict: 'unfinished',
     reasonKey: `column.unfinished.${isRowMissing ? 'working' : 'digits'}`,
   };
   const answer = readFinalAnswer(question, method, digits);
   if (!answer) {
-    return unfinished;
+    return unfinishedMarking;
   }
 
   const matches = diagnoseWorking(question, answer, firstWrong, digits);
   const hasWrongDigit = wrongCells.some(({id}) => id in digits);
   if (matches.length === 0 && (isRowMissing || !hasWrongDigit)) {
-    return unfinished;
+    return unfinishedMarking;
   }
 
   const highlights = [

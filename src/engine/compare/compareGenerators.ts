@@ -3,7 +3,7 @@ import type {QuestionRequest, UnitGenerator} from '../../types/generator';
 import type {MessageKey} from '../../types/message';
 import type {Level} from '../../types/question';
 import {chooseItem} from '../../utils/random';
-import {selectStory} from '../keypad/generators/selectStory';
+import {selectStory} from '../round/selectStory';
 import {drawPair, type PairKind} from './drawPair';
 import {createFraction, formatFraction} from './fractions';
 
@@ -13,7 +13,7 @@ const STORIES = ['melon', 'apple', 'pumpkin', 'juice'] as const;
 const EQUAL_PAIR_PROBABILITY = 0.36;
 
 /** After this many draws a pair of an earlier question is accepted. */
-const MAX_FRESH_DRAW_COUNT = 8;
+const MAX_REDRAW_COUNT = 8;
 
 const EQUAL_KINDS: PairKind[] = ['equivalent', 'equivalent', 'equalsWhole'];
 
@@ -56,7 +56,7 @@ function drawPairs(request: QuestionRequest): FractionPair[] {
     for (let drawCount = 1; pairsByKey.size === pairIndex; drawCount++) {
       const pair = drawPair(kind, random, LEVELS[level].maxDenominator);
       const key = createPairKey(pair);
-      if (drawCount > MAX_FRESH_DRAW_COUNT || !earlierKeys.includes(key)) {
+      if (drawCount > MAX_REDRAW_COUNT || !earlierKeys.includes(key)) {
         pairsByKey.set(key, pair);
       }
     }
@@ -91,12 +91,13 @@ const compareFractions: UnitGenerator = {
         ? `compare.stories.${selectStory(STORIES, request)}`
         : undefined,
     ),
-  createExample: () =>
+  createExamples: () => [
     createQuestion([
       [createFraction(2, 5), createFraction(4, 5)],
       [createFraction(1, 3), createFraction(1, 8)],
       [createFraction(2, 4), createFraction(1, 2)],
     ]),
+  ],
 };
 
 export const compareGenerators = {compareFractions};

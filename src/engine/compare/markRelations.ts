@@ -1,7 +1,7 @@
 import type {CompareDraft, FractionPair} from '../../types/games/compare';
 import type {Marking, WrongMarking} from '../../types/marking';
 import {createWrongMarking} from '../diagnosis';
-import {createAnswerKey} from '../keypad/predictions';
+import {createAnswerKey, filterByAnswerKey} from '../predictions';
 import {getMethodHintKey} from './explainPair';
 import {compareFractions} from './fractions';
 import {predictCompareMistakes} from './predictCompareMistakes';
@@ -24,9 +24,7 @@ export function diagnoseRelations(
 ): WrongMarking {
   const answerKey = createAnswerKey(relations.map(relation => relation ?? ''));
   return createWrongMarking(
-    predictCompareMistakes(pairs).filter(
-      prediction => prediction.answerKey === answerKey,
-    ),
+    filterByAnswerKey(predictCompareMistakes(pairs), answerKey),
     {hintKey: 'hints.compare.bothTerms', highlights: []},
   );
 }

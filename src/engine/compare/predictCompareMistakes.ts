@@ -1,7 +1,7 @@
 import type {FractionPair, Relation} from '../../types/games/compare';
 import type {MistakePrediction} from '../../types/marking';
 import type {MistakeId} from '../../types/message';
-import {createPredictions} from '../keypad/predictions';
+import {createPredictions} from '../predictions';
 import {
   compareFractions,
   compareNumbers,

@@ -21,10 +21,21 @@ export function convertHundredthsToEntry(hundredths: number): string {
   return formatHundredths(hundredths, 'en').replace(/,/g, '');
 }
 
+/** True when `entry` has more than two decimal digits, even if they are zeros. */
+export function hasExcessDecimals(entry: string): boolean {
+  return /\.\d{3}/.test(entry);
+}
+
+/** `entry` must have at most two decimal digits. */
+export function parseHundredths(entry: string): number {
+  const [integerDigits, decimalDigits = ''] = entry.split('.');
+  return Number(integerDigits + decimalDigits.padEnd(2, '0'));
+}
+
 /** Returns null when `entry` is not a whole number of hundredths. */
 export function convertEntryToHundredths(entry: string): number | null {
-  const [integerPart, decimalPart = ''] = normalizeEntry(entry).split('.');
-  return decimalPart.length > 2
+  const normalizedEntry = normalizeEntry(entry);
+  return hasExcessDecimals(normalizedEntry)
     ? null
-    : Number(integerPart + decimalPart.padEnd(2, '0'));
+    : parseHundredths(normalizedEntry);
 }

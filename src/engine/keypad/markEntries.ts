@@ -2,9 +2,9 @@ import type {BoxId, KeypadTask} from '../../types/games/keypad';
 import type {Marking} from '../../types/marking';
 import type {MessageKey} from '../../types/message';
 import {createWrongMarking} from '../diagnosis';
+import {createAnswerKey, filterByAnswerKey} from '../predictions';
 import {normalizeEntry} from './entries';
 import {getForm} from './getForm';
-import {createAnswerKey} from './predictions';
 
 function findUnfinishedReason(
   entry: string,
@@ -46,9 +46,7 @@ export function markEntries(task: KeypadTask, entries: string[]): Marking {
   ) {
     return {verdict: 'right'};
   }
-  const matches = form
-    .predictMistakes(task)
-    .filter(prediction => prediction.answerKey === answerKey);
+  const matches = filterByAnswerKey(form.predictMistakes(task), answerKey);
   return createWrongMarking(
     matches.length > 0
       ? matches

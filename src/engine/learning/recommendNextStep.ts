@@ -1,7 +1,7 @@
 import type {UnitProgress} from '../../types/save';
 import {findMaxBy} from '../../utils/numbers';
 
-export interface Recommendation {
+interface Recommendation {
   kind: 'start' | 'stuck' | 'practise' | 'continue' | 'finished';
   unit: UnitProgress;
 }

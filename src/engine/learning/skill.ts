@@ -16,7 +16,7 @@ const MAX_SKILL = 3.5;
 const LEARNING_RATE = 0.25;
 
 // Even the easiest plan has three standard questions, so two stars need the unit's real skill.
-const LEVEL_PLANS: Level[][] = [
+export const LEVEL_PLANS: Level[][] = [
   [1, 1, 1, 1, 1, 2, 2, 3, 3, 3],
   [1, 1, 1, 2, 2, 2, 3, 3, 3, 4],
   [1, 1, 2, 2, 2, 3, 3, 3, 4, 5],

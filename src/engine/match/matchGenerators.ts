@@ -6,7 +6,7 @@ import type {
 import type {QuestionRequest, UnitGenerator} from '../../types/generator';
 import type {MessageKey} from '../../types/message';
 import type {Level} from '../../types/question';
-import {createRange} from '../../utils/numbers';
+import {createRange, sortNumbers} from '../../utils/numbers';
 import {chooseItem} from '../../utils/random';
 import {createDistractedPair} from './distractors';
 import {
@@ -105,7 +105,7 @@ function createPlainPair(
 
 function generatePairs(request: QuestionRequest): MatchContent {
   const {random, level} = request;
-  // The first digit can count euros; five at most keeps a purse within six coins.
+  // The first digit can count euros; a maximum of 5 keeps every amount within six coins.
   const firstDigit = random.int(1, 5);
   const [distractorDigit, ...otherDigits] = random.shuffle(
     createRange(8, 2).filter(digit => digit !== firstDigit),
@@ -131,9 +131,9 @@ function generatePairs(request: QuestionRequest): MatchContent {
 
 function generateSharedLine({random, level}: QuestionRequest): MatchContent {
   const isWholeTenth = chooseItem(random, WHOLE_TENTH_PATTERNS);
-  const tenths = random
-    .sample(createRange(8, 2), isWholeTenth.length)
-    .sort((first, second) => first - second);
+  const tenths = sortNumbers(
+    random.sample(createRange(8, 2), isWholeTenth.length),
+  );
   const values = [
     level < 3 ? 5 : random.int(6, 9),
     ...tenths.map((tenth, index) => {
@@ -152,12 +152,9 @@ function createQuestion(
   promptKey: MessageKey,
   content: MatchContent,
 ): MatchQuestion {
-  const values = content.targets
-    .map(getHundredths)
-    .sort((first, second) => first - second);
   return {
     gameType: 'match',
-    key: values.join(),
+    key: sortNumbers(content.targets.map(getHundredths)).join(),
     prompt: {key: promptKey},
     ...content,
   };
@@ -178,7 +175,7 @@ function generateQuestion(request: QuestionRequest): MatchQuestion {
 
 const matchDecimals: UnitGenerator = {
   generateQuestion,
-  createExample: () =>
+  createExamples: () => [
     createQuestion('match.prompts.pairs', {
       arrangement: 'pairs',
       targets: [
@@ -195,6 +192,7 @@ const matchDecimals: UnitGenerator = {
         createDecimal(340),
       ],
     }),
+  ],
 };
 
 export const matchGenerators = {matchDecimals};

@@ -45,7 +45,7 @@ const generator: UnitGenerator = {
       canSwapSides && request.random.bool() ? -1 : 1,
     );
   },
-  createExample: () => createMirrorQuestion(MIRROR_EXAMPLE, 1),
+  createExamples: () => [createMirrorQuestion(MIRROR_EXAMPLE, 1)],
 };
 
 export const mirrorGenerators = {symmetry: generator};

@@ -6,37 +6,37 @@ import type {
 import type {Marking} from '../../types/marking';
 import type {Message} from '../../types/message';
 import type {GameRules} from '../../types/rules';
+import {getPointKey} from '../../utils/vectors';
 import {createWrongMarking} from '../diagnosis';
-import {
-  listHighlights,
-  matchMirrorMistakes,
-  predictMirrorMistakes,
-} from './mirrorMistakes';
+import {matchMirrorMistakes, predictMirrorMistakes} from './mirrorMistakes';
 import {
   countCellsFromAxis,
   findUnmatchedSource,
   listMirrorSteps,
 } from './mirrorSteps';
 import {EMPTY_MIRROR_DRAFT} from './painting';
-import {hasSlantedAxis, listSourceCells} from './reflection';
+import {createReflection, hasSlantedAxis, includesCell} from './reflection';
 
 function markDraft(question: MirrorQuestion, {cells}: MirrorDraft): Marking {
   if (cells.length === 0) {
     return {verdict: 'unfinished', reasonKey: 'mirror.unfinished.empty'};
   }
-  const expectedCount = listSourceCells(question).length;
-  const hasEveryImage = findUnmatchedSource(question, cells) === undefined;
-  if (hasEveryImage && cells.length === expectedCount) {
+  const {expectedCells} = createReflection(question);
+  const unmatchedSource = findUnmatchedSource(question, cells);
+  const highlightedCell =
+    unmatchedSource ?? cells.find(cell => !includesCell(expectedCells, cell));
+  if (!highlightedCell) {
     return {verdict: 'right'};
   }
   const matches = matchMirrorMistakes(question, cells);
-  if (matches.length === 0 && cells.length < expectedCount) {
+  if (matches.length === 0 && cells.length < expectedCells.length) {
     return {verdict: 'unfinished', reasonKey: 'mirror.unfinished.tooFew'};
   }
-  return createWrongMarking(matches, {
-    hintKey: hasEveryImage ? 'hints.mirror.extra' : 'hints.mirror.unmatched',
-    highlights: listHighlights(question, cells),
-  });
+  const hintKey = unmatchedSource
+    ? 'hints.mirror.unmatched'
+    : 'hints.mirror.extra';
+  const highlights = [getPointKey(highlightedCell)];
+  return {...createWrongMarking(matches, {hintKey, highlights}), highlights};
 }
 
 function createCaption(

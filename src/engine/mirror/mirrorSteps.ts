@@ -37,7 +37,7 @@ export function findUnmatchedSource(
   );
 }
 
-/** The way from `source` to the axis and on to its image. It turns at a slanted axis. */
+/** The path from `source` to the axis and on to its image. It turns at a slanted axis. */
 export function getCountingRoute(question: MirrorPicture, source: PaintedCell) {
   const offset = getAxisOffset(question, source);
   const axisPoint =
@@ -63,13 +63,13 @@ export function listMirrorSteps(
   const sources = listSourcesByDistance(question);
   const nearest = sources[0];
   const farthest = sources[sources.length - 1];
-  const missed = findUnmatchedSource(question, draft.cells) ?? nearest;
+  const missedSource = findUnmatchedSource(question, draft.cells) ?? nearest;
   const isMissedFarthest =
-    countCellsFromAxis(question, missed) ===
+    countCellsFromAxis(question, missedSource) ===
     countCellsFromAxis(question, farthest);
   return [
     {kind: 'fold'},
-    {kind: 'count', source: missed},
+    {kind: 'count', source: missedSource},
     {kind: 'count', source: isMissedFarthest ? nearest : farthest},
     {kind: 'complete'},
   ];

@@ -8,9 +8,9 @@ import type {
 import type {Point} from '../../types/geometry';
 import type {StrokeRecorder} from '../../types/stroke';
 import {getDistance, isSamePoint} from '../../utils/vectors';
-import {createPaintableTest, includesCell} from './reflection';
+import {createReflection, includesCell} from './reflection';
 
-/** In cells. A stroke paints a cell only this near its centre, so a wobble spares the neighbours. */
+/** In cells. A stroke paints a cell only this near its centre, so that jitter paints no adjacent cell. */
 const PAINT_RADIUS = 0.4;
 
 export const EMPTY_MIRROR_DRAFT: MirrorDraft = {cells: []};
@@ -37,7 +37,7 @@ export function startPaintStroke(
   paint: Paint,
   start: Point,
 ): StrokeRecorder<MirrorDraft> {
-  const isPaintable = createPaintableTest(question);
+  const {isPaintable} = createReflection(question);
   const getCell = ({x, y}: Point) => ({
     x: Math.floor(x + 0.5),
     y: Math.floor(y + 0.5),

@@ -13,13 +13,14 @@ export function hasSlantedAxis({axis}: MirrorPicture): boolean {
 
 export function listPaintedCells({rows}: MirrorPicture): PaintedCell[] {
   const cells: PaintedCell[] = [];
-  rows.forEach((row, y) =>
-    row.split('').forEach((paint, x) => {
+  rows.forEach((row, y) => {
+    for (let x = 0; x < row.length; x++) {
+      const paint = row[x];
       if (isPaint(paint)) {
         cells.push({x, y, paint});
       }
-    }),
-  );
+    }
+  });
   return cells;
 }
 
@@ -62,20 +63,30 @@ export function listSourceCells(question: MirrorPicture): PaintedCell[] {
   );
 }
 
-export function listExpectedCells(question: MirrorPicture): PaintedCell[] {
-  return listSourceCells(question).map(cell => reflectCell(question, cell));
+/** What the answer to a mirror question depends on, derived once from its rows. */
+export interface Reflection {
+  picture: MirrorPicture;
+  sourceCells: PaintedCell[];
+  expectedCells: PaintedCell[];
+  /** True for the cells of the grid that lie across the axis from `sourceCells`. */
+  isPaintable(cell: Point): boolean;
 }
 
-/** Returns a predicate for the cells that the child can paint: those across the axis. */
-export function createPaintableTest(question: MirrorPicture) {
-  const {width, height} = getGridSize(question);
-  const givenOffset = getAxisOffset(question, listSourceCells(question)[0]);
-  return (cell: Point) =>
-    cell.x >= 0 &&
-    cell.x < width &&
-    cell.y >= 0 &&
-    cell.y < height &&
-    getAxisOffset(question, cell) * givenOffset < 0;
+export function createReflection(picture: MirrorPicture): Reflection {
+  const {width, height} = getGridSize(picture);
+  const sourceCells = listSourceCells(picture);
+  const sourceOffset = getAxisOffset(picture, sourceCells[0]);
+  return {
+    picture,
+    sourceCells,
+    expectedCells: sourceCells.map(cell => reflectCell(picture, cell)),
+    isPaintable: cell =>
+      cell.x >= 0 &&
+      cell.x < width &&
+      cell.y >= 0 &&
+      cell.y < height &&
+      getAxisOffset(picture, cell) * sourceOffset < 0,
+  };
 }
 
 export function includesCell(cells: PaintedCell[], cell: PaintedCell): boolean {

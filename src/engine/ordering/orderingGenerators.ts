@@ -7,8 +7,8 @@ import type {
 import type {QuestionRequest, UnitGenerator} from '../../types/generator';
 import type {MessageKey} from '../../types/message';
 import type {Level} from '../../types/question';
-import {createRange} from '../../utils/numbers';
-import {chooseItem} from '../../utils/random';
+import {createRange, sortNumbers} from '../../utils/numbers';
+import {chooseItem, drawUntil} from '../../utils/random';
 
 const DESCENDING_INDICES = [2, 3, 6, 9];
 const WORDS_INDICES = [5, 7, 9];
@@ -82,7 +82,7 @@ function generateNumbersNearMillion(random: Random): number[] {
  */
 function generateNumbersAroundWords(random: Random): number[] {
   const [a, b, c] = random.shuffle(createRange(8, 2));
-  const lookalikes = [
+  const distractors = [
     `${a}${b}${c}00`,
     `${a}00${b}${c}0`,
     `${a}${b}00${c}0`,
@@ -92,32 +92,35 @@ function generateNumbersAroundWords(random: Random): number[] {
     `${a}0${b}0${c}0`,
     `${a}0${b}00${c}`,
     `${a}0${b}${c}00`,
-    ...random.sample(lookalikes, 2),
+    ...random.sample(distractors, 2),
   ].map(Number);
 }
 
-/** Shuffles until the tray is in neither ascending nor descending order. */
-function shuffleOutOfOrder(random: Random, numbers: number[]): number[] {
-  const shuffled = random.shuffle(numbers);
-  const rises = shuffled
+function isMonotonic(numbers: number[]): boolean {
+  const signs = numbers
     .slice(1)
-    .map((value, index) => value > shuffled[index]);
-  return rises.includes(true) && rises.includes(false)
-    ? shuffled
-    : shuffleOutOfOrder(random, numbers);
+    .map((value, index) => Math.sign(value - numbers[index]));
+  return new Set(signs).size === 1;
+}
+
+function shuffleNumbers(random: Random, numbers: number[]): number[] {
+  return drawUntil(
+    () => random.shuffle(numbers),
+    shuffled => !isMonotonic(shuffled),
+  );
 }
 
 function generateCards({random, level, index}: QuestionRequest) {
   if (level >= MIN_WORDS_LEVEL && WORDS_INDICES.includes(index)) {
     const values = generateNumbersAroundWords(random);
-    const numbers = shuffleOutOfOrder(random, values);
+    const numbers = shuffleNumbers(random, values);
     return {numbers, wordsIndex: numbers.indexOf(values[0])};
   }
   const values =
     index === MILLION_INDEX
       ? generateNumbersNearMillion(random)
       : generateSimilarNumbers(random, SHAPE_BY_LEVEL[level]);
-  return {numbers: shuffleOutOfOrder(random, values), wordsIndex: null};
+  return {numbers: shuffleNumbers(random, values), wordsIndex: null};
 }
 
 function generateQuestion(request: QuestionRequest): OrderingQuestion {
@@ -128,7 +131,7 @@ function generateQuestion(request: QuestionRequest): OrderingQuestion {
   const cards = generateCards(request);
   return {
     gameType: 'ordering',
-    key: [...cards.numbers].sort((first, second) => first - second).join(),
+    key: sortNumbers(cards.numbers).join(),
     prompt: {
       key: isStory
         ? chooseItem(random, STORY_KEYS[direction])
@@ -141,14 +144,16 @@ function generateQuestion(request: QuestionRequest): OrderingQuestion {
 
 const orderToMillion: UnitGenerator = {
   generateQuestion,
-  createExample: () => ({
-    gameType: 'ordering',
-    key: 'example',
-    prompt: {key: 'ordering.prompts.ascending'},
-    direction: 'ascending',
-    numbers: [305_900, 98_500, 350_100, 305_090],
-    wordsIndex: null,
-  }),
+  createExamples: () => [
+    {
+      gameType: 'ordering',
+      key: 'example',
+      prompt: {key: 'ordering.prompts.ascending'},
+      direction: 'ascending',
+      numbers: [305_900, 98_500, 350_100, 305_090],
+      wordsIndex: null,
+    },
+  ],
 };
 
 export const orderingGenerators = {orderToMillion};

@@ -6,7 +6,7 @@ import type {MistakeId} from '../../types/message';
 import type {Level, SubtractionMethod, TableFact} from '../../types/question';
 import type {RoundItem} from '../../types/round';
 import type {UnitId} from '../../types/unit';
-import {createRange, findMaxBy} from '../../utils/numbers';
+import {createRange} from '../../utils/numbers';
 import {filterUnambiguous} from '../diagnosis';
 import {getRules} from '../gameRules';
 import {getGenerator} from '../generators';
@@ -14,8 +14,10 @@ import {getGenerator} from '../generators';
 export const DEFAULT_LEVELS: Level[] = [1, 1, 2, 2, 3, 3, 4, 4, 5, 5];
 
 const CANDIDATE_COUNT = 3;
-const TARGETED_CANDIDATE_COUNT = 8;
 const MAX_DRAW_COUNT = 500;
+
+/** The indices at which a review asks for a target mistake. The other four keep the round varied. */
+const TARGETED_INDICES = [1, 2, 4, 5, 8, 9];
 
 export interface RoundRequest {
   unitId: UnitId;
@@ -23,7 +25,7 @@ export interface RoundRequest {
   levels: Level[];
   subtractionMethod: SubtractionMethod;
   tables: number[];
-  /** Distinct facts that the round opens with. */
+  /** Facts that the round opens with, in the units whose questions have one. */
   facts?: TableFact[];
   /** Mistakes that the questions should make possible. */
   targetMistakeIds?: MistakeId[];
@@ -41,28 +43,79 @@ function drawUnusedQuestion(unitId: UnitId, request: QuestionRequest) {
   );
 }
 
-/** Ranks by target mistakes exposed first, then by fewest ambiguous mistakes. */
-function scoreQuestion(question: Question, targetMistakeIds: MistakeId[]) {
-  const predictions = getRules(question.gameType).predictMistakes(question);
+function listPredictions(question: Question) {
+  return getRules(question.gameType).predictMistakes(question);
+}
+
+/** From 0, when no two mistakes give the same answer, to nearly 1. */
+function measureAmbiguity(question: Question): number {
+  const predictions = listPredictions(question);
   const ambiguousCount =
     predictions.length - filterUnambiguous(predictions).length;
-  const exposesTarget = predictions.some(({mistakeId}) =>
-    targetMistakeIds.includes(mistakeId),
+  return ambiguousCount / (predictions.length + 1);
+}
+
+function findLeastAmbiguousQuestion(candidates: Question[]): Question {
+  const ambiguities: number[] = [];
+  for (const question of candidates) {
+    const ambiguity = measureAmbiguity(question);
+    // Prediction is the main cost of a round, so the remaining candidates are skipped.
+    if (ambiguity === 0) {
+      return question;
+    }
+    ambiguities.push(ambiguity);
+  }
+  return candidates[ambiguities.indexOf(Math.min(...ambiguities))];
+}
+
+function exposesMistake(question: Question, mistakeId: MistakeId): boolean {
+  return listPredictions(question).some(
+    prediction => prediction.mistakeId === mistakeId,
   );
-  return Number(exposesTarget) - ambiguousCount / (predictions.length + 1);
+}
+
+/**
+ * Draws once for every index, because generators tie content to an index: only
+ * one index of unit 16, for example, has a zero inside the quotient.
+ */
+function findExposingQuestion(
+  unitId: UnitId,
+  request: QuestionRequest,
+  mistakeId: MistakeId,
+): Question | undefined {
+  const {random, usedKeys} = request;
+  for (const index of random.shuffle(createRange(QUESTIONS_PER_ROUND))) {
+    const question = getGenerator(unitId).generateQuestion({...request, index});
+    if (!usedKeys.has(question.key) && exposesMistake(question, mistakeId)) {
+      return question;
+    }
+  }
+  return undefined;
 }
 
 function selectQuestion(
   unitId: UnitId,
   request: QuestionRequest,
-  targetMistakeIds: MistakeId[],
-) {
-  const candidates = createRange(
-    targetMistakeIds.length > 0 ? TARGETED_CANDIDATE_COUNT : CANDIDATE_COUNT,
-  ).map(() => drawUnusedQuestion(unitId, request));
-  return findMaxBy(candidates, question =>
-    scoreQuestion(question, targetMistakeIds),
+  targetMistakeId: MistakeId | undefined,
+): Question {
+  const question = findLeastAmbiguousQuestion(
+    createRange(CANDIDATE_COUNT).map(() => drawUnusedQuestion(unitId, request)),
   );
+  if (!targetMistakeId || exposesMistake(question, targetMistakeId)) {
+    return question;
+  }
+  return findExposingQuestion(unitId, request, targetMistakeId) ?? question;
+}
+
+/** Assigns `mistakeIds` round-robin, so that a mistake that few questions expose gets its share. */
+function getTargetMistakeId(
+  mistakeIds: MistakeId[],
+  index: number,
+): MistakeId | undefined {
+  const targetIndex = TARGETED_INDICES.indexOf(index);
+  return targetIndex === -1 || mistakeIds.length === 0
+    ? undefined
+    : mistakeIds[targetIndex % mistakeIds.length];
 }
 
 export function generateRound({
@@ -91,7 +144,11 @@ export function generateRound({
       tables,
       fact: facts[index],
     };
-    const question = selectQuestion(unitId, request, targetMistakeIds);
+    const question = selectQuestion(
+      unitId,
+      request,
+      getTargetMistakeId(targetMistakeIds, index),
+    );
     usedKeys.add(question.key);
     return {question, level};
   });

@@ -106,10 +106,13 @@ export function markCurrentDraft(round: Round): Round {
     return {...round, marking, outcomes, phase: 'solved'};
   }
   const triesLeft = round.triesLeft - 1;
-  const missed = {...round, marking, triesLeft, outcomes};
+  const markedRound = {...round, marking, triesLeft, outcomes};
   return triesLeft === 0
-    ? {...missed, phase: 'explaining'}
-    : {...missed, draft: rules.prepareRetry(question, round.draft, marking)};
+    ? {...markedRound, phase: 'explaining'}
+    : {
+        ...markedRound,
+        draft: rules.prepareRetry(question, round.draft, marking),
+      };
 }
 
 export function advanceQuestion(round: Round): Round {

@@ -101,7 +101,7 @@ export function findPlacementAtCell(
       listQuarters(placement).some(quarter => cellQuarters.includes(quarter)),
     )
     .reverse();
-  // A tap on a covered cell is more likely meant to lift its tile than to cross the edge.
+  // A tap on a covered cell is more likely meant to remove its tile than to cross the edge.
   const isCellEmpty = listTileIndicesInCell(mosaic, draft, cell).length === 0;
   return (
     candidates.find(placement =>

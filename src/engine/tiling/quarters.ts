@@ -1,6 +1,7 @@
 import {TILE_SHAPES} from '../../config/puzzles/tileShapes';
 import type {Placement, Quarter, TileShape} from '../../types/games/tiling';
 import type {Point, Size} from '../../types/geometry';
+import {sortNumbers} from '../../utils/numbers';
 
 /** Exceeds every grid's width, so that a quarter's number is unique. */
 const ROW_STRIDE = 16;
@@ -36,7 +37,7 @@ export function listCellQuarters(cell: Point): Quarter[] {
 
 /** Sorts cell by cell in reading order, and removes duplicates. */
 export function sortQuarters(quarters: Quarter[]): Quarter[] {
-  return [...new Set(quarters)].sort((first, second) => first - second);
+  return sortNumbers([...new Set(quarters)]);
 }
 
 /** Lists the cells that `quarters` touch, in reading order. */

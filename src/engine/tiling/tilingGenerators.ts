@@ -20,7 +20,7 @@ const tessellations: UnitGenerator = {
         request,
       ),
     ),
-  createExample: () => createTilingQuestion(EXAMPLE_FLOOR),
+  createExamples: () => [createTilingQuestion(EXAMPLE_FLOOR)],
 };
 
 export const tilingGenerators = {tessellations};

@@ -10,6 +10,7 @@ import type {VoiceKey} from '../../types/message';
 import type {GameRules} from '../../types/rules';
 import {createRange} from '../../utils/numbers';
 import {createWrongMarking} from '../diagnosis';
+import {filterByAnswerKey} from '../predictions';
 import {
   createEmptyDraft,
   getMosaic,
@@ -72,9 +73,7 @@ function markDraft({key}: TilingQuestion, draft: TilingDraft): Marking {
   }
   const answerKey = getTilingAnswerKey(mosaic, tiles);
   return createWrongMarking(
-    predictTilingMistakes(mosaic).filter(
-      prediction => prediction.answerKey === answerKey,
-    ),
+    filterByAnswerKey(predictTilingMistakes(mosaic), answerKey),
     {hintKey: defect.hintKey, highlights: defect.quarters.map(String)},
   );
 }

@@ -5,7 +5,7 @@ import {getDistance, getDistanceToSegment} from '../../utils/vectors';
 const SAMPLE_SPACING = 0.2;
 /** A corner must reduce the summed squared error by this much to be kept. */
 const CORNER_COST = 0.55;
-/** In cells. A side that misses a sample by more than this cannot be what was meant. */
+/** In cells. A side that misses a sample by more than this is rejected. */
 const MAX_DEVIATION = 1.5;
 /** A side across the whole board spans fewer samples than this. */
 const MAX_SIDE_SAMPLE_COUNT = 60;
@@ -47,8 +47,8 @@ function computeSquaredError(
 
 /**
  * Finds the stars at which a stroke turns, by segmented least squares. Stars
- * that it merely passes do not count, so a slanted side or a shaky finger picks
- * up no stray corner.
+ * that it merely passes do not count, so a slanted side or input jitter adds
+ * no false corner.
  */
 export function createCornerDetector(stars: Point[], start: Point) {
   const samples = [start];

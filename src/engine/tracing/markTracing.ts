@@ -24,7 +24,7 @@ import {
   findPolygonMistake,
 } from './tracingMistakes';
 
-function markWrong(
+function createShapeMarking(
   task: TracingTask,
   mistakeId: MistakeId | undefined,
   stars: Point[],
@@ -58,20 +58,20 @@ function listFailingCorners(
 function markPolygon(task: TracingTask, corners: Point[]): Marking {
   if (task.figureId) {
     const figureLines = listFigureLines(task.figureId);
-    const straySide = listSides(corners).find(
+    const uncoveredSide = listSides(corners).find(
       ({start, end}) =>
         listUncoveredEdges([[start, end]], figureLines).length > 0,
     );
-    if (straySide) {
+    if (uncoveredSide) {
       return createWrongMarking([], {
         hintKey: 'hints.tracing.followLines',
-        highlights: [straySide.start, straySide.end].map(getPointKey),
+        highlights: [uncoveredSide.start, uncoveredSide.end].map(getPointKey),
       });
     }
   }
   const requirement = findFailedRequirement(corners, task.shape);
   return requirement
-    ? markWrong(
+    ? createShapeMarking(
         task,
         findPolygonMistake(task, corners, requirement),
         listFailingCorners(corners, requirement),
@@ -83,7 +83,10 @@ function markPolygon(task: TracingTask, corners: Point[]): Marking {
 function markOpenLine(task: TracingTask, corners: Point[]): Marking {
   const sideCount = corners.length - 1;
   return sideCount === SHAPES[task.shape].sideCount
-    ? markWrong(task, 'shape-open-polygon', [corners[0], corners[sideCount]])
+    ? createShapeMarking(task, 'shape-open-polygon', [
+        corners[0],
+        corners[sideCount],
+      ])
     : {verdict: 'unfinished', reasonKey: 'tracing.unfinished.gapped'};
 }
 
@@ -91,7 +94,7 @@ export function markTracing(task: TracingTask, draft: TracingDraft): Marking {
   const outline = analyzeDraft(task, draft);
   const orientationMistake = findOrientationMistake(task, draft);
   if (orientationMistake) {
-    return markWrong(task, orientationMistake, task.givenLine);
+    return createShapeMarking(task, orientationMistake, task.givenLine);
   }
   switch (outline.kind) {
     case 'closed':
@@ -99,7 +102,7 @@ export function markTracing(task: TracingTask, draft: TracingDraft): Marking {
     case 'open':
       return markOpenLine(task, outline.corners);
     case 'crossing':
-      return markWrong(task, 'shape-crossing-sides', []);
+      return createShapeMarking(task, 'shape-crossing-sides', []);
     default:
       return {
         verdict: 'unfinished',

@@ -38,7 +38,7 @@ function splitSegment(start: Point, end: Point): Edge[] {
   ]);
 }
 
-/** The ink of `lines`, by key: the order, the direction and any retracing are lost. */
+/** The undirected edges of `lines`, by key and without duplicates. */
 function collectEdges(lines: Point[][]): Map<string, Edge> {
   const edges = lines.flatMap(line =>
     line.slice(1).flatMap((end, index) => splitSegment(line[index], end)),
@@ -73,7 +73,7 @@ function buildGraph(lines: Point[][]): GraphNode[] {
   return [...nodeByKey.values()];
 }
 
-function walkPath(start: GraphNode): Point[] {
+function traversePath(start: GraphNode): Point[] {
   const visited = new Set<GraphNode>();
   let node: GraphNode | undefined = start;
   while (node) {
@@ -117,9 +117,9 @@ export function analyzeOutline(lines: Point[][]): Outline {
     };
   }
   const ends = nodes.filter(node => node.neighbors.length === 1);
-  const path = walkPath(ends[0] ?? nodes[0]);
+  const path = traversePath(ends[0] ?? nodes[0]);
   if (path.length < nodes.length) {
-    // Separate parts with at most two loose ends include a closed loop.
+    // Separate parts with at most two endpoints include a closed loop.
     return {kind: ends.length > 2 ? 'gapped' : 'branched'};
   }
   const corners = listTurningPoints(path);

@@ -54,7 +54,10 @@ export function listParallelPairs(corners: Point[]): Side[][] {
   );
 }
 
-const PROPERTY_TESTS: Record<ShapeProperty, (corners: Point[]) => boolean> = {
+const PROPERTY_PREDICATES: Record<
+  ShapeProperty,
+  (corners: Point[]) => boolean
+> = {
   oneRightAngle: corners => listRightAngles(corners).length === 1,
   allRightAngles: corners => listRightAngles(corners).length === corners.length,
   equalSides: corners =>
@@ -70,7 +73,7 @@ export function findFailedRequirement(
 ): ShapeProperty | 'sideCount' | undefined {
   const {sideCount, properties} = SHAPES[shape];
   return corners.length === sideCount
-    ? properties.find(property => !PROPERTY_TESTS[property](corners))
+    ? properties.find(property => !PROPERTY_PREDICATES[property](corners))
     : 'sideCount';
 }
 

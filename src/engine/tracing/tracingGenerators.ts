@@ -34,7 +34,7 @@ export function createTracingQuestion({
 const generator: UnitGenerator = {
   generateQuestion: request =>
     createTracingQuestion(selectPuzzle(TRACING_PUZZLES, request)),
-  createExample: () => createTracingQuestion(TRACING_EXAMPLE),
+  createExamples: () => [createTracingQuestion(TRACING_EXAMPLE)],
 };
 
 export const tracingGenerators = {shapes: generator};

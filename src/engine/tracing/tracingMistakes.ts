@@ -19,7 +19,7 @@ import {
   listSides,
 } from './polygon';
 
-/** The cotangent of 70°: an angle from 70° to 110° can pass for a right angle. */
+/** The cotangent of 70°: an angle from 70° to 110° counts as an approximate right angle. */
 const MAX_NEAR_RIGHT_COTANGENT = 0.36;
 
 const MISTAKE_BY_REQUIREMENT: Record<ShapeProperty | 'sideCount', MistakeId> = {
@@ -65,7 +65,7 @@ function hasOnlySquareRectangles({shape, figureId}: TracingTask): boolean {
   );
 }
 
-/** Detects a child who draws level sides although the given side slants. */
+/** Detects a child who draws axis-aligned sides although the given side slants. */
 export function findOrientationMistake(
   task: TracingTask,
   draft: TracingDraft,
@@ -73,27 +73,27 @@ export function findOrientationMistake(
   if (!hasSlantedGivenSide(task)) {
     return undefined;
   }
-  const ownOutline = analyzeOutline(draft.lines);
-  const isRedrawnLevel =
-    ownOutline.kind === 'closed' &&
+  const draftOutline = analyzeOutline(draft.lines);
+  const isRedrawnAxisAligned =
+    draftOutline.kind === 'closed' &&
     listUncoveredEdges([task.givenLine], draft.lines).length > 0 &&
-    isShape(ownOutline.corners, task.shape) &&
-    listSides(ownOutline.corners).some(side => side.direction.y === 0);
+    isShape(draftOutline.corners, task.shape) &&
+    listSides(draftOutline.corners).some(side => side.direction.y === 0);
   if (!isTurnedRectangle(task)) {
-    return isRedrawnLevel ? 'shape-prototype' : undefined;
+    return isRedrawnAxisAligned ? 'shape-prototype' : undefined;
   }
   const outline = analyzeDraft(task, draft);
   const isClosedAlongGrid =
     outline.kind === 'closed' &&
     outline.corners.length > 3 &&
     !listUncoveredEdges(draft.lines, [task.givenLine]).some(isSlanted);
-  return isRedrawnLevel || isClosedAlongGrid
+  return isRedrawnAxisAligned || isClosedAlongGrid
     ? 'shape-rotated-square'
     : undefined;
 }
 
-/** A scribble fails every requirement; only a near miss shows which one the child overlooked. */
-function isNearMiss(task: TracingTask, corners: Point[]): boolean {
+/** A random polygon fails every requirement, so only an approximation of the shape identifies a mistake. */
+function approximatesShape(task: TracingTask, corners: Point[]): boolean {
   const {sideCount} = SHAPES[task.shape];
   if (corners.length !== sideCount) {
     return Math.abs(corners.length - sideCount) === 1;
@@ -119,7 +119,7 @@ export function findPolygonMistake(
   if (hasOnlySquareRectangles(task) && isShape(corners, 'parallelogram')) {
     return 'shape-square-not-rectangle';
   }
-  return isNearMiss(task, corners)
+  return approximatesShape(task, corners)
     ? MISTAKE_BY_REQUIREMENT[requirement]
     : undefined;
 }

@@ -1,6 +1,10 @@
 import * as v from 'valibot';
 import {findRangeError} from '../../utils/calculation';
-import {countSchema, createIntegerSchema} from '../primitiveSchemas';
+import {
+  countSchema,
+  createIntegerSchema,
+  subtractionMethodSchema,
+} from '../primitiveSchemas';
 import {questionBaseEntries} from './questionBaseSchema';
 
 export const columnQuestionSchema = v.pipe(
@@ -11,7 +15,7 @@ export const columnQuestionSchema = v.pipe(
     left: countSchema,
     right: countSchema,
     hasDecimals: v.boolean(),
-    subtractionMethod: v.picklist(['equalAdditions', 'regrouping']),
+    subtractionMethod: subtractionMethodSchema,
   }),
   v.check(question => findRangeError(question) === null),
 );

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {MEASURE_BASES} from '../../config/measures';
+import {applyOperator} from '../../engine/keypad/applyOperator';
 import type {
-  AdditiveOperator,
   KeypadDraft,
   KeypadQuestion,
   Measure,
@@ -9,6 +9,7 @@ import type {
 import {
   createIntegerSchema,
   factorSchema,
+  subtractionMethodSchema,
   type RecordSchema,
 } from '../primitiveSchemas';
 import {questionBaseEntries} from './questionBaseSchema';
@@ -17,14 +18,6 @@ const MAX_MAJOR_COUNT = 10;
 
 const operatorSchema = v.picklist(['add', 'subtract']);
 const measureSchema = v.picklist(['length', 'mass', 'time']);
-
-function hasNonNegativeResult(
-  operator: AdditiveOperator,
-  left: number,
-  right: number,
-) {
-  return operator === 'add' || left >= right;
-}
 
 function isDrawableQuantity(measure: Measure, total: number): boolean {
   return total <= MAX_MAJOR_COUNT * MEASURE_BASES[measure];
@@ -48,7 +41,7 @@ const taskSchema = v.pipe(
       left: createIntegerSchema(1, 9999),
       right: createIntegerSchema(1, 9999),
       isMoney: v.boolean(),
-      subtractionMethod: v.picklist(['equalAdditions', 'regrouping']),
+      subtractionMethod: subtractionMethodSchema,
     }),
     v.pipe(
       v.object({
@@ -88,7 +81,7 @@ const taskSchema = v.pipe(
   v.check(
     task =>
       !('operator' in task) ||
-      hasNonNegativeResult(task.operator, task.left, task.right),
+      applyOperator(task.operator, task.left, task.right) >= 0,
   ),
 );
 

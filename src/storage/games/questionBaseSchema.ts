@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type {MessageKey} from '../../types/message';
 import {factSchema} from '../primitiveSchemas';
 
-export const messageSchema = v.object({
+const messageSchema = v.object({
   key: v.custom<MessageKey>(key => typeof key === 'string'),
   values: v.optional(v.record(v.string(), v.union([v.string(), v.number()]))),
 });

@@ -2,14 +2,13 @@ import type {Random} from 'random';
 import {MAX_NUMBER} from '../../../config/limits';
 import type {QuestionRequest} from '../../../types/generator';
 import type {Level} from '../../../types/question';
-import {chooseItem} from '../../../utils/random';
+import {chooseItem, drawUntil} from '../../../utils/random';
+import {selectAdditiveOperator} from '../../round/selectAdditiveOperator';
 import {addColumn, subtractColumn, type ColumnRule} from '../arithmetic';
 import {
   createUnitGenerator,
-  getAdditiveOperator,
   type IntegerCalculation,
 } from './createUnitGenerator';
-import {drawUntil} from './drawUntil';
 
 interface ColumnSpec {
   hasCarry: boolean;
@@ -86,7 +85,7 @@ function drawFromTable(
   table: PatternTable,
   {random, level, index}: QuestionRequest,
 ): IntegerCalculation {
-  const operator = getAdditiveOperator(index);
+  const operator = selectAdditiveOperator(index);
   const pattern = chooseItem(
     random,
     table.byIndex[index] ?? table[operator][level],
@@ -107,17 +106,26 @@ function drawMillionSubtraction({
 export const additiveGenerators = {
   addSubtractThreeDigits: createUnitGenerator({
     storySetId: 'bridge',
-    example: {operator: 'subtract', left: 532, right: 178},
+    examples: [
+      {operator: 'add', left: 457, right: 286},
+      {operator: 'subtract', left: 532, right: 178},
+    ],
     drawCalculation: request => drawFromTable(THREE_DIGITS, request),
   }),
   addSubtractFourDigits: createUnitGenerator({
     storySetId: 'lanterns',
-    example: {operator: 'add', left: 2756, right: 1847},
+    examples: [
+      {operator: 'add', left: 2756, right: 1847},
+      {operator: 'subtract', left: 4503, right: 1278},
+    ],
     drawCalculation: request => drawFromTable(FOUR_DIGITS, request),
   }),
   addSubtractToMillion: createUnitGenerator({
     storySetId: 'door',
-    example: {operator: 'subtract', left: 500_000, right: 236_400},
+    examples: [
+      {operator: 'add', left: 248_500, right: 136_700},
+      {operator: 'subtract', left: 500_000, right: 236_400},
+    ],
     drawCalculation: request =>
       request.index === MILLION_QUESTION_INDEX
         ? drawMillionSubtraction(request)

@@ -1,33 +1,28 @@
-import type {Calculation, ColumnOperator} from '../../../types/games/column';
+import type {Calculation} from '../../../types/games/column';
 import type {QuestionRequest, UnitGenerator} from '../../../types/generator';
 import type {Messages} from '../../../types/message';
+import {selectStory} from '../../round/selectStory';
 import {createColumnQuestion} from '../createColumnQuestion';
 
 export type IntegerCalculation = Omit<Calculation, 'hasDecimals'>;
 
 interface UnitDefinition {
   storySetId: keyof Messages['column']['stories'];
-  example: IntegerCalculation;
+  examples: IntegerCalculation[];
   drawCalculation(request: QuestionRequest): IntegerCalculation;
 }
 
+/** In an additive unit the stories alternate between the operators, as the questions do. */
 const STORY_IDS = ['1', '2', '3', '4'] as const;
-
-/** Addition and subtraction alternate, as do their stories in each story set. */
-export function getAdditiveOperator(
-  index: number,
-): Extract<ColumnOperator, 'add' | 'subtract'> {
-  return index % 2 === 0 ? 'add' : 'subtract';
-}
 
 export function createUnitGenerator({
   storySetId,
-  example,
+  examples,
   drawCalculation,
 }: UnitDefinition): UnitGenerator {
   return {
     generateQuestion(request) {
-      const {index, isStory, subtractionMethod} = request;
+      const {isStory, subtractionMethod} = request;
       const question = createColumnQuestion({
         ...drawCalculation(request),
         subtractionMethod,
@@ -35,7 +30,7 @@ export function createUnitGenerator({
       if (!isStory) {
         return question;
       }
-      const storyId = STORY_IDS[index % STORY_IDS.length];
+      const storyId = selectStory(STORY_IDS, request);
       return {
         ...question,
         prompt: {
@@ -44,7 +39,9 @@ export function createUnitGenerator({
         },
       };
     },
-    createExample: subtractionMethod =>
-      createColumnQuestion({...example, subtractionMethod}),
+    createExamples: subtractionMethod =>
+      examples.map(example =>
+        createColumnQuestion({...example, subtractionMethod}),
+      ),
   };
 }

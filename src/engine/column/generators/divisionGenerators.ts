@@ -1,10 +1,10 @@
 import type {QuestionRequest} from '../../../types/generator';
 import type {Level} from '../../../types/question';
+import {drawUntil} from '../../../utils/random';
 import {
   createUnitGenerator,
   type IntegerCalculation,
 } from './createUnitGenerator';
-import {drawUntil} from './drawUntil';
 
 type Range = [min: number, max: number];
 
@@ -95,17 +95,17 @@ function drawDivision(
 export const divisionGenerators = {
   divideTwoDigitsByOne: createUnitGenerator({
     storySetId: 'clock',
-    example: {operator: 'divide', left: 77, right: 3},
+    examples: [{operator: 'divide', left: 77, right: 3}],
     drawCalculation: request => drawDivision(TWO_DIGITS_BY_ONE, request),
   }),
   divideByOneDigit: createUnitGenerator({
     storySetId: 'baskets',
-    example: {operator: 'divide', left: 825, right: 4},
+    examples: [{operator: 'divide', left: 825, right: 4}],
     drawCalculation: request => drawDivision(BY_ONE_DIGIT, request),
   }),
   divideByTwoDigits: createUnitGenerator({
     storySetId: 'geysers',
-    example: {operator: 'divide', left: 197, right: 13},
+    examples: [{operator: 'divide', left: 197, right: 13}],
     drawCalculation: request => drawDivision(BY_TWO_DIGITS, request),
   }),
 };

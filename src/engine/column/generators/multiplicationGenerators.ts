@@ -59,7 +59,7 @@ function clearTensDigit(value: number): number {
 export const multiplicationGenerators = {
   multiplyByOneDigit: createUnitGenerator({
     storySetId: 'snail',
-    example: {operator: 'multiply', left: 47, right: 6},
+    examples: [{operator: 'multiply', left: 47, right: 6}],
     drawCalculation({random, level, index}) {
       const product = drawProduct(random, BY_ONE_DIGIT[level]);
       if (index === INNER_ZERO_INDEX) {
@@ -73,13 +73,13 @@ export const multiplicationGenerators = {
   }),
   multiplyByTwoDigits: createUnitGenerator({
     storySetId: 'vine',
-    example: {operator: 'multiply', left: 46, right: 23},
+    examples: [{operator: 'multiply', left: 46, right: 23}],
     drawCalculation: ({random, level}) =>
       drawProduct(random, BY_TWO_DIGITS[level]),
   }),
   multiplyByThreeDigits: createUnitGenerator({
     storySetId: 'lava',
-    example: {operator: 'multiply', left: 213, right: 124},
+    examples: [{operator: 'multiply', left: 213, right: 124}],
     drawCalculation({random, level, index}) {
       const product = drawProduct(random, BY_THREE_DIGITS[level]);
       return index === INNER_ZERO_INDEX

@@ -19,7 +19,7 @@ interface CycleContext {
   partialDividendIds: string[];
 }
 
-interface NumberSpec extends RowSpec {
+interface NumberFieldSpec extends RowSpec {
   value: number;
   cellCount: number;
   task: Field['task'];
@@ -30,7 +30,7 @@ interface NumberSpec extends RowSpec {
 const SINGLE_DIGIT_NAMES: NumberName[] = ['quotient', 'broughtDown'];
 
 /** Creates a field and the one step that fills it. */
-function createNumber(stageIndex: number, spec: NumberSpec) {
+function createNumberField(stageIndex: number, spec: NumberFieldSpec) {
   const {name, value, task, operandIds, caption} = spec;
   const cells = createCells(
     {...spec, id: `${name}${stageIndex}`},
@@ -68,7 +68,7 @@ export function createDivisionCycle(
   const width = countDigits(partialDividend);
   const values = {...cycle, divisor, count: quotientDigit};
 
-  const quotient = createNumber(cycleIndex, {
+  const quotient = createNumberField(cycleIndex, {
     name: 'quotient',
     rowIndex: 1,
     columnIndex: cycleIndex + 1,
@@ -81,7 +81,7 @@ export function createDivisionCycle(
       values,
     },
   });
-  const product = createNumber(cycleIndex, {
+  const product = createNumberField(cycleIndex, {
     name: 'product',
     rowIndex: productRowIndex,
     columnIndex: -exponent,
@@ -95,7 +95,7 @@ export function createDivisionCycle(
     // A table fact is written as it is said, tens first.
     product.field.cells.reverse();
   }
-  const remainder = createNumber(cycleIndex, {
+  const remainder = createNumberField(cycleIndex, {
     name: 'remainder',
     rowIndex: productRowIndex + 1,
     columnIndex: -exponent,
@@ -109,7 +109,7 @@ export function createDivisionCycle(
   const nextDividendIds = [...remainder.cellIds];
   if (!isLastCycle) {
     const {id, digit, columnIndex} = dividendCells[exponent - 1];
-    const broughtDown = createNumber(cycleIndex, {
+    const broughtDown = createNumberField(cycleIndex, {
       name: 'broughtDown',
       rowIndex: productRowIndex + 1,
       columnIndex,

@@ -1,12 +1,11 @@
 import type {Calculation} from '../../../types/games/column';
+import {hasExcessDecimals, parseHundredths} from '../../keypad/entries';
 import {predictDecimalMistakes} from '../../keypad/mistakes/predictDecimalMistakes';
 import {predictProductMistakes} from '../../keypad/mistakes/predictProductMistakes';
 import {predictRemainderMistakes} from '../../keypad/mistakes/predictRemainderMistakes';
 import type {FaultyAnswer} from './faultyAnswer';
 
-// The keypad units own these rules. This module converts their answer keys to numbers.
-
-const WHOLE_HUNDREDTHS = /^\d+(\.\d\d?)?$/;
+// Adapts the predictions of the keypad tasks: each answerKey is converted to numbers.
 
 export function listTableFaults(left: number, right: number): FaultyAnswer[] {
   if (![left, right].every(factor => factor >= 1 && factor <= 10)) {
@@ -40,9 +39,9 @@ export function listDecimalFaults({
     left,
     right,
   )
-    .filter(({answerKey}) => WHOLE_HUNDREDTHS.test(answerKey))
+    .filter(({answerKey}) => !hasExcessDecimals(answerKey))
     .map(({mistakeId, answerKey}) => ({
       mistakeId,
-      value: Math.round(Number(answerKey) * 100),
+      value: parseHundredths(answerKey),
     }));
 }

@@ -1,6 +1,7 @@
 import type {Calculation, FinalAnswer} from '../../../types/games/column';
 import type {MistakePrediction} from '../../../types/marking';
 import {calculateAnswer} from '../../../utils/calculation';
+import {filterByAnswerKey} from '../../predictions';
 import {alignOperands} from '../digits';
 import {listAdditionFaults} from './additionFaults';
 import {listAlignmentFaults} from './alignmentFaults';
@@ -73,11 +74,11 @@ export function createPrediction(fault: FaultyAnswer): MistakePrediction {
 }
 
 export function predictMistakes(calculation: Calculation): MistakePrediction[] {
-  const rightKey = formatAnswerKey(calculateAnswer(calculation));
+  const expectedKey = formatAnswerKey(calculateAnswer(calculation));
   return listFaults(calculation)
     .filter(fault => fault.value >= 0)
     .map(createPrediction)
-    .filter(({answerKey}) => answerKey !== rightKey);
+    .filter(({answerKey}) => answerKey !== expectedKey);
 }
 
 /** Lists the mistakes that end in `answer`. */
@@ -85,8 +86,8 @@ export function diagnoseAnswer(
   calculation: Calculation,
   answer: FinalAnswer,
 ): MistakePrediction[] {
-  const answerKey = formatAnswerKey(answer);
-  return predictMistakes(calculation).filter(
-    prediction => prediction.answerKey === answerKey,
+  return filterByAnswerKey(
+    predictMistakes(calculation),
+    formatAnswerKey(answer),
   );
 }

@@ -51,16 +51,19 @@ const repeatBorrow: ColumnRule = input => {
 };
 
 /** Subtracts correctly, except in the columns that match `predicate`. */
-function applyWhere(predicate: Predicate, rule: ColumnRule): ColumnRule {
+function createConditionalRule(
+  predicate: Predicate,
+  rule: ColumnRule,
+): ColumnRule {
   return input => (predicate(input) ? rule(input) : subtractColumn(input));
 }
 
 // Specific rules precede general ones, because the first match names the mistake.
 const NO_BORROW_RULES: FaultyRule[] = [
-  ['sub-0-minus-n-is-n', applyWhere(isTopZero, copyBottom)],
-  ['sub-0-minus-n-is-n', applyWhere(isPlainZero, copyBottom)],
-  ['sub-0-minus-n-is-0', applyWhere(isTopZero, writeZero)],
-  ['sub-0-minus-n-is-0', applyWhere(isPlainZero, writeZero)],
+  ['sub-0-minus-n-is-n', createConditionalRule(isTopZero, copyBottom)],
+  ['sub-0-minus-n-is-n', createConditionalRule(isPlainZero, copyBottom)],
+  ['sub-0-minus-n-is-0', createConditionalRule(isTopZero, writeZero)],
+  ['sub-0-minus-n-is-0', createConditionalRule(isPlainZero, writeZero)],
   ['sub-smaller-from-larger', subtractSmaller],
   ['sub-zero-instead', clampAtZero],
 ];
@@ -69,11 +72,17 @@ function listRepaymentRules(minuend: number, subtrahend: number): FaultyRule[] {
   const subtrahendLength = countDigits(subtrahend);
   const isBottomBlank: Predicate = ({exponent}) => exponent >= subtrahendLength;
   const rules: FaultyRule[] = [
-    ['sub-borrow-from-zero', applyWhere(isLendingZero, subtractFromNine)],
+    [
+      'sub-borrow-from-zero',
+      createConditionalRule(isLendingZero, subtractFromNine),
+    ],
     ['sub-borrow-across-zero', skipZeros],
-    ['sub-stops-at-zero', applyWhere(isLendingZero, ignoreBorrow)],
-    ['sub-nine-plus-one', applyWhere(isNinePlusOne, copyTop)],
-    ['sub-not-repaid-at-blank', applyWhere(isBottomBlank, ignoreBorrow)],
+    ['sub-stops-at-zero', createConditionalRule(isLendingZero, ignoreBorrow)],
+    ['sub-nine-plus-one', createConditionalRule(isNinePlusOne, copyTop)],
+    [
+      'sub-not-repaid-at-blank',
+      createConditionalRule(isBottomBlank, ignoreBorrow),
+    ],
     ['sub-borrow-not-repaid', ignoreBorrow],
     ['sub-repaid-wrong-way', repayToTop],
     ['sub-repaid-forever', repeatBorrow],

@@ -7,10 +7,11 @@ import type {
 import type {QuestionRequest, UnitGenerator} from '../../../types/generator';
 import type {MessageKey} from '../../../types/message';
 import type {Level} from '../../../types/question';
-import {chooseItem} from '../../../utils/random';
+import {chooseItem, drawUntil} from '../../../utils/random';
+import {selectAdditiveOperator} from '../../round/selectAdditiveOperator';
+import {selectStory} from '../../round/selectStory';
 import {createKeypadQuestion} from './createKeypadQuestion';
 import {createSumKey} from './createSumKey';
-import {selectStory} from './selectStory';
 
 /** The number of decimal digits of each operand. */
 type DigitCounts = [number, number];
@@ -70,11 +71,10 @@ function drawDistinctOperands({random, level, index}: QuestionRequest) {
   );
   // A round at level 1 opens with tenths alone.
   const maxInteger = level === 1 && index === 0 ? 0 : range.maxInteger;
-  let operands: number[];
-  do {
-    operands = digitCounts.map(count => drawOperand(random, maxInteger, count));
-  } while (operands[0] === operands[1]);
-  return operands;
+  return drawUntil(
+    () => digitCounts.map(count => drawOperand(random, maxInteger, count)),
+    ([left, right]) => left !== right,
+  );
 }
 
 function createQuestion(
@@ -93,7 +93,7 @@ function createQuestion(
 
 function generateQuestion(request: QuestionRequest): KeypadQuestion {
   const {index, isStory, subtractionMethod} = request;
-  const operator = index % 2 === 0 ? 'add' : 'subtract';
+  const operator = selectAdditiveOperator(index);
   const operands = drawDistinctOperands(request);
   const [left, right] =
     operator === 'add'
@@ -106,15 +106,20 @@ function generateQuestion(request: QuestionRequest): KeypadQuestion {
   );
 }
 
+const EXAMPLES = [
+  {operator: 'add', left: 350, right: 275},
+  {operator: 'subtract', left: 570, right: 234},
+] as const;
+
 export const decimalsGenerator: UnitGenerator = {
   generateQuestion,
-  createExample: subtractionMethod =>
-    createQuestion({
-      kind: 'decimal',
-      operator: 'add',
-      left: 350,
-      right: 275,
-      isMoney: false,
-      subtractionMethod,
-    }),
+  createExamples: subtractionMethod =>
+    EXAMPLES.map(example =>
+      createQuestion({
+        kind: 'decimal',
+        ...example,
+        isMoney: false,
+        subtractionMethod,
+      }),
+    ),
 };

@@ -6,9 +6,10 @@ import type {
 import type {QuestionRequest, UnitGenerator} from '../../../types/generator';
 import type {MessageKey} from '../../../types/message';
 import type {Level} from '../../../types/question';
+import {selectAdditiveOperator} from '../../round/selectAdditiveOperator';
+import {selectStory} from '../../round/selectStory';
 import {createKeypadQuestion} from './createKeypadQuestion';
 import {createSumKey} from './createSumKey';
-import {selectStory} from './selectStory';
 
 const DENOMINATOR_RANGES: Record<Level, [number, number]> = {
   1: [4, 6],
@@ -75,7 +76,7 @@ function createQuestion(
 
 function generateQuestion(request: QuestionRequest): KeypadQuestion {
   const {random, level, index, isStory} = request;
-  const operator = index % 2 === 0 ? 'add' : 'subtract';
+  const operator = selectAdditiveOperator(index);
   const denominator = Math.max(
     random.int(...DENOMINATOR_RANGES[level]),
     isStory ? MIN_STORY_DENOMINATOR : 0,
@@ -87,14 +88,12 @@ function generateQuestion(request: QuestionRequest): KeypadQuestion {
   );
 }
 
+const EXAMPLE_TASKS: FractionTask[] = [
+  {kind: 'fraction', operator: 'add', left: 2, right: 3, denominator: 7},
+  {kind: 'fraction', operator: 'subtract', left: 5, right: 2, denominator: 8},
+];
+
 export const fractionsGenerator: UnitGenerator = {
   generateQuestion,
-  createExample: () =>
-    createQuestion({
-      kind: 'fraction',
-      operator: 'add',
-      left: 2,
-      right: 3,
-      denominator: 7,
-    }),
+  createExamples: () => EXAMPLE_TASKS.map(task => createQuestion(task)),
 };

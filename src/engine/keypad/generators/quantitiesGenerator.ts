@@ -128,11 +128,13 @@ function generateQuestion(request: QuestionRequest): KeypadQuestion {
     : createConversionQuestion(drawConversion(request, measure), isStory);
 }
 
+const EXAMPLE_TASKS: ConversionTask[] = [
+  {kind: 'conversion', measure: 'time', total: 135, target: 'minor'},
+  {kind: 'conversion', measure: 'length', total: 305, target: 'compound'},
+];
+
 export const quantitiesGenerator: UnitGenerator = {
   generateQuestion,
-  createExample: () =>
-    createConversionQuestion(
-      {kind: 'conversion', measure: 'time', total: 135, target: 'minor'},
-      false,
-    ),
+  createExamples: () =>
+    EXAMPLE_TASKS.map(task => createConversionQuestion(task, false)),
 };

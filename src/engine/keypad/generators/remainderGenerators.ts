@@ -4,8 +4,8 @@ import type {MessageKey} from '../../../types/message';
 import type {Level} from '../../../types/question';
 import {createRange} from '../../../utils/numbers';
 import {chooseItem} from '../../../utils/random';
+import {selectStory} from '../../round/selectStory';
 import {createKeypadQuestion} from './createKeypadQuestion';
-import {selectStory} from './selectStory';
 
 const MIN_DIVIDEND = 10;
 const MAX_DIVIDEND = 99;
@@ -86,11 +86,11 @@ const TWO_DIGIT_STORY_KEYS: MessageKey[] = [
 export const remainderByOneDigitGenerator: UnitGenerator = {
   generateQuestion: request =>
     generateQuestion(ONE_DIGIT_RANGES, ONE_DIGIT_STORY_KEYS, request),
-  createExample: () => createQuestion(23, 4),
+  createExamples: () => [createQuestion(23, 4)],
 };
 
 export const remainderByTwoDigitsGenerator: UnitGenerator = {
   generateQuestion: request =>
     generateQuestion(TWO_DIGIT_RANGES, TWO_DIGIT_STORY_KEYS, request),
-  createExample: () => createQuestion(68, 15),
+  createExamples: () => [createQuestion(68, 15)],
 };

@@ -2,9 +2,14 @@ import type {KeypadQuestion} from '../../../types/games/keypad';
 import type {QuestionRequest, UnitGenerator} from '../../../types/generator';
 import type {Message} from '../../../types/message';
 import type {Level, TableFact} from '../../../types/question';
+import {
+  createFactKey,
+  gradeFacts,
+  hasStory,
+  selectFact,
+} from '../../round/selectFact';
+import {selectStory} from '../../round/selectStory';
 import {createKeypadQuestion} from './createKeypadQuestion';
-import {createFactKey, gradeFacts, hasStory, selectFact} from './selectFact';
-import {selectStory} from './selectStory';
 
 const STORIES = ['sparks', 'crystals', 'turns', 'cables'] as const;
 
@@ -50,5 +55,5 @@ function generateQuestion(request: QuestionRequest): KeypadQuestion {
 
 export const tablesGenerator: UnitGenerator = {
   generateQuestion,
-  createExample: () => createQuestion([7, 4]),
+  createExamples: () => [createQuestion([7, 4])],
 };

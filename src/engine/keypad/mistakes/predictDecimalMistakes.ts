@@ -2,7 +2,7 @@ import type {AdditiveOperator} from '../../../types/games/keypad';
 import type {MistakePrediction} from '../../../types/marking';
 import {applyOperator} from '../applyOperator';
 import {convertHundredthsToEntry, normalizeEntry} from '../entries';
-import {createPredictions, type MistakeCandidate} from '../predictions';
+import {createPredictions, type MistakeCandidate} from '../../predictions';
 
 /** A decimal as the child sees it: 3,5 is {integerPart: 3, decimalDigits: "5"}. */
 interface WrittenDecimal {
@@ -17,7 +17,7 @@ type DecimalRule = (
   right: WrittenDecimal,
 ) => MistakeCandidate;
 
-const highlights = ['left', 'right'];
+const OPERAND_HIGHLIGHTS = ['left', 'right'];
 
 function splitDecimal(hundredths: number, isMoney: boolean): WrittenDecimal {
   const [, digits = ''] = convertHundredthsToEntry(hundredths).split('.');
@@ -42,7 +42,7 @@ const alignLastDigits: DecimalRule = (operator, left, right) => {
       : 'dadd-right-aligned',
     // When misalignment makes the top number the smaller, children swap the two.
     answer: [convertHundredthsToEntry(Math.abs(result) * scale)],
-    highlights,
+    highlights: OPERAND_HIGHLIGHTS,
   };
 };
 
@@ -60,7 +60,7 @@ const combinePartsSeparately: DecimalRule = (operator, left, right) => {
   return {
     mistakeId: 'dadd-two-integers',
     answer: [normalizeEntry(`${integerPart}.${decimalPart}`)],
-    highlights,
+    highlights: OPERAND_HIGHLIGHTS,
     isApplicable: decimalPart >= 0,
   };
 };
@@ -71,7 +71,7 @@ const dropCarryAtSeparator: DecimalRule = (operator, left, right) => {
   return {
     mistakeId: 'dadd-no-carry-over-comma',
     answer: [convertHundredthsToEntry(integerSum * 100 + decimalSum)],
-    highlights,
+    highlights: OPERAND_HIGHLIGHTS,
     isApplicable: operator === 'add',
   };
 };

@@ -1,7 +1,7 @@
 import type {FractionTask} from '../../../types/games/keypad';
 import type {MistakePrediction} from '../../../types/marking';
 import {applyOperator} from '../applyOperator';
-import {createPredictions} from '../predictions';
+import {createPredictions} from '../../predictions';
 
 export function predictFractionMistakes({
   operator,

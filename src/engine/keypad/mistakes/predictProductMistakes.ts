@@ -1,5 +1,5 @@
 import type {MistakePrediction} from '../../../types/marking';
-import {createPredictions, type MistakeCandidate} from '../predictions';
+import {createPredictions, type MistakeCandidate} from '../../predictions';
 
 /** Faulty recall of a table fact. Each answerKey is the wrong product in digits. */
 export function predictProductMistakes(
@@ -8,7 +8,7 @@ export function predictProductMistakes(
 ): MistakePrediction[] {
   const product = left * right;
   const highlights = ['left', 'right'];
-  const neighbours = new Set(
+  const adjacentProducts = new Set(
     [-left, left, -right, right].map(offset => product + offset),
   );
   return createPredictions(
@@ -31,11 +31,11 @@ export function predictProductMistakes(
         answer: [Number(`${left}${right}`)],
         highlights: ['operator'],
       },
-      ...[...neighbours].map((neighbour): MistakeCandidate => ({
+      ...[...adjacentProducts].map((adjacentProduct): MistakeCandidate => ({
         mistakeId: 'tab-neighbour',
-        answer: [neighbour],
+        answer: [adjacentProduct],
         highlights,
-        isApplicable: neighbour > 0,
+        isApplicable: adjacentProduct > 0,
       })),
     ],
   );

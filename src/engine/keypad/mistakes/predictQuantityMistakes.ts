@@ -7,13 +7,13 @@ import type {
 import type {MistakePrediction} from '../../../types/marking';
 import {createRange} from '../../../utils/numbers';
 import {applyOperator} from '../applyOperator';
-import {createPredictions, type MistakeCandidate} from '../predictions';
+import {createPredictions, type MistakeCandidate} from '../../predictions';
 import {splitQuantity} from '../splitQuantity';
 
 /** The base that children assume for every measure. */
 const ASSUMED_BASE = 100;
 
-const highlights = ['majorUnit'];
+const MAJOR_UNIT_HIGHLIGHTS = ['majorUnit'];
 
 function listUnregroupedAnswers(
   measure: Measure,
@@ -34,7 +34,7 @@ function regroupAtAssumedBase(
   return {
     mistakeId: measure === 'time' ? 'time-100-split' : 'unit-kilo-100',
     answer: [major + Math.floor(minor / ASSUMED_BASE), minor % ASSUMED_BASE],
-    highlights,
+    highlights: MAJOR_UNIT_HIGHLIGHTS,
   };
 }
 
@@ -59,12 +59,12 @@ export function predictConversionMistakes({
       {
         mistakeId: measure === 'time' ? 'time-100-convert' : 'unit-kilo-100',
         answer: [major * ASSUMED_BASE + minor],
-        highlights,
+        highlights: MAJOR_UNIT_HIGHLIGHTS,
       },
       {
         mistakeId: 'unit-concatenates',
         answer: [`${major}${minor}`],
-        highlights,
+        highlights: MAJOR_UNIT_HIGHLIGHTS,
         isApplicable: measure !== 'time' && minor > 0,
       },
     ],
@@ -88,14 +88,14 @@ export function predictQuantitySumMistakes(
     {
       mistakeId: 'time-100-borrow',
       answer: [major, ASSUMED_BASE + left.minor - right.minor],
-      highlights,
+      highlights: MAJOR_UNIT_HIGHLIGHTS,
       isApplicable: measure === 'time',
     },
     {
       mistakeId:
         measure === 'time' ? 'time-hour-not-taken' : 'unit-borrow-not-taken',
       answer: [major + 1, minor],
-      highlights,
+      highlights: MAJOR_UNIT_HIGHLIGHTS,
     },
   ];
   return createPredictions(

@@ -1,6 +1,6 @@
 import type {MistakePrediction} from '../../../types/marking';
 import {createRange} from '../../../utils/numbers';
-import {createPredictions, type MistakeCandidate} from '../predictions';
+import {createPredictions, type MistakeCandidate} from '../../predictions';
 
 const MAX_QUOTIENT_SHORTFALL = 9;
 

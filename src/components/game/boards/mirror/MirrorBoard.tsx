@@ -7,7 +7,7 @@ import {
   toggleCell,
 } from '../../../../engine/mirror/painting';
 import {
-  createPaintableTest,
+  createReflection,
   getGridSize,
   listPaintedCells,
   listSourceCells,
@@ -42,7 +42,7 @@ import {PaintButton} from './PaintButton';
 function describeGrid(question: MirrorQuestion) {
   const gridSize = getGridSize(question);
   const gridCells = listGridPoints(gridSize);
-  const isPaintable = createPaintableTest(question);
+  const {isPaintable} = createReflection(question);
   const middleRow = Math.floor(gridSize.height / 2);
   return {
     gridSize,

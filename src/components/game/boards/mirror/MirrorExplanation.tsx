@@ -8,7 +8,7 @@ import {
 } from '../../../../engine/mirror/mirrorSteps';
 import {
   getGridSize,
-  listExpectedCells,
+  createReflection,
   reflectCell,
 } from '../../../../engine/mirror/reflection';
 import type {
@@ -80,7 +80,9 @@ export function MirrorExplanation({
         <HalfPicture
           question={question}
           cells={
-            step.kind === 'count' ? countedImages : listExpectedCells(question)
+            step.kind === 'count'
+              ? countedImages
+              : createReflection(question).expectedCells
           }
         />
       )}

@@ -1,5 +1,5 @@
-import type {MistakePrediction} from '../../types/marking';
-import type {MistakeId} from '../../types/message';
+import type {MistakePrediction} from '../types/marking';
+import type {MistakeId} from '../types/message';
 
 type AnswerParts = (number | string)[];
 
@@ -16,12 +16,12 @@ export function createAnswerKey(parts: AnswerParts): string {
   return parts.join(' ');
 }
 
-/** Keeps the applicable candidates whose answer differs from `rightAnswer`. */
+/** Keeps the applicable candidates whose answer differs from `expectedAnswer`. */
 export function createPredictions(
-  rightAnswer: AnswerParts,
+  expectedAnswer: AnswerParts,
   candidates: MistakeCandidate[],
 ): MistakePrediction[] {
-  const rightKey = createAnswerKey(rightAnswer);
+  const expectedKey = createAnswerKey(expectedAnswer);
   return candidates
     .filter(({isApplicable = true}) => isApplicable)
     .map(({mistakeId, answer, highlights}) => ({
@@ -29,5 +29,12 @@ export function createPredictions(
       answerKey: createAnswerKey(answer),
       highlights,
     }))
-    .filter(({answerKey}) => answerKey !== rightKey);
+    .filter(({answerKey}) => answerKey !== expectedKey);
+}
+
+export function filterByAnswerKey(
+  predictions: MistakePrediction[],
+  answerKey: string,
+): MistakePrediction[] {
+  return predictions.filter(prediction => prediction.answerKey === answerKey);
 }

@@ -1,7 +1,7 @@
-import {ALL_TABLES} from '../../../config/limits';
-import type {QuestionRequest} from '../../../types/generator';
-import type {Level, TableFact} from '../../../types/question';
-import {selectPuzzle} from '../../round/selectPuzzle';
+import {ALL_TABLES} from '../../config/limits';
+import type {QuestionRequest} from '../../types/generator';
+import type {Level, TableFact} from '../../types/question';
+import {selectPuzzle} from './selectPuzzle';
 
 interface GradedFact {
   key: string;
@@ -28,12 +28,12 @@ export function gradeFacts(getLevel: (fact: TableFact) => Level): GradedFact[] {
   );
 }
 
-/** Returns `request.fact`, or an unused fact of `request.tables` near the requested level. */
+/** Returns `request.fact` if it is unused, or else an unused fact of `request.tables` near the requested level. */
 export function selectFact(
   gradedFacts: GradedFact[],
   request: QuestionRequest,
 ): TableFact {
-  if (request.fact) {
+  if (request.fact && !request.usedKeys.has(createFactKey(request.fact))) {
     return request.fact;
   }
   // Levels 4 and 5 hold few facts each, so they also draw from the level below.

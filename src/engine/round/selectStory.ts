@@ -1,6 +1,6 @@
-import type {QuestionRequest} from '../../../types/generator';
+import type {QuestionRequest} from '../../types/generator';
 
-/** Rotates by index, so that neighbouring questions never tell the same story. */
+/** Rotates by index, so that adjacent questions never have the same story. */
 export function selectStory<Story>(
   stories: readonly Story[],
   {index}: QuestionRequest,
