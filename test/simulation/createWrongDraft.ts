@@ -1,23 +1,17 @@
+import {Random} from 'random';
 import {getRules} from '../../src/engine/gameRules';
 import type {Draft, Question} from '../../src/types/games';
-import type {InputKey} from '../../src/types/keypad';
+import {drawUntil} from '../../src/utils/random';
+import {getGuesser} from './guessers/getGuesser';
 
-const MAX_KEY_COUNT = 80;
-
-/** Types sevens until the answer is finished. A board without a keypad keeps its empty draft. */
-export function createWrongDraft(question: Question): Draft {
-  const {keypad, createDraft, markDraft} = getRules(question.gameType);
-  const keys: InputKey[] =
-    question.gameType === 'column' ? ['7'] : ['7', 'next'];
-  let draft = createDraft(question);
-  for (
-    let index = 0;
-    keypad &&
-    index < MAX_KEY_COUNT &&
-    markDraft(question, draft).verdict === 'unfinished';
-    index++
-  ) {
-    draft = keypad.applyKey(question, draft, keys[index % keys.length]);
-  }
-  return draft;
+/** Returns a random answer to `question` that is finished and wrong. */
+export function createWrongDraft(
+  question: Question,
+  random = new Random(question.key),
+): Draft {
+  const {gameType} = question;
+  return drawUntil(
+    () => getGuesser(gameType).guessDraft(question, random),
+    draft => getRules(gameType).markDraft(question, draft).verdict === 'wrong',
+  );
 }

@@ -9,7 +9,7 @@ const splitDigits = (value: number) => [...String(value)].reverse().map(Number);
 const joinDigits = (digits: number[]) => Number([...digits].reverse().join(''));
 const sumValues = (values: number[]) =>
   values.reduce((sum, value) => sum + value, 0);
-const divide = (left: number, right: number) => [
+const divideWithRemainder = (left: number, right: number) => [
   Math.floor(left / right),
   left % right,
 ];
@@ -27,7 +27,7 @@ function mapColumns(
 }
 
 /** Totals each column with the carry that `getCarry` derives from the column before it. */
-function carryThrough(
+function propagateCarries(
   totals: number[],
   getCarry: (total: number, carry: number) => number,
 ): number {
@@ -57,9 +57,9 @@ const listSums = (left: number, right: number) =>
 const listProducts = (left: number, factor: number) =>
   splitDigits(left).map(digit => digit * factor);
 
-/** Subtracts on paper. `settleBorrow` alters the digits from `index`, the column after the borrow. */
-function subtractWith(
-  settleBorrow: (top: number[], bottom: number[], index: number) => void,
+/** Subtracts column by column. `applyBorrow` alters the digits from `index`, the column after the borrow. */
+function createSubtractionMethod(
+  applyBorrow: (top: number[], bottom: number[], index: number) => void,
 ): FaultyMethod {
   return (left, right) => {
     const top = splitDigits(left);
@@ -67,7 +67,7 @@ function subtractWith(
     const result = splitDigits(left).map((_, index) => {
       const difference = top[index] - (bottom[index] ?? 0);
       if (difference < 0) {
-        settleBorrow(top, bottom, index + 1);
+        applyBorrow(top, bottom, index + 1);
       }
       return (difference + 20) % 10;
     });
@@ -75,21 +75,21 @@ function subtractWith(
   };
 }
 
-function subtractWithZeroRule(
+function createZeroRuleMethod(
   writeUnderZero: (bottom: number) => number,
 ): FaultyMethod {
   return (left, right) => {
-    let owed = 0;
+    let borrow = 0;
     return mapColumns(left, right, (top, bottom) => {
       const difference =
-        top === 0 ? writeUnderZero(bottom) : top - bottom - owed;
-      owed = difference < 0 ? 1 : 0;
-      return difference + 10 * owed;
+        top === 0 ? writeUnderZero(bottom) : top - bottom - borrow;
+      borrow = difference < 0 ? 1 : 0;
+      return difference + 10 * borrow;
     });
   };
 }
 
-function multiplyWith(
+function createMultiplicationMethod(
   multiplyRow: (left: number, factor: number) => number,
 ): FaultyMethod {
   return (left, right) =>
@@ -100,9 +100,11 @@ function multiplyWith(
     );
 }
 
-function editQuotient(edit: (quotient: string) => string): FaultyMethod {
+function createQuotientMethod(
+  editQuotient: (quotient: string) => string,
+): FaultyMethod {
   return (left, right) => [
-    Number(edit(String(Math.floor(left / right)))),
+    Number(editQuotient(String(Math.floor(left / right)))),
     left % right,
   ];
 }
@@ -117,13 +119,13 @@ export const FAULTY_METHODS: Record<
     'add-whole-sums': (left, right) => joinDigits(listSums(left, right)),
     'add-carry-swapped': (left, right) => swapCarries(listSums(left, right)),
     'add-carry-sticks': (left, right) =>
-      carryThrough(listSums(left, right), (total, carry) =>
+      propagateCarries(listSums(left, right), (total, carry) =>
         total > 9 ? 1 : carry,
       ),
     'add-last-carry-lost': (left, right) =>
       (left + right) % 10 ** String(left).length,
     'add-chain-broken': (left, right) =>
-      carryThrough(listSums(left, right), total => (total > 9 ? 1 : 0)),
+      propagateCarries(listSums(left, right), total => (total > 9 ? 1 : 0)),
     'add-left-aligned': (left, right) =>
       left + Number(String(right).padEnd(String(left).length, '0')),
     'big-wrong-place': (left, right) =>
@@ -134,36 +136,36 @@ export const FAULTY_METHODS: Record<
       mapColumns(left, right, (top, bottom) => Math.abs(top - bottom)),
     'sub-zero-instead': (left, right) =>
       mapColumns(left, right, (top, bottom) => Math.max(0, top - bottom)),
-    'sub-0-minus-n-is-n': subtractWithZeroRule(bottom => bottom),
-    'sub-0-minus-n-is-0': subtractWithZeroRule(() => 0),
-    'sub-borrow-not-repaid': subtractWith(() => {}),
-    'sub-borrow-from-zero': subtractWith((top, _, index) => {
+    'sub-0-minus-n-is-n': createZeroRuleMethod(bottom => bottom),
+    'sub-0-minus-n-is-0': createZeroRuleMethod(() => 0),
+    'sub-borrow-not-repaid': createSubtractionMethod(() => {}),
+    'sub-borrow-from-zero': createSubtractionMethod((top, _, index) => {
       top[index] = (top[index] + 9) % 10;
     }),
-    'sub-borrow-across-zero': subtractWith((top, _, index) => {
+    'sub-borrow-across-zero': createSubtractionMethod((top, _, index) => {
       top[
         top.findIndex((digit, lenderIndex) => lenderIndex >= index && digit > 0)
       ] -= 1;
     }),
-    'sub-stops-at-zero': subtractWith((top, _, index) => {
+    'sub-stops-at-zero': createSubtractionMethod((top, _, index) => {
       top[index] = Math.max(0, top[index] - 1);
     }),
-    'sub-repaid-wrong-way': subtractWith((top, _, index) => {
+    'sub-repaid-wrong-way': createSubtractionMethod((top, _, index) => {
       top[index] += 1;
     }),
-    'sub-not-repaid-at-blank': subtractWith((_, bottom, index) => {
+    'sub-not-repaid-at-blank': createSubtractionMethod((_, bottom, index) => {
       if (index < bottom.length) {
         bottom[index] += 1;
       }
     }),
-    'sub-nine-plus-one': subtractWith((_, bottom, index) => {
+    'sub-nine-plus-one': createSubtractionMethod((_, bottom, index) => {
       bottom[index] = ((bottom[index] ?? 0) + 1) % 10;
     }),
     'sub-repaid-forever': (left, right) => {
-      let owed = 0;
+      let borrow = 0;
       return mapColumns(left, right, (top, bottom) => {
-        const difference = top - bottom - owed;
-        owed = difference < 0 ? 1 : owed;
+        const difference = top - bottom - borrow;
+        borrow = difference < 0 ? 1 : borrow;
         return (difference + 10) % 10;
       });
     },
@@ -174,22 +176,22 @@ export const FAULTY_METHODS: Record<
         : left - right,
   },
   multiply: {
-    'mul-carry-dropped': multiplyWith((left, factor) =>
-      carryThrough(listProducts(left, factor), () => 0),
+    'mul-carry-dropped': createMultiplicationMethod((left, factor) =>
+      propagateCarries(listProducts(left, factor), () => 0),
     ),
-    'mul-carry-first': multiplyWith((left, factor) =>
-      carryThrough(
+    'mul-carry-first': createMultiplicationMethod((left, factor) =>
+      propagateCarries(
         listProducts(left, factor),
         (total, carry) => Math.floor((total + carry) / 10) * factor,
       ),
     ),
-    'mul-whole-products': multiplyWith((left, factor) =>
+    'mul-whole-products': createMultiplicationMethod((left, factor) =>
       joinDigits(listProducts(left, factor)),
     ),
-    'mul-carry-swapped': multiplyWith((left, factor) =>
+    'mul-carry-swapped': createMultiplicationMethod((left, factor) =>
       swapCarries(listProducts(left, factor)),
     ),
-    'mul-no-place-value': multiplyWith((left, factor) =>
+    'mul-no-place-value': createMultiplicationMethod((left, factor) =>
       sumValues(listProducts(left, factor)),
     ),
     'mul-zero-as-one': (left, right) =>
@@ -201,23 +203,28 @@ export const FAULTY_METHODS: Record<
       left * Number(String(right).replace('0', '')),
     'mul-third-row-shift': (left, right) =>
       left * ((right % 100) + Math.floor(right / 100) * 10),
-    'mul-columnwise': multiplyDiagonally(10),
-    'mul-grid-diagonal': multiplyDiagonally(100),
+    'mul-columnwise': createDiagonalMethod(10),
+    'mul-grid-diagonal': createDiagonalMethod(100),
   },
   divide: {
-    'ldiv-middle-zero': editQuotient(
+    'ldiv-middle-zero': createQuotientMethod(
       quotient =>
         quotient.slice(0, -1).replaceAll('0', '') + quotient.slice(-1),
     ),
-    'ldiv-final-zero': editQuotient(quotient => quotient.replace(/0$/, '')),
-    'ldiv-extra-digit': editQuotient(quotient =>
+    'ldiv-final-zero': createQuotientMethod(quotient =>
+      quotient.replace(/0$/, ''),
+    ),
+    'ldiv-extra-digit': createQuotientMethod(quotient =>
       quotient.replace(/[2-9]/, digit => `${Number(digit) - 1}1`),
     ),
     'ldiv-stops-early': (left, right) =>
-      divide(left >= right * 10 ? Math.floor(left / 10) : left, right),
+      divideWithRemainder(
+        left >= right * 10 ? Math.floor(left / 10) : left,
+        right,
+      ),
     'ldiv-digitwise': (left, right) =>
       right > 9 || left < right * 10
-        ? divide(left, right)
+        ? divideWithRemainder(left, right)
         : [
             joinDigits(
               splitDigits(left).map(digit => Math.floor(digit / right)),
@@ -226,9 +233,9 @@ export const FAULTY_METHODS: Record<
           ],
     'ldiv-right-to-left': (left, right) => {
       if (right > 9 || left < right * 10) {
-        return divide(left, right);
+        return divideWithRemainder(left, right);
       }
-      const [quotient, remainder] = divide(
+      const [quotient, remainder] = divideWithRemainder(
         Number(splitDigits(left).join('')),
         right,
       );
@@ -250,7 +257,7 @@ export const FAULTY_METHODS: Record<
 };
 
 /** Multiplies only the digits of the same column, and weighs each column by a power of `base`. */
-function multiplyDiagonally(base: number): FaultyMethod {
+function createDiagonalMethod(base: number): FaultyMethod {
   return (left, right) =>
     String(left).length === String(right).length
       ? sumValues(

@@ -1,30 +1,13 @@
-import fc from 'fast-check';
 import {createTranslator} from '../../../src/i18n/createTranslator';
 import type {ColumnQuestion} from '../../../src/types/games/column';
-import type {Level} from '../../../src/types/question';
 import type {UnitId} from '../../../src/types/unit';
-import {COLUMN_UNIT_IDS, generateColumnRound} from './support';
+import {
+  assertForAllRounds,
+  generateQuestions,
+  listUnitIds,
+} from '../support/rounds';
 
 const translate = createTranslator('en');
-
-function assertForAllRounds(
-  unitId: UnitId,
-  assertRound: (questions: ColumnQuestion[]) => void,
-) {
-  const levelsArbitrary = fc.array(fc.constantFrom<Level>(1, 2, 3, 4, 5), {
-    minLength: 10,
-    maxLength: 10,
-  });
-  const examples = ([1, 2, 3, 4, 5] as const).map(
-    (level): [number, Level[]] => [1, Array(10).fill(level)],
-  );
-  fc.assert(
-    fc.property(fc.nat(), levelsArbitrary, (seed, levels) =>
-      assertRound(generateColumnRound(unitId, seed, {levels: levels.sort()})),
-    ),
-    {seed: 1, numRuns: 40, examples},
-  );
-}
 
 function formatQuestion({operator, left, right}: ColumnQuestion): string {
   return `${left} ${operator} ${right}`;
@@ -118,7 +101,7 @@ test.each<[UnitId, string, (question: ColumnQuestion) => boolean]>([
   });
 });
 
-test.each(COLUMN_UNIT_IDS)(
+test.each(listUnitIds('column'))(
   'unit %i has four stories, each for one operator and with both numbers',
   unitId => {
     const stories = new Set<string>();
@@ -138,7 +121,7 @@ test.each(COLUMN_UNIT_IDS)(
 );
 
 test('questions carry the requested subtraction method', () => {
-  const questions = generateColumnRound(3, 1, {
+  const questions = generateQuestions(3, 1, {
     subtractionMethod: 'regrouping',
   });
   expect(

@@ -51,7 +51,7 @@ test.each([
   });
 });
 
-test('532 − 178 = 446 marks the 6 and lights the 2 and the 8', () => {
+test('532 − 178 = 446 marks the 6 and highlights the 2 and the 8', () => {
   expect(markKeys('532 − 178', '644')).toEqual({
     verdict: 'wrong',
     mistakeIds: ['sub-smaller-from-larger'],
@@ -151,3 +151,10 @@ test.each(['5 : 0', '3 − 8', '5 × 1000', '1000000 + 1', '1,5 × 2'])(
     expect(v.is(columnQuestionSchema, parseQuestion(text))).toBe(false);
   },
 );
+
+test('a division marks the first wrong digit in written order', () => {
+  expect(markKeys('75 : 3', '2 5 2 5  8 24 1')).toHaveProperty(
+    'highlights.0',
+    'product0-0=5',
+  );
+});

@@ -122,7 +122,7 @@ function readSolvedResult(question: ColumnQuestion): bigint[] {
   return [BigInt(readSolvedDigits(question, 'result')[0]) * scale];
 }
 
-function calculate(
+function calculateResult(
   operator: ColumnOperator,
   left: bigint,
   right: bigint,
@@ -181,7 +181,7 @@ describe('for any calculation in range', () => {
     assertForAllQuestions(question => {
       const {operator, left, right} = question;
       expect(readSolvedResult(question)).toEqual(
-        calculate(operator, BigInt(left), BigInt(right)),
+        calculateResult(operator, BigInt(left), BigInt(right)),
       );
     });
   });
@@ -193,7 +193,9 @@ describe('for any calculation in range', () => {
         if (task) {
           const expected = task.operands
             .map(BigInt)
-            .reduce((left, right) => calculate(task.operator, left, right)[0]);
+            .reduce(
+              (left, right) => calculateResult(task.operator, left, right)[0],
+            );
           expect(BigInt(readSolvedDigits(question, name)[stageIndex])).toBe(
             expected,
           );
@@ -326,4 +328,11 @@ test('a finished division has a tonos on every digit of the dividend', () => {
   expect(
     listSolvedAnnotations(parseQuestion('197 : 13')).map(mark => mark.kind),
   ).toEqual(['tonos', 'tonos', 'tonos']);
+});
+
+test('the second partial product has a faint zero in the units column', () => {
+  const {printedCells} = createWrittenMethod(parseQuestion('46 × 23'));
+  expect(printedCells.filter(cell => cell.isFaint)).toMatchObject([
+    {name: 'partial1', digit: 0, exponent: 0},
+  ]);
 });

@@ -1,6 +1,5 @@
 import {columnRules} from '../../../src/engine/column/columnRules';
 import {createColumnQuestion} from '../../../src/engine/column/createColumnQuestion';
-import type {RoundRequest} from '../../../src/engine/round/generateRound';
 import type {
   ColumnDraft,
   ColumnOperator,
@@ -8,10 +7,6 @@ import type {
 } from '../../../src/types/games/column';
 import type {InputKey} from '../../../src/types/keypad';
 import type {SubtractionMethod} from '../../../src/types/question';
-import type {UnitId} from '../../../src/types/unit';
-import {generateQuestions} from '../support/rounds';
-
-export const COLUMN_UNIT_IDS: UnitId[] = [3, 4, 7, 8, 13, 16, 20, 21, 23];
 
 const OPERATOR_BY_SIGN: Record<string, ColumnOperator> = {
   '+': 'add',
@@ -68,12 +63,4 @@ export function pressKeys(
 export function markKeys(calculation: string, keys: string) {
   const question = parseQuestion(calculation);
   return columnRules.markDraft(question, pressKeys(question, keys));
-}
-
-export function generateColumnRound(
-  unitId: UnitId,
-  seed: number,
-  overrides?: Partial<RoundRequest>,
-) {
-  return generateQuestions(unitId, seed, overrides) as ColumnQuestion[];
 }

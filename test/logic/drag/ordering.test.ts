@@ -1,31 +1,15 @@
-import {Random} from 'random';
-import * as v from 'valibot';
 import {spellNumber} from '../../../src/engine/ordering/numberWords';
 import {orderingRules} from '../../../src/engine/ordering/orderingRules';
 import {createTranslator} from '../../../src/i18n/createTranslator';
-import {orderingQuestionSchema} from '../../../src/storage/games/orderingSchema';
 import type {OrderingQuestion} from '../../../src/types/games/ordering';
-import {chooseItem} from '../../../src/utils/random';
+import {createRange} from '../../../src/utils/numbers';
 import {readCardValue} from '../../driver/solvers/orderingSolver';
-import {generateQuestions} from '../support/rounds';
-import {
-  createRoundProperty,
-  getPassRate,
-  getShare,
-  LEVEL_LISTS,
-  listArrangements,
-  listHighlightIndices,
-  listIndices,
-  listMistakeIds,
-} from './simulation';
+import {computeRecall, filterWrongMarkings} from '../support/markings';
+import {assertForAllRounds, generateRounds} from '../support/rounds';
+import {listArrangements} from './listArrangements';
 
-function generateRound(seed: number, levels = LEVEL_LISTS.standard) {
-  return generateQuestions(22, seed, {levels}) as OrderingQuestion[];
-}
-
-const QUESTIONS = listIndices(100).flatMap(seed => generateRound(seed));
-
-const assertForEveryRound = createRoundProperty(generateRound);
+const UNIT_ID = 22;
+const QUESTIONS = generateRounds<'ordering'>(UNIT_ID, 120).flat();
 
 function createQuestion(numbers: number[]): OrderingQuestion {
   return {...QUESTIONS[0], direction: 'ascending', numbers, wordsIndex: null};
@@ -45,7 +29,7 @@ function orderCards(
   const readings = numbers.map((value, index) =>
     readCard(String(value), index === wordsIndex),
   );
-  const ascending = listIndices(numbers.length)
+  const ascending = createRange(numbers.length)
     .sort((first, second) => numbers[first] - numbers[second])
     .sort(
       (first, second) =>
@@ -56,14 +40,8 @@ function orderCards(
 }
 
 describe('generator', () => {
-  test('a round has ten distinct questions', () => {
-    assertForEveryRound(round =>
-      expect(new Set(round.map(({key}) => key)).size).toBe(10),
-    );
-  });
-
   test('a question has four or five distinct numbers', () => {
-    assertForEveryRound(round =>
+    assertForAllRounds<'ordering'>(UNIT_ID, round =>
       round.forEach(({numbers}) => {
         expect([4, 5]).toContain(numbers.length);
         expect(new Set(numbers).size).toBe(numbers.length);
@@ -72,7 +50,7 @@ describe('generator', () => {
   });
 
   test('every number is an integer from 1,000 to 1,000,000', () => {
-    assertForEveryRound(round => {
+    assertForAllRounds<'ordering'>(UNIT_ID, round => {
       const values = round.flatMap(({numbers}) => numbers.map(BigInt));
       expect(
         values.filter(value => value < 1000n || value > 1_000_000n),
@@ -81,13 +59,13 @@ describe('generator', () => {
   });
 
   test('a round goes both up and down', () => {
-    assertForEveryRound(round =>
+    assertForAllRounds<'ordering'>(UNIT_ID, round =>
       expect(new Set(round.map(({direction}) => direction)).size).toBe(2),
     );
   });
 
   test('a round mixes lengths', () => {
-    assertForEveryRound(round =>
+    assertForAllRounds<'ordering'>(UNIT_ID, round =>
       expect(
         round.some(
           ({numbers}) =>
@@ -99,22 +77,11 @@ describe('generator', () => {
 
   test('the tray is never already in order', () => {
     for (const question of QUESTIONS) {
-      const trayOrder = listIndices(question.numbers.length);
+      const trayOrder = createRange(question.numbers.length);
       expect([trayOrder, [...trayOrder].reverse()]).not.toContainEqual(
         orderCards(question),
       );
     }
-  });
-
-  test('a question survives storage', () => {
-    assertForEveryRound(round =>
-      expect(
-        v.parse(
-          v.array(orderingQuestionSchema),
-          JSON.parse(JSON.stringify(round)),
-        ),
-      ).toEqual(round),
-    );
   });
 });
 
@@ -161,7 +128,7 @@ describe('marking', () => {
     expect(markSlots(QUESTIONS[0], [0, 1, 2, null]).verdict).toBe('unfinished');
   });
 
-  test('an unexplained order lights its first wrong pair and names nothing', () => {
+  test('an unexplained order highlights its first wrong pair and names nothing', () => {
     expect(
       markSlots(createQuestion([1001, 2002, 3003, 4004]), [0, 2, 1, 3]),
     ).toMatchObject({
@@ -205,59 +172,10 @@ describe('diagnosis', () => {
   ];
 
   test.each(CHILDREN)('%s is named', (mistakeId, readCard) => {
-    const wrongMarkings = QUESTIONS.map(question =>
+    const markings = QUESTIONS.map(question =>
       markSlots(question, orderCards(question, readCard)),
-    ).filter(({verdict}) => verdict === 'wrong');
-    expect(wrongMarkings.length).toBeGreaterThan(100);
-    expect(
-      getShare(wrongMarkings, marking =>
-        listMistakeIds(marking).includes(mistakeId),
-      ),
-    ).toBeGreaterThanOrEqual(0.95);
-  });
-
-  test('under 5% of random wrong answers get a named mistake', () => {
-    const random = new Random('answers');
-    const wrongMarkings = QUESTIONS.flatMap(question =>
-      listIndices(5).map(() =>
-        markSlots(
-          question,
-          random.shuffle(listIndices(question.numbers.length)),
-        ),
-      ),
-    ).filter(({verdict}) => verdict === 'wrong');
-    expect(
-      getShare(wrongMarkings, marking => listMistakeIds(marking).length > 0),
-    ).toBeLessThan(0.05);
-  });
-});
-
-test('a guesser who uses the hint and the lit pair passes under 5% of rounds', () => {
-  const rounds = listIndices(300).map(seed =>
-    generateRound(seed, LEVEL_LISTS.easiest),
-  );
-  const passRate = getPassRate(rounds, (question, random) => {
-    const arrangements = listArrangements(
-      question.numbers.length,
-      question.numbers.length,
     );
-    const firstGuess = chooseItem(random, arrangements);
-    const marking = markSlots(question, firstGuess);
-    if (marking.verdict === 'right' || listMistakeIds(marking).length > 0) {
-      // An upper bound: any named mistake is assumed to give the answer away.
-      return true;
-    }
-    const [litCard] = listHighlightIndices(marking, 'card');
-    const remaining = arrangements.filter(
-      slots =>
-        firstGuess.find(
-          (card, index) =>
-            slots.indexOf(card) > slots.indexOf(firstGuess[index + 1]),
-        ) === litCard,
-    );
-    return (
-      markSlots(question, chooseItem(random, remaining)).verdict === 'right'
-    );
+    expect(filterWrongMarkings(markings).length).toBeGreaterThan(100);
+    expect(computeRecall(markings, mistakeId)).toBeGreaterThanOrEqual(0.95);
   });
-  expect(passRate).toBeLessThan(0.05);
 });

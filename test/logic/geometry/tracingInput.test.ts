@@ -13,7 +13,8 @@ import type {Point} from '../../../src/types/geometry';
 import {createRange} from '../../../src/utils/numbers';
 import {parsePoints} from '../../../src/utils/pathData';
 import {searchShape} from '../../driver/solvers/shapeOracle';
-import {computeShare, playStroke} from './simulation';
+import {computeShare} from '../support/markings';
+import {playStroke} from './playStroke';
 
 const OPEN_TASK: TracingTask = {
   shape: 'triangle',
@@ -35,22 +36,22 @@ function tapStars(task: TracingTask, stars: string) {
 function traceRoute(
   task: TracingTask,
   route: Point[],
-  getWobble?: () => number,
+  getJitter?: () => number,
 ) {
   return playStroke(
     start => startTraceStroke(task, EMPTY_TRACING_DRAFT, start),
     route,
-    getWobble,
+    getJitter,
   );
 }
 
 function isSolvedByStroke(
   task: TracingTask,
-  getWobble?: () => number,
+  getJitter?: () => number,
 ): boolean {
   const route = [...task.sampleCorners, task.sampleCorners[0]];
   return (
-    markTracing(task, traceRoute(task, route, getWobble)).verdict === 'right'
+    markTracing(task, traceRoute(task, route, getJitter)).verdict === 'right'
   );
 }
 
@@ -108,13 +109,13 @@ describe('strokes', () => {
     expect(traceRoute(OPEN_TASK, route).lines).toEqual([route]);
   });
 
-  test('a shaky tap between two stars draws no line', () => {
+  test('a tap with jitter between two stars draws no line', () => {
     expect(traceRoute(OPEN_TASK, parsePoints('1.3,1 1.7,1')).lines).toEqual([
       parsePoints('1,1'),
     ]);
   });
 
-  test('overshooting the first star leaves no tail', () => {
+  test('overshooting the first star adds no extra segment', () => {
     expect(traceRoute(OPEN_TASK, parsePoints('2,2 5,2 5,5 1,1')).lines).toEqual(
       [parsePoints('2,2 5,2 5,5 2,2')],
     );
@@ -130,8 +131,8 @@ describe('strokes', () => {
     expect(isSolvedByStroke(task)).toBe(true);
   });
 
-  test('a finger that shakes by a fifth of a cell still solves 99% of puzzles', () => {
-    const random = new Random('wobble');
+  test('a stroke with jitter of a fifth of a cell still solves 99% of puzzles', () => {
+    const random = new Random('jitter');
     const tasks = createRange(20).flatMap(() =>
       TRACING_PUZZLES.map(puzzle => puzzle.task),
     );

@@ -1,23 +1,13 @@
-import fc from 'fast-check';
+import * as v from 'valibot';
 import {ALL_TABLES} from '../../../src/config/limits';
-import {generateQuestions} from '../support/rounds';
+import {keypadQuestionSchema} from '../../../src/storage/games/keypadSchema';
 import {
-  BASES,
+  assertForAllRounds,
+  generateQuestions,
   generateRounds,
-  KEYPAD_UNIT_IDS,
-  LEVEL_LISTS,
-  markKeys,
-  solveIndependently,
-} from './support';
-
-function assertForRounds(unitId, checkRound) {
-  fc.assert(
-    fc.property(fc.nat(), fc.constantFrom(...LEVEL_LISTS), (seed, levels) => {
-      checkRound(generateQuestions(unitId, seed, {levels}));
-    }),
-    {seed: 1, numRuns: 45},
-  );
-}
+  listUnitIds,
+} from '../support/rounds';
+import {BASES, markKeys, solveIndependently} from './support';
 
 const isBetween = (value, min, max) =>
   Number.isInteger(value) && value >= min && value <= max;
@@ -25,9 +15,9 @@ const isBetween = (value, min, max) =>
 const countDecimalDigits = hundredths =>
   String(hundredths / 100).split('.')[1]?.length ?? 0;
 
-describe.each(KEYPAD_UNIT_IDS)('unit %i', unitId => {
+describe.each(listUnitIds('keypad'))('unit %i', unitId => {
   test('accepts the independently computed answer', () => {
-    assertForRounds(unitId, questions => {
+    assertForAllRounds(unitId, questions => {
       for (const question of questions) {
         const keys = solveIndependently(question.task).join(' ');
         expect(markKeys(question, keys).verdict).toBe('right');
@@ -36,7 +26,7 @@ describe.each(KEYPAD_UNIT_IDS)('unit %i', unitId => {
   });
 
   test('refuses an answer whose last digit is off by one', () => {
-    assertForRounds(unitId, questions => {
+    assertForAllRounds(unitId, questions => {
       for (const question of questions) {
         const keys = solveIndependently(question.task)
           .join(' ')
@@ -78,7 +68,7 @@ test.each([
       isBetween(total ?? left, BASES[measure] + 1, 6 * BASES[measure]),
   ],
 ])('unit %i stays in its range', (unitId, isInRange) => {
-  assertForRounds(unitId, questions => {
+  assertForAllRounds(unitId, questions => {
     expect(questions.filter(({task}) => !isInRange(task))).toEqual([]);
   });
 });
@@ -104,13 +94,13 @@ test.each([
   ],
   [18, 'a subtraction', task => task.operator === 'subtract'],
 ])('every round of unit %i holds %s', (unitId, _description, predicate) => {
-  assertForRounds(unitId, questions => {
+  assertForAllRounds(unitId, questions => {
     expect(questions.some(({task}) => predicate(task))).toBe(true);
   });
 });
 
 test('every round of unit 19 converts each measure in both directions', () => {
-  assertForRounds(19, questions => {
+  assertForAllRounds(19, questions => {
     const conversions = questions
       .filter(({task}) => task.kind === 'conversion')
       .map(({task}) => `${task.measure} ${task.target}`);
@@ -154,4 +144,14 @@ describe.each([1, 2])('the table facts of unit %i', unitId => {
       .map(({fact}) => formatFact(fact));
     expect(new Set(facts).size).toBe(55);
   });
+});
+
+test.each([
+  {kind: 'product', left: 1000, right: 2},
+  {kind: 'division', dividend: 47, divisor: 0},
+  {kind: 'fraction', operator: 'subtract', left: 1, right: 3, denominator: 4},
+  {kind: 'conversion', measure: 'time', total: 1e9, target: 'minor'},
+])('the stored task %j is refused, since it cannot be drawn', task => {
+  const [[question]] = generateRounds(1, 1);
+  expect(v.is(keypadQuestionSchema, {...question, task})).toBe(false);
 });

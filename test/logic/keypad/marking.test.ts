@@ -127,3 +127,11 @@ test('a borrowing mistake in decimals gets the diagnosis of the column method', 
     'sub-smaller-from-larger',
   ]);
 });
+
+test('a sum above 1 is shown as an improper fraction', () => {
+  const task = {...TASKS['1/4 + 1/4'], left: 3, right: 3};
+  expect(keypadRules.explainAnswer({task}).answer.values).toEqual({
+    numerator: 6,
+    denominator: 4,
+  });
+});

@@ -1,26 +1,6 @@
 import {keypadRules} from '../../../src/engine/keypad/keypadRules';
-import {createRange} from '../../../src/utils/numbers';
-import {generateQuestions} from '../support/rounds';
-
-export const KEYPAD_UNIT_IDS = [1, 5, 10, 17, 18, 19];
 
 export const BASES = {length: 100, mass: 1000, time: 60};
-
-export const LEVEL_LISTS = [
-  [1, 1, 1, 1, 1, 2, 2, 2, 3, 3],
-  [1, 1, 2, 2, 3, 3, 4, 4, 5, 5],
-  [3, 3, 4, 4, 4, 5, 5, 5, 5, 5],
-];
-
-/** Generates rounds that cycle through the easiest, default and hardest levels. */
-export function generateRounds(unitId, roundCount, overrides = {}) {
-  return createRange(roundCount).map(seed =>
-    generateQuestions(unitId, seed, {
-      levels: LEVEL_LISTS[seed % LEVEL_LISTS.length],
-      ...overrides,
-    }),
-  );
-}
 
 const KEY_BY_CHARACTER = {
   ',': 'separator',
@@ -79,8 +59,4 @@ export function solveIndependently(task) {
     default:
       return divideWithRemainder(combineOperands(), BASES[task.measure]);
   }
-}
-
-export function computeShare(items, predicate) {
-  return items.filter(predicate).length / items.length;
 }

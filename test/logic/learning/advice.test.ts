@@ -22,7 +22,7 @@ function createAttempt(...mistakeIdLists) {
 }
 
 test.each(['a', 'b', 'c', 'd', 'e'])(
-  'a planted mistake leads the list after three rounds (seed %s)',
+  'a simulated mistake is first in the list after three rounds (seed %s)',
   async seed => {
     let seedCount = 0;
     const {store, storage, profileId} = await launchWithChild({
@@ -33,7 +33,7 @@ test.each(['a', 'b', 'c', 'd', 'e'])(
         store.dispatch(startRound(1));
       }
       const [left, right] = getCurrentFact(store);
-      // The child adds the factors on every third question, and makes another slip on every tenth.
+      // The child adds the factors on every third question, and makes another mistake on every tenth.
       if (questionCount % 3 === 0) {
         submitNumber(store, left + right);
       } else if (questionCount % 10 === 7) {

@@ -1,3 +1,4 @@
+import {ALL_TABLES} from '../../../src/config/limits';
 import {getFactStatus} from '../../../src/engine/learning/facts';
 import {planReview} from '../../../src/engine/learning/planReview';
 import {EMPTY_RECORDS} from '../../../src/storage/defaults';
@@ -10,8 +11,6 @@ import {
   launchWithChild,
   playTablesRound,
 } from '../support/launchStore';
-
-const TABLES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
 function addRounds(rounds) {
   return rounds.reduce((records, [unitId, result, fact]) => {
@@ -31,7 +30,7 @@ function listRoundFacts(store) {
 }
 
 function countRoundsUntilFactIsDue(rounds) {
-  const isDue = planReview(addRounds(rounds), TABLES).facts.length > 0;
+  const isDue = planReview(addRounds(rounds), ALL_TABLES).facts.length > 0;
   return isDue
     ? 0
     : 1 + countRoundsUntilFactIsDue([...rounds, [3, 'firstTry']]);
@@ -43,7 +42,7 @@ test('a unit with recent misses is due before an older confident one', () => {
     [2, 'wrong'],
     [3, 'firstTry'],
   ]);
-  expect(planReview(records, TABLES).unitId).toBe(2);
+  expect(planReview(records, ALL_TABLES).unitId).toBe(2);
 });
 
 test('among confident units the least recently played is due', () => {
@@ -52,7 +51,27 @@ test('among confident units the least recently played is due', () => {
     [1, 'firstTry'],
     [3, 'firstTry'],
   ]);
-  expect(planReview(records, TABLES).unitId).toBe(2);
+  expect(planReview(records, ALL_TABLES).unitId).toBe(2);
+});
+
+test('the review targets the past mistakes of its own unit only', () => {
+  const createOutcomes = mistakeId => [
+    {level: 3, result: 'wrong', diagnosedAnswer: {mistakeIds: [mistakeId]}},
+  ];
+  const earlierRecords = addFinishedRound(
+    EMPTY_RECORDS,
+    3,
+    createOutcomes('sub-adds'),
+  );
+  const records = addFinishedRound(
+    earlierRecords,
+    1,
+    createOutcomes('tab-adds'),
+  );
+  expect(planReview(records, ALL_TABLES)).toMatchObject({
+    unitId: 3,
+    targetMistakeIds: ['sub-adds'],
+  });
 });
 
 test('a missed fact returns at growing intervals', () => {

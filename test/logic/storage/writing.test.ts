@@ -90,6 +90,14 @@ test('a reset empties every record of the profile', async () => {
   );
 });
 
+test('a failed removal shows the toast', async () => {
+  const {store, storage, profileId} = await launchWithChild();
+  storage.shouldFail = operation => operation === 'remove';
+  store.dispatch(deleteProfile({profileId}));
+  await flushWrites();
+  expect(store.getState().session.isSaveToastVisible).toBe(true);
+});
+
 test('launch completes a delete whose removals failed', async () => {
   const {store, storage, profileId} = await launchWithChild();
   storage.shouldFail = operation => operation === 'remove';

@@ -66,6 +66,32 @@ test('a right second try is correct but not a first-try success', async () => {
   expect(learning.total).toEqual({questionCount: 10, firstTryCount: 9});
 });
 
+test('the hint stays while the second try is typed', async () => {
+  const {store} = await launchInRound();
+  submitProduct(store, false);
+  store.dispatch(pressKey('4'));
+  expect(store.getState().round.marking.verdict).toBe('wrong');
+});
+
+test('an unfinished second try costs no try', async () => {
+  const {store} = await launchInRound();
+  submitProduct(store, false);
+  store.dispatch(submitDraft());
+  expect(store.getState().round).toMatchObject({
+    triesLeft: 1,
+    phase: 'answering',
+  });
+});
+
+test('a hint on every question costs no star', async () => {
+  const {store, profileId} = await launchInRound();
+  for (let index = 0; index < 10; index++) {
+    submitProduct(store, false);
+    answerQuestions(store, 1);
+  }
+  expect(getUnitProgress(store, profileId).stars).toBe(3);
+});
+
 test('a repeated Next advances one question', async () => {
   const {store} = await launchInRound();
   answerQuestions(store, 1);
