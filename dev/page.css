@@ -14,6 +14,7 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
+  overscroll-behavior: none;
   background: #1e1b4b;
   user-select: none;
 }

@@ -160,7 +160,7 @@ test('acceptance 9: deleting one profile leaves the other unchanged', async () =
   await tapElement(page, 'back');
 
   await page.reload();
-  expect(await readLabel(page, 'profile-card')).toMatch(/^Nia, .*3 αστέρια$/);
+  expect(await readLabel(page, 'profile-card')).toMatch(/^Nia, 3 αστέρια,/);
 });
 
 test('acceptance 10: closing the app at question 4 records an abandoned attempt', async () => {

@@ -25,10 +25,14 @@ export async function startPreviewServer(
     {env: VITE_ENVIRONMENT, stdio: 'inherit'},
   );
 
-  const server = spawn(process.execPath, getViteArguments('preview'), {
-    env: VITE_ENVIRONMENT,
-    stdio: ['pipe', 'pipe', 'inherit'],
-  });
+  const server = spawn(
+    process.execPath,
+    [...getViteArguments('preview'), '--bypass-lock'],
+    {
+      env: VITE_ENVIRONMENT,
+      stdio: ['pipe', 'pipe', 'inherit'],
+    },
+  );
   const url = await new Promise<string>((resolve, reject) => {
     server.on('exit', code =>
       reject(new Error(`vite preview exited with code ${code}.`)),

@@ -28,7 +28,7 @@ export function ProfileCard({profile, size, onPress}: ProfileCardProps) {
   return (
     <SpringButton
       testID="profile-card"
-      aria-label={`${profile.name}, ${avatarName}, ${translate('common.stars', {count: starCount})}`}
+      aria-label={`${profile.name}, ${translate('common.stars', {count: starCount})}, ${avatarName}`}
       onPress={onPress}
       style={[
         styles.card,

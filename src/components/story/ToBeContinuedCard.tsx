@@ -50,7 +50,10 @@ export function ToBeContinuedCard({onClose}: ToBeContinuedCardProps) {
             </Card>
           </KeyframeView>
         </View>
-        <View style={[styles.cast, {marginBottom: height * 0.07}]}>
+        {/* If this view were flattened, the box's zIndex would put it behind the backdrop. */}
+        <View
+          collapsable={false}
+          style={[styles.cast, {marginBottom: height * 0.07}]}>
           <Character
             characterId="orestis"
             height={castHeight * 0.72}

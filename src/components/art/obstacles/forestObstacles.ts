@@ -24,6 +24,7 @@ import {
   traceEllipse,
   traceScallops,
   traceStar,
+  traceStar,
 } from '../drawing/paths';
 import {
   composeDrawing,
@@ -175,6 +176,28 @@ export const LANTERN_FLOWERS: Obstacle = {
   },
 };
 
+function drawSail(): Drawing {
+  const checks = createRange(15)
+    .filter(index => index % 2 === 0)
+    .map(index =>
+      traceBox(
+        -65 + (index % 5) * 26,
+        -31 + Math.floor(index / 5) * 21,
+        26,
+        21,
+        1,
+      ),
+    );
+  return composeDrawing(
+    drawSolid(
+      'M-76 -40Q0 -30 76 -40Q66 0 76 42Q0 32 -76 42Q-66 0 -76 -40Z',
+      WHITE,
+    ),
+    drawFill(checks.join(''), CORAL[0]),
+    drawSolid(traceStar(0, 0, 28, 10, 0.7), GOLD[0], 3),
+  );
+}
+
 export const VINE: Obstacle = {
   steps: createSteps(index => ({
     x: 214 + index * 9 + (index % 2) * 10,
@@ -192,6 +215,7 @@ export const VINE: Obstacle = {
       ),
       drawSolid(traceEllipse(414, 176, 10, 16), INK),
       drawSolid(traceScallops(398, 54, 62, 38, 9), TEAL),
+      transformDrawing(drawSail(), createTransform(404, 50, 0.5, 14)),
       stampDrawing(drawFill(leafPath, WHITE, 0.13), pending),
       drawTube(
         tracePolyline([
@@ -276,17 +300,6 @@ export const FIREFLIES: Obstacle = {
       ({x, y}) =>
         `M${x} ${y + 10}L${240 + (x - 240) * 0.36} ${sailY - 26 + y / 4}`,
     );
-    const checks = createRange(15)
-      .filter(index => index % 2 === 0)
-      .map(index =>
-        traceBox(
-          -65 + (index % 5) * 26,
-          -31 + Math.floor(index / 5) * 21,
-          26,
-          21,
-          1,
-        ),
-      );
     return composeDrawing(
       drawGround(MOSS),
       drawSolid(
@@ -296,16 +309,11 @@ export const FIREFLIES: Obstacle = {
       drawTube('M240 200L240 160M240 180L222 166', 4, BROWN[0]),
       drawSolid(traceScallops(240, 218, 104, 30, 11), TEAL),
       drawLine(threads.join(''), 2, GOLD[0]),
-      transformDrawing(
-        composeDrawing(
-          drawSolid(
-            'M-76 -40Q0 -30 76 -40Q66 0 76 42Q0 32 -76 42Q-66 0 -76 -40Z',
-            WHITE,
-          ),
-          drawFill(checks.join(''), CORAL[0]),
-        ),
-        {x: 240, y: sailY, rotation: pending.length * 1.6},
-      ),
+      transformDrawing(drawSail(), {
+        x: 240,
+        y: sailY,
+        rotation: pending.length * 1.6,
+      }),
       stampDrawing(drawGlow(LIME[0], 36, [0, 0]), done),
       stampDrawing(drawFirefly(SLATE), pending),
       stampDrawing(

@@ -264,7 +264,7 @@ export const BALLOON: Obstacle = {
       drawSolid(traceEllipse(420, 60, 52, 13), GREEN),
       drawSolid(
         mirrorPath('M420 52C410 26 392 16 374 16C376 40 396 54 420 52Z', 420),
-        SNOW[0],
+        TEAL[0],
         3.5,
       ),
       drawClouds(

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 import Animated, {type CSSAnimationProperties} from 'react-native-reanimated';
 import {useIsMotionEnabled} from '../../../hooks/useIsMotionEnabled';
 
@@ -11,9 +11,10 @@ interface KeyframeViewProps {
 }
 
 export function KeyframeView({animation, style, children}: KeyframeViewProps) {
-  return useIsMotionEnabled() ? (
-    <Animated.View style={[style, animation]}>{children}</Animated.View>
-  ) : (
-    <View style={style}>{children}</View>
+  const isMotionEnabled = useIsMotionEnabled();
+  return (
+    <Animated.View style={[style, isMotionEnabled && animation]}>
+      {children}
+    </Animated.View>
   );
 }
