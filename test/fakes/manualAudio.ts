@@ -1,6 +1,6 @@
 import type {AudioBackend, ClipPlayer} from '../../src/types/audio';
 
-export interface ManualClip {
+interface ManualClip {
   name: string;
   state: 'loading' | 'failed' | 'paused' | 'playing' | 'released';
   gain: number;
@@ -13,7 +13,7 @@ export interface ManualClip {
   reportEnd(isSuccess: boolean): void;
 }
 
-export interface ManualAudio extends AudioBackend {
+interface ManualAudio extends AudioBackend {
   clips: ManualClip[];
   getLastClip(namePrefix: string): ManualClip;
   listPlayingNames(): string[];
