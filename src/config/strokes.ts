@@ -1,2 +1,2 @@
 /** In cells. A stroke that stays this near its start counts as a tap. */
-export const SHAKY_TAP_RADIUS = 0.5;
+export const TAP_SLOP_RADIUS = 0.5;

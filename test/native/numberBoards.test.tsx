@@ -5,8 +5,7 @@ import {getRules} from '../../src/engine/gameRules';
 import {MotionContext} from '../../src/hooks/useIsMotionEnabled';
 import {MessagesContext} from '../../src/hooks/useMessages';
 import {createTranslator} from '../../src/i18n/createTranslator';
-import {KEYPAD_UNIT_IDS} from '../logic/keypad/support';
-import {generateQuestions} from '../logic/support/rounds';
+import {generateQuestions, listUnitIds} from '../logic/support/rounds';
 
 const MESSAGES = {language: 'el', translate: createTranslator('el')} as const;
 
@@ -38,7 +37,7 @@ function renderFirstAndLastStage(question) {
   );
 }
 
-test.each(KEYPAD_UNIT_IDS)(
+test.each(listUnitIds('keypad'))(
   'the pictures of unit %i have well-formed paths',
   unitId => {
     for (const question of generateQuestions(unitId, 1)) {

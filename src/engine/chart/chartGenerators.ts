@@ -36,7 +36,7 @@ const LEVEL_SETTINGS: Record<
   2: {scales: [2], categoryCount: 3, hasHalves: false},
   3: {scales: [2], categoryCount: 4, hasHalves: true},
   4: {scales: [2, 2, 5], categoryCount: 4, hasHalves: true},
-  5: {scales: [2, 4], categoryCount: 4, hasHalves: true},
+  5: {scales: [2, 2, 4], categoryCount: 4, hasHalves: true},
 };
 
 const STORY_TOPICS: ChartTopic[] = ['days', 'flowers'];
@@ -57,10 +57,34 @@ function createChartQuestion(data: ChartData): ChartQuestion {
   };
 }
 
+interface CountRange {
+  scale: number;
+  maxCount: number;
+}
+
+function drawCountRange(
+  random: Random,
+  level: Level,
+  kind: ChartTask['kind'],
+): CountRange {
+  const {scales} = LEVEL_SETTINGS[level];
+  if (kind !== 'most') {
+    const scale = chooseItem(random, scales);
+    return {scale, maxCount: getMaxCount(scale)};
+  }
+  // With a coarse scale or a fixed maxCount, the largest count is too often the top of the axis.
+  const scale = Math.min(...scales);
+  return {scale, maxCount: getMaxCount(scale) - scale * random.int(0, 3)};
+}
+
 /** Returns distinct positive counts in descending order, so "the most" never ties. */
-function generateCounts(random: Random, level: Level, scale: number): number[] {
+function generateCounts(
+  random: Random,
+  level: Level,
+  {scale, maxCount}: CountRange,
+): number[] {
   const {categoryCount, hasHalves} = LEVEL_SETTINGS[level];
-  const symbolCounts = createRange(getMaxCount(scale) / scale, 1);
+  const symbolCounts = createRange(maxCount / scale, 1);
   // At least one is left out: otherwise every chart of scale 5 would have the same counts.
   const counts = random
     .sample(symbolCounts, Math.min(categoryCount, symbolCounts.length - 1))
@@ -81,11 +105,9 @@ function generateQuestion({
   isStory,
 }: QuestionRequest): ChartQuestion {
   const [kind, chartKind] = ROUND_PLAN[index];
-  const {scales} = LEVEL_SETTINGS[level];
-  // On a coarser scale the largest count is nearly always the top of the axis, and so can be guessed.
-  const scale =
-    kind === 'most' ? Math.min(...scales) : chooseItem(random, scales);
-  const sortedCounts = generateCounts(random, level, scale);
+  const countRange = drawCountRange(random, level, kind);
+  const {scale} = countRange;
+  const sortedCounts = generateCounts(random, level, countRange);
   if (index === ZERO_COUNT_INDEX) {
     sortedCounts[sortedCounts.length - 1] = 0;
   }

@@ -1,4 +1,4 @@
-import {SHAKY_TAP_RADIUS} from '../../config/strokes';
+import {TAP_SLOP_RADIUS} from '../../config/strokes';
 import type {
   MirrorDraft,
   MirrorPicture,
@@ -56,7 +56,7 @@ export function startPaintStroke(
   paintCell(startCell);
   return {
     addSample(position) {
-      isTap = isTap && getDistance(start, position) < SHAKY_TAP_RADIUS;
+      isTap = isTap && getDistance(start, position) < TAP_SLOP_RADIUS;
       const cell = getCell(position);
       if (!isTap && getDistance(cell, position) <= PAINT_RADIUS) {
         paintCell(cell);

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {SHAKY_TAP_RADIUS} from '../../config/strokes';
+import {TAP_SLOP_RADIUS} from '../../config/strokes';
 import type {TracingDraft, TracingTask} from '../../types/games/tracing';
 import type {Point} from '../../types/geometry';
 import type {StrokeRecorder} from '../../types/stroke';
@@ -92,7 +92,7 @@ export function startTraceStroke(
       return;
     }
     fingerPosition = position;
-    isTap = isTap && getDistance(start, position) < SHAKY_TAP_RADIUS;
+    isTap = isTap && getDistance(start, position) < TAP_SLOP_RADIUS;
     detector.addSample(position);
     if (
       getDistance(position, firstStar) < CLOSING_RADIUS &&
