@@ -1,8 +1,5 @@
 import type {SlotDraft, Slots} from '../types/drag';
-import type {Marking, MistakePrediction, WrongMarking} from '../types/marking';
 import {createRange} from '../utils/numbers';
-import {createWrongMarking} from './diagnosis';
-import {filterByAnswerKey} from './predictions';
 
 export function createSlotDraft(slotCount: number): SlotDraft {
   return {slots: createRange(slotCount).map(() => null)};
@@ -40,16 +37,4 @@ export function getSlotsKey(slots: Slots): string {
 
 export function getCardHighlight(cardIndex: number | null): string {
   return `card-${cardIndex}`;
-}
-
-/** Names a mistake only when it explains every slot, since one odd card can be a slip. */
-export function diagnoseSlots(
-  slots: Slots,
-  predictions: MistakePrediction[],
-  defaultHint: Pick<WrongMarking, 'hintKey' | 'highlights'>,
-): Marking {
-  return createWrongMarking(
-    filterByAnswerKey(predictions, getSlotsKey(slots)),
-    defaultHint,
-  );
 }

@@ -6,21 +6,18 @@ import type {
 import type {Marking} from '../../types/marking';
 import type {Message} from '../../types/message';
 import type {GameRules} from '../../types/rules';
-import {createSlotDraft, diagnoseSlots, getSlotsKey} from '../slots';
+import {markSlots} from '../markSlots';
+import {createSlotDraft} from '../slots';
 import {listMatchHighlights, predictMatchMistakes} from './matchMistakes';
 import {getHundredths, getLineRange, solveMatch} from './quantities';
 
 function markDraft(question: MatchQuestion, {slots}: MatchDraft): Marking {
-  if (slots.includes(null)) {
-    return {verdict: 'unfinished', reasonKey: 'match.unfinished'};
-  }
-  const solution = solveMatch(question);
-  if (getSlotsKey(slots) === getSlotsKey(solution)) {
-    return {verdict: 'right'};
-  }
-  return diagnoseSlots(slots, predictMatchMistakes(question), {
-    hintKey: `hints.match.${question.arrangement}`,
-    highlights: listMatchHighlights(slots, solution),
+  return markSlots(slots, {
+    solution: solveMatch(question),
+    predictions: predictMatchMistakes(question),
+    unfinishedKey: 'match.unfinished',
+    defaultHintKey: `hints.match.${question.arrangement}`,
+    listHighlights: listMatchHighlights,
   });
 }
 

@@ -1,7 +1,8 @@
 import type {OrderingDraft, OrderingQuestion} from '../../types/games/ordering';
 import type {Marking} from '../../types/marking';
 import type {GameRules} from '../../types/rules';
-import {createSlotDraft, diagnoseSlots, getSlotsKey} from '../slots';
+import {markSlots} from '../markSlots';
+import {createSlotDraft} from '../slots';
 import {solveOrdering} from './numberOrder';
 import {
   listOrderingHighlights,
@@ -13,16 +14,12 @@ function markDraft(
   question: OrderingQuestion,
   {slots}: OrderingDraft,
 ): Marking {
-  if (slots.includes(null)) {
-    return {verdict: 'unfinished', reasonKey: 'ordering.unfinished'};
-  }
-  const solution = solveOrdering(question);
-  if (getSlotsKey(slots) === getSlotsKey(solution)) {
-    return {verdict: 'right'};
-  }
-  return diagnoseSlots(slots, predictOrderingMistakes(question), {
-    hintKey: 'hints.ordering.comparePair',
-    highlights: listOrderingHighlights(slots, solution),
+  return markSlots(slots, {
+    solution: solveOrdering(question),
+    predictions: predictOrderingMistakes(question),
+    unfinishedKey: 'ordering.unfinished',
+    defaultHintKey: 'hints.ordering.comparePair',
+    listHighlights: listOrderingHighlights,
   });
 }
 

@@ -5,22 +5,14 @@ import type {
   ColumnOperator,
   ColumnQuestion,
 } from '../../../src/types/games/column';
-import type {InputKey} from '../../../src/types/keypad';
 import type {SubtractionMethod} from '../../../src/types/question';
+import {applyKeys} from '../support/applyKeys';
 
 const OPERATOR_BY_SIGN: Record<string, ColumnOperator> = {
   '+': 'add',
   '−': 'subtract',
   '×': 'multiply',
   ':': 'divide',
-};
-
-const KEY_BY_CHARACTER: Record<string, InputKey> = {
-  c: 'carry',
-  e: 'erase',
-  '<': 'previous',
-  '>': 'next',
-  ',': 'separator',
 };
 
 export function parseNumber(text: string, hasDecimals: boolean): number {
@@ -43,21 +35,9 @@ export function parseQuestion(
   });
 }
 
-/** Presses digits and the keys of KEY_BY_CHARACTER. Spaces only separate the rows for the reader. */
-export function pressKeys(
-  question: ColumnQuestion,
-  keys: string,
-  initialDraft = columnRules.createDraft(question),
-): ColumnDraft {
-  return [...keys.replaceAll(' ', '')].reduce(
-    (draft, character) =>
-      columnRules.keypad.applyKey(
-        question,
-        draft,
-        KEY_BY_CHARACTER[character] ?? character,
-      ),
-    initialDraft,
-  );
+/** Spaces in `keys` only separate the rows for the reader. */
+export function pressKeys(question: ColumnQuestion, keys: string) {
+  return applyKeys(question, keys.replaceAll(' ', '')) as ColumnDraft;
 }
 
 export function markKeys(calculation: string, keys: string) {

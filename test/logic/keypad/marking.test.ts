@@ -88,7 +88,7 @@ test('the next key cycles through the boxes', () => {
 });
 
 test('erase affects only the active box', () => {
-  expect(typeKeys(getQuestion('47 : 6'), '7 5<<<').entries).toEqual(['7', '']);
+  expect(typeKeys(getQuestion('47 : 6'), '7 5eee').entries).toEqual(['7', '']);
 });
 
 test('an integer question ignores the separator key', () => {

@@ -1,29 +1,11 @@
 import {keypadRules} from '../../../src/engine/keypad/keypadRules';
+import {applyKeys} from '../support/applyKeys';
 
 export const BASES = {length: 100, mass: 1000, time: 60};
 
-const KEY_BY_CHARACTER = {
-  ',': 'separator',
-  '.': 'separator',
-  ' ': 'next',
-  '<': 'erase',
-};
-
-/** Presses one key per character: a space is `next` and "<" is `erase`. */
-export function typeKeys(
-  question,
-  text,
-  draft = keypadRules.createDraft(question),
-) {
-  return [...text].reduce(
-    (current, character) =>
-      keypadRules.keypad.applyKey(
-        question,
-        current,
-        KEY_BY_CHARACTER[character] ?? character,
-      ),
-    draft,
-  );
+/** A space in `text` moves to the next box. */
+export function typeKeys(question, text) {
+  return applyKeys(question, text.replaceAll(' ', '>'));
 }
 
 export function markKeys(question, text) {
