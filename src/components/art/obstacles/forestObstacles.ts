@@ -24,7 +24,6 @@ import {
   traceEllipse,
   traceScallops,
   traceStar,
-  traceStar,
 } from '../drawing/paths';
 import {
   composeDrawing,
