@@ -35,8 +35,15 @@ export async function dragThrough(
     type: 'touchStart',
     touchPoints: [points[0]],
   });
-  for (const [index, end] of points.slice(1).entries()) {
-    const start = points[index];
+  // Chromium takes a fast release for a fling and swallows the next tap, so the last segment is slow.
+  const lastPoint = points[points.length - 1];
+  const path = [
+    ...points.slice(0, -1),
+    {...lastPoint, x: lastPoint.x - 1},
+    lastPoint,
+  ];
+  for (const [index, end] of path.slice(1).entries()) {
+    const start = path[index];
     for (let move = 1; move <= MOVES_PER_SEGMENT; move++) {
       const ratio = move / MOVES_PER_SEGMENT;
       await session.send('Input.dispatchTouchEvent', {

@@ -14,6 +14,7 @@ import {useStageViewport} from '../../hooks/useStageViewport';
 import {useTapGuard} from '../../hooks/useTapGuard';
 import type {SceneId} from '../../types/story';
 import {ActionButton} from '../common/ActionButton';
+import {Deferred} from '../common/Deferred';
 import {listCues} from './cues';
 import {NextButton} from './NextButton';
 import {Stage} from './stage/Stage';
@@ -54,7 +55,9 @@ export function ScenePlayer({
 
   return (
     <View style={styles.player}>
-      <Stage cue={cue} viewport={viewport} isSpeaking={isSpeaking} />
+      <Deferred>
+        <Stage cue={cue} viewport={viewport} isSpeaking={isSpeaking} />
+      </Deferred>
       {/* Screen readers and keyboards use the Next button. */}
       <Pressable
         aria-hidden

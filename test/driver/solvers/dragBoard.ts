@@ -8,14 +8,13 @@ export async function readLabels(locator: Locator): Promise<string[]> {
   );
 }
 
-/** Ends on a slow segment: Chromium takes a fast release for a fling, and the next tap only stops it. */
 export function dragPiece(
   page: Page,
   from: Point,
   to: Point,
   beforeRelease?: () => Promise<unknown>,
 ) {
-  return dragThrough(page, [from, {x: to.x - 1, y: to.y}, to], beforeRelease);
+  return dragThrough(page, [from, to], beforeRelease);
 }
 
 /** Skips the wait for a stable position, which tap areas always have. */

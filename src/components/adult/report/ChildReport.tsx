@@ -7,6 +7,7 @@ import {selectRecords} from '../../../store/selectors';
 import type {Profile} from '../../../types/save';
 import {ActionButton} from '../../common/ActionButton';
 import {Card} from '../../common/Card';
+import {Deferred} from '../../common/Deferred';
 import {SegmentedControl} from '../../common/SegmentedControl';
 import type {AdultAction} from '../AdultDialog';
 import {Columns} from '../Columns';
@@ -85,9 +86,13 @@ export function ChildReport({
         <>
           <Columns>
             <NextStep units={progress.units} />
-            <AccuracyChart learning={learning} />
+            <Deferred>
+              <AccuracyChart learning={learning} />
+            </Deferred>
           </Columns>
-          <MistakeList attempts={attempts.attempts} />
+          <Deferred>
+            <MistakeList attempts={attempts.attempts} />
+          </Deferred>
         </>
       )}
       {tab === 'units' && (

@@ -1,4 +1,4 @@
-import {memo, useDeferredValue} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {COLORS} from '../../../config/tokens';
 import {
@@ -26,11 +26,6 @@ interface MistakeCardProps {
 function MistakeCard({mistake: {mistakeId, count, example}}: MistakeCardProps) {
   const {translate} = useMessages();
   const {scaleSize} = useMetrics();
-  // The boards start below the fold, so the screen paints before they render.
-  const deferredExample = useDeferredValue<typeof example | null>(
-    example,
-    null,
-  );
   return (
     <View testID="frequent-mistake">
       <Columns>
@@ -55,12 +50,7 @@ function MistakeCard({mistake: {mistakeId, count, example}}: MistakeCardProps) {
         <View style={[styles.example, {height: scaleSize(280, 380)}]}>
           <PaperSheet>
             <QuestionPrompt question={example.question} />
-            {deferredExample && (
-              <SolvedBoard
-                question={deferredExample.question}
-                draft={deferredExample.draft}
-              />
-            )}
+            <SolvedBoard question={example.question} draft={example.draft} />
           </PaperSheet>
         </View>
       </Columns>

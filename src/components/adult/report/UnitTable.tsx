@@ -8,6 +8,7 @@ import type {UnitProgress} from '../../../types/save';
 import type {Grade} from '../../../types/unit';
 import {formatDate} from '../../../utils/dates';
 import {ActionButton} from '../../common/ActionButton';
+import {Deferred} from '../../common/Deferred';
 import {StarRow} from '../../common/StarRow';
 import {Typography} from '../../common/Typography';
 import type {AdultAction} from '../AdultDialog';
@@ -15,6 +16,12 @@ import type {AdultAction} from '../AdultDialog';
 const GRADES: Grade[] = [3, 4];
 const FIGURE_NAMES = ['attempts', 'abandoned', 'best', 'lastPlayed'] as const;
 const DASH = '–';
+
+const FIRST_PAINT_ROW_COUNT = 6;
+
+function isInFirstPaint(unit: UnitProgress): boolean {
+  return unit.unitId <= FIRST_PAINT_ROW_COUNT;
+}
 
 interface UnitRowProps {
   unit: UnitProgress;
@@ -93,6 +100,9 @@ interface UnitTableProps {
 
 export function UnitTable({units, onRequestAction}: UnitTableProps) {
   const {translate} = useMessages();
+  const renderRow = (unit: UnitProgress) => (
+    <UnitRow key={unit.unitId} unit={unit} onRequestAction={onRequestAction} />
+  );
   return GRADES.map(grade => {
     const gradeUnits = units.filter(
       unit => getUnit(unit.unitId).grade === grade,
@@ -134,13 +144,10 @@ export function UnitTable({units, onRequestAction}: UnitTableProps) {
           </View>
           <View style={styles.starColumn} />
         </View>
-        {gradeUnits.map(unit => (
-          <UnitRow
-            key={unit.unitId}
-            unit={unit}
-            onRequestAction={onRequestAction}
-          />
-        ))}
+        {gradeUnits.filter(isInFirstPaint).map(renderRow)}
+        <Deferred>
+          {gradeUnits.filter(unit => !isInFirstPaint(unit)).map(renderRow)}
+        </Deferred>
       </View>
     );
   });

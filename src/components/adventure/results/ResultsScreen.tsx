@@ -14,6 +14,7 @@ import type {ScreenProps} from '../../../types/navigation';
 import type {SceneId} from '../../../types/story';
 import type {RegionId} from '../../../types/unit';
 import {ActionButton} from '../../common/ActionButton';
+import {Deferred} from '../../common/Deferred';
 import {Confetti} from '../../feedback/Confetti';
 import {Screen} from '../../layout/Screen';
 import {ScoreCard} from './ScoreCard';
@@ -49,7 +50,11 @@ export function ResultsScreen({navigation}: ScreenProps<'Results'>) {
     starCount > 0
       ? `after${round.unitId}`
       : ENCOURAGING_SCENE_BY_REGION[regionId];
-  const confetti = starCount >= MIN_CONFETTI_STARS && <Confetti />;
+  const confetti = starCount >= MIN_CONFETTI_STARS && (
+    <Deferred>
+      <Confetti />
+    </Deferred>
+  );
 
   function retryRound() {
     store.dispatch(restartRound());

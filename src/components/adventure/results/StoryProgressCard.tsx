@@ -16,8 +16,10 @@ import {selectActiveUnits} from '../../../store/selectors';
 import type {Round} from '../../../types/round';
 import {Creature} from '../../art/creatures/Creature';
 import {Ship} from '../../art/ship/Ship';
+import {SHIP_BOUNDS} from '../../art/ship/shipGeometry';
 import {ShipPart} from '../../art/ship/ShipPart';
 import {Card} from '../../common/Card';
+import {Deferred} from '../../common/Deferred';
 import {getToneStyle} from '../../common/toneStyle';
 import {Typography} from '../../common/Typography';
 
@@ -64,16 +66,21 @@ export function StoryProgressCard({
   const isCreatureNew =
     previousStars < MAX_STARS && hasCreature(units[unitId - 1]);
   const rewardCount = Number(isPartNew) + Number(isCreatureNew);
+  const shipWidth = scaleSize(210 - 50 * rewardCount, 430 - 40 * rewardCount);
   const rewardSize = scaleSize(42, 92);
 
   return (
     <Card tone="panel" testID="story-progress" style={styles.card}>
-      <Ship
-        hasOutlines
-        width={scaleSize(210 - 50 * rewardCount, 430 - 40 * rewardCount)}
-        regionIds={regionIds}
-        newRegionId={isPartNew ? regionId : undefined}
-      />
+      <View style={[styles.ship, {width: shipWidth}]}>
+        <Deferred>
+          <Ship
+            hasOutlines
+            width={shipWidth}
+            regionIds={regionIds}
+            newRegionId={isPartNew ? regionId : undefined}
+          />
+        </Deferred>
+      </View>
       <Typography isBold align="center" color={COLORS.white}>
         {translate('results.missions', {completedCount, total: UNITS.length})}
       </Typography>
@@ -121,6 +128,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  ship: {aspectRatio: SHIP_BOUNDS.width / SHIP_BOUNDS.height},
   track: {
     alignSelf: 'stretch',
     flexDirection: 'row',

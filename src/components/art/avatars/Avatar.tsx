@@ -1,7 +1,9 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {memo} from 'react';
+import {View} from 'react-native';
 import type {Drawing} from '../../../types/drawing';
 import type {AvatarId} from '../../../types/save';
+import {Deferred} from '../../common/Deferred';
 import {DrawingSvg} from '../drawing/DrawingSvg';
 import {
   drawBunGirl,
@@ -44,7 +46,7 @@ interface AvatarProps {
   size: number;
 }
 
-export const Avatar = memo(function AvatarView({avatarId, size}: AvatarProps) {
+function AvatarDrawing({avatarId, size}: AvatarProps) {
   return (
     <DrawingSvg
       drawing={getAvatarDrawing(avatarId)}
@@ -52,5 +54,15 @@ export const Avatar = memo(function AvatarView({avatarId, size}: AvatarProps) {
       width={size}
       height={size}
     />
+  );
+}
+
+export const Avatar = memo(function AvatarView({avatarId, size}: AvatarProps) {
+  return (
+    <View style={{width: size, height: size}}>
+      <Deferred>
+        <AvatarDrawing avatarId={avatarId} size={size} />
+      </Deferred>
+    </View>
   );
 });

@@ -1,25 +1,11 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {
-  CharacterId,
-  Expression,
-  LimbIndex,
-  Pose,
-} from '../../../types/cast';
-import type {Coordinates} from '../../../types/drawing';
-import {PuppetHead} from './PuppetHead';
-import {PuppetJoint} from './PuppetJoint';
-import {PHASE_OFFSETS_MS, POSE_MOTIONS} from './puppetMotion';
-import {PuppetPart} from './PuppetPart';
-import {getArm, getLeg, getShadow, getTorso} from './puppetParts';
-import {PUPPETS} from './puppets';
+import type {CharacterId, Expression, Pose} from '../../../types/cast';
+import {Deferred} from '../../common/Deferred';
+import {PuppetBody} from './PuppetBody';
 
 const CANVAS_WIDTH = 300;
 const CANVAS_HEIGHT = 400;
-const GROUND_PIVOT: Coordinates = [150, 394];
-
-/** The right limb is further from the viewer, so it is painted first. */
-const LIMB_ORDER: LimbIndex[] = [1, 0];
 
 const DEFAULT_EXPRESSIONS: Record<Pose, Expression> = {
   idle: 'neutral',
@@ -54,11 +40,7 @@ export const Character = memo(function CharacterView({
   if (height <= 0) {
     return null;
   }
-  const puppet = PUPPETS[characterId];
-  const puppetPose = pose === 'idle' && isSpeaking ? 'explain' : pose;
-  const motion = POSE_MOTIONS[puppetPose];
   const scale = height / CANVAS_HEIGHT;
-  const jointProps = {scale, phaseOffsetMs: PHASE_OFFSETS_MS[characterId]};
   return (
     <View
       aria-hidden
@@ -67,42 +49,15 @@ export const Character = memo(function CharacterView({
         {height, width: CANVAS_WIDTH * scale},
         facing === 'left' && styles.mirrored,
       ]}>
-      <PuppetPart drawing={getShadow(puppet)} scale={scale} />
-      <PuppetJoint {...jointProps} motion={motion.body} pivot={GROUND_PIVOT}>
-        {LIMB_ORDER.map(index => (
-          <PuppetJoint
-            key={index}
-            {...jointProps}
-            motion={motion.legs?.[index]}
-            pivot={puppet.hips[index]}>
-            <PuppetPart
-              drawing={getLeg(puppet, index, pose === 'walk')}
-              scale={scale}
-            />
-          </PuppetJoint>
-        ))}
-        <PuppetPart drawing={getTorso(puppet)} scale={scale} />
-        <PuppetJoint {...jointProps} motion={motion.head} pivot={puppet.neck}>
-          <PuppetHead
-            characterId={characterId}
-            expression={expression}
-            isSpeaking={isSpeaking}
-            scale={scale}
-          />
-        </PuppetJoint>
-        {LIMB_ORDER.map(index => (
-          <PuppetJoint
-            key={index}
-            {...jointProps}
-            motion={motion.arms?.[index]}
-            pivot={puppet.shoulders[index]}>
-            <PuppetPart
-              drawing={getArm(puppet, index, puppetPose)}
-              scale={scale}
-            />
-          </PuppetJoint>
-        ))}
-      </PuppetJoint>
+      <Deferred>
+        <PuppetBody
+          characterId={characterId}
+          pose={pose}
+          expression={expression}
+          isSpeaking={isSpeaking}
+          scale={scale}
+        />
+      </Deferred>
     </View>
   );
 });

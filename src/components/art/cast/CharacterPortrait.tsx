@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {CharacterId, Expression} from '../../../types/cast';
+import {Deferred} from '../../common/Deferred';
 import {PuppetHead} from './PuppetHead';
 import {PuppetPart} from './PuppetPart';
 import {getTorso} from './puppetParts';
@@ -33,13 +34,15 @@ export const CharacterPortrait = memo(function CharacterPortraitView({
             top: size / 2 - center[1] * scale,
           },
         ]}>
-        <PuppetPart drawing={getTorso(puppet)} scale={scale} />
-        <PuppetHead
-          characterId={characterId}
-          expression={expression}
-          isSpeaking={isSpeaking}
-          scale={scale}
-        />
+        <Deferred>
+          <PuppetPart drawing={getTorso(puppet)} scale={scale} />
+          <PuppetHead
+            characterId={characterId}
+            expression={expression}
+            isSpeaking={isSpeaking}
+            scale={scale}
+          />
+        </Deferred>
       </View>
       <View
         style={[circle, {borderColor, borderWidth: Math.max(2, size / 32)}]}

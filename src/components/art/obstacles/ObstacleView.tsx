@@ -1,4 +1,4 @@
-import {memo, useDeferredValue} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {CSSAnimationProperties} from 'react-native-reanimated';
 import {QUESTIONS_PER_ROUND} from '../../../config/limits';
@@ -10,6 +10,7 @@ import type {Pose} from '../../../types/cast';
 import type {Size} from '../../../types/geometry';
 import type {Marking} from '../../../types/marking';
 import type {RegionId, UnitId} from '../../../types/unit';
+import {Deferred} from '../../common/Deferred';
 import {getToneStyle} from '../../common/toneStyle';
 import {Typography} from '../../common/Typography';
 import {Backdrop} from '../backdrops/Backdrop';
@@ -142,10 +143,7 @@ export const ObstacleView = memo(function ObstacleFrame(
 ) {
   const {unitId, correctCount} = props;
   const {translate} = useMessages();
-  const [measuredSize, handleLayout] = useMeasuredSize();
-  // The board and the verdict paint first; the art follows.
-  const size = useDeferredValue(measuredSize);
-  const stageProps = useDeferredValue(props);
+  const [size, handleLayout] = useMeasuredSize();
   const {regionId} = getUnit(unitId);
   const goal = translate(`obstacles.goals.${unitId}`);
   return (
@@ -162,7 +160,7 @@ export const ObstacleView = memo(function ObstacleFrame(
       onLayout={handleLayout}>
       <Backdrop backdropId={regionId} layer="sky" />
       <View style={[StyleSheet.absoluteFill, styles.haze]} />
-      {size && <ObstacleStage {...stageProps} {...size} />}
+      <Deferred>{size && <ObstacleStage {...props} {...size} />}</Deferred>
     </View>
   );
 });
