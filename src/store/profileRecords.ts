@@ -4,12 +4,9 @@ import {applyAttempt, openEarnedUnits} from '../engine/progress/applyAttempt';
 import {countCorrect} from '../engine/round/scoring';
 import type {Attempt, ProfileRecords} from '../types/save';
 
-export type AttemptStart = Pick<
-  Attempt,
-  'id' | 'unitId' | 'mode' | 'startedAt'
->;
+type AttemptStart = Pick<Attempt, 'id' | 'unitId' | 'mode' | 'startedAt'>;
 
-export type AttemptEnd = Pick<Attempt, 'status' | 'finishedAt' | 'outcomes'>;
+type AttemptEnd = Pick<Attempt, 'status' | 'finishedAt' | 'outcomes'>;
 
 function isInProgress(attempt: Attempt): boolean {
   return attempt.status === 'in_progress';

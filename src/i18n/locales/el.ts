@@ -1,3 +1,4 @@
+import {composeMessages} from './composeMessages';
 import adult from './el/adult.json';
 import avatars from './el/avatars.json';
 import chart from './el/chart.json';
@@ -18,61 +19,28 @@ import story from './el/story.json';
 import tiling from './el/tiling.json';
 import tracing from './el/tracing.json';
 
-export const greekMessages = {
-  ...shell,
-  ...adult,
+const files = {
+  adult,
   avatars,
+  chart,
+  choice,
+  column,
+  compare,
+  keypad,
   logbook,
   map,
+  match,
+  mirror,
+  notebook,
   obstacles,
+  ordering,
   scene,
+  shell,
   story,
-  chart: chart.text,
-  choice: choice.text,
-  column: column.text,
-  compare: compare.text,
-  keypad: keypad.text,
-  match: match.text,
-  mirror: mirror.text,
-  notebook: notebook.text,
-  ordering: ordering.text,
-  tiling: tiling.text,
-  tracing: tracing.text,
-  lessons: {
-    ...chart.lessons,
-    ...choice.lessons,
-    ...column.lessons,
-    ...compare.lessons,
-    ...keypad.lessons,
-    ...match.lessons,
-    ...mirror.lessons,
-    ...ordering.lessons,
-    ...tiling.lessons,
-    ...tracing.lessons,
-  },
-  hints: {
-    chart: chart.hints,
-    choice: choice.hints,
-    column: column.hints,
-    compare: compare.hints,
-    keypad: keypad.hints,
-    match: match.hints,
-    mirror: mirror.hints,
-    notebook: notebook.hints,
-    ordering: ordering.hints,
-    tiling: tiling.hints,
-    tracing: tracing.hints,
-  },
-  mistakes: {
-    ...chart.mistakes,
-    ...choice.mistakes,
-    ...column.mistakes,
-    ...compare.mistakes,
-    ...keypad.mistakes,
-    ...match.mistakes,
-    ...mirror.mistakes,
-    ...ordering.mistakes,
-    ...tiling.mistakes,
-    ...tracing.mistakes,
-  },
+  tiling,
+  tracing,
 };
+
+export type LocaleFiles = typeof files;
+
+export const greekMessages = composeMessages(files);

@@ -43,7 +43,7 @@ export function AttemptCards({
               accessible
               role="img"
               testID="attempt-card"
-              aria-label={translate('match.drag.attempt', {
+              aria-label={translate('drag.attempt', {
                 number: slotIndex + 1,
                 label,
               })}
@@ -64,7 +64,7 @@ export function AttemptCards({
       <View aria-hidden style={[styles.legend, getFrameStyle(undoFrame)]}>
         <StatusBadge status="attempt" size={undoFrame.height * 0.45} />
         <Typography size={undoFrame.height * 0.28} color={COLORS.primaryDark}>
-          {translate('match.drag.attemptLegend')}
+          {translate('drag.attemptLegend')}
         </Typography>
       </View>
     </>

@@ -42,7 +42,9 @@ export function DragSprite({
   );
 
   const transformStyle = useAnimatedStyle(() => {
-    function settleValue<Value extends number | string>(value: Value): Value {
+    function animateToValue<Value extends number | string>(
+      value: Value,
+    ): Value {
       return isMotionEnabled ? withSpring(value, SETTLE_SPRING) : value;
     }
     const phase = ownDrag.get()?.phase ?? 'idle';
@@ -55,10 +57,10 @@ export function DragSprite({
     };
     return {
       transform: [
-        {translateX: phase === 'moving' ? center.x : settleValue(center.x)},
-        {translateY: phase === 'moving' ? center.y : settleValue(center.y)},
-        {scale: settleValue(scaleByPhase[phase])},
-        {rotate: settleValue(`${angleDegrees}deg`)},
+        {translateX: phase === 'moving' ? center.x : animateToValue(center.x)},
+        {translateY: phase === 'moving' ? center.y : animateToValue(center.y)},
+        {scale: animateToValue(scaleByPhase[phase])},
+        {rotate: animateToValue(`${angleDegrees}deg`)},
       ],
     };
   });

@@ -128,9 +128,7 @@ export function SlotBoard({
           testID="tray-card"
           frame={createCenteredFrame(center, cardSize)}
           label={translate(
-            slots.includes(cardIndex)
-              ? 'match.drag.emptyTray'
-              : 'match.drag.card',
+            slots.includes(cardIndex) ? 'drag.emptyTray' : 'drag.card',
             {label: cardLabels[cardIndex]},
           )}
           isSelected={cardIndex === selectedIndex && !slots.includes(cardIndex)}
@@ -144,7 +142,7 @@ export function SlotBoard({
             key={slotIndex}
             testID={slotTestIDs[slotIndex]}
             frame={frame}
-            label={translate('match.drag.slot', {
+            label={translate('drag.slot', {
               slot: slotLabels[slotIndex],
               label:
                 cardIndex === null

@@ -39,9 +39,7 @@ export function TapArea({
     <Pressable
       role="button"
       testID={testID}
-      aria-label={
-        isSelected ? translate('match.drag.selected', {label}) : label
-      }
+      aria-label={isSelected ? translate('drag.selected', {label}) : label}
       disabled={isLocked}
       onPress={handlePress}
       style={({pressed}) => [

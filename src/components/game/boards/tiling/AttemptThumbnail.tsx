@@ -35,7 +35,7 @@ export function AttemptThumbnail({
       aria-label={translate('tiling.labels.attempt')}
       style={[styles.thumbnail, getToneStyle('retry'), getFrameStyle(frame)]}>
       <Typography size={fontSize} color={COLORS.primaryDark}>
-        {translate('match.drag.attemptLegend')}
+        {translate('drag.attemptLegend')}
       </Typography>
       <Svg
         width={frame.width - INSET}
