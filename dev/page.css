@@ -14,11 +14,16 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
-  overscroll-behavior: none;
+  touch-action: none;
   background: #1e1b4b;
   user-select: none;
 }
 
 #root {
   display: flex;
+}
+
+/* A sideways drag must not become the browser's Back gesture. */
+* {
+  overscroll-behavior-x: none;
 }

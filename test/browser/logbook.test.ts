@@ -2,6 +2,7 @@ import type {Page} from 'playwright-core';
 import {VIEWPORTS, type AppOptions} from '../driver/browser';
 import {listLayoutDefects} from '../driver/layoutAudit';
 import {openFirstProfile} from '../driver/play';
+import {waitForPaint} from '../driver/touch';
 import {setUpBrowser} from './setUpBrowser';
 
 const openApp = setUpBrowser();
@@ -91,7 +92,12 @@ test.each([
   async ({hasReducedMotion, isAnimated}) => {
     const page = await openLogbook({hasReducedMotion});
     await page.getByTestId('logbook-tab-story').tap();
-    await page.getByTestId('logbook-snapshot').waitFor();
+    await page
+      .getByTestId('logbook-snapshot')
+      .locator('path')
+      .first()
+      .waitFor({state: 'attached'});
+    await waitForPaint(page);
     const animationCount = await page.evaluate<number>(
       'document.querySelector("[data-testid=logbook-snapshot]").getAnimations({subtree: true}).length',
     );

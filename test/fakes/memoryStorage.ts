@@ -2,7 +2,7 @@ import type {KeyValueStorage} from '../../src/types/services';
 
 type Operation = 'get' | 'set' | 'remove';
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   entries: Map<string, string>;
   /** An operation rejects, without effect, when this returns true. */
   shouldFail: (operation: Operation, key: string) => boolean;

@@ -21,7 +21,7 @@ export function createNativeSoundModule(bundledPaths: string[]) {
   }
 
   // Neither pausing nor stopping calls the end callback.
-  function haltPlayer(key: number, callback: () => void) {
+  function stopPlayer(key: number, callback: () => void) {
     updatePlayer(key, {isPlaying: false});
     callback();
   }
@@ -53,8 +53,8 @@ export function createNativeSoundModule(bundledPaths: string[]) {
         updatePlayer(key, {isPlaying: true, onEnd});
       }
     },
-    pause: haltPlayer,
-    stop: haltPlayer,
+    pause: stopPlayer,
+    stop: stopPlayer,
     release: (key: number) => players.delete(key),
     setVolume: (key: number, volume: number) => updatePlayer(key, {volume}),
     setLooping: (key: number, isLooping: boolean) =>
