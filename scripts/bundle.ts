@@ -12,10 +12,11 @@ const HERMES_COMPILER_BY_HOST: Record<string, string> = {
 };
 
 function assertOnlyShippedSources(sourceMapPath: string) {
-  const {sources}: {sources: string[]} = JSON.parse(
+  const {sections}: {sections: {map: {sources: string[]}}[]} = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),
   );
-  const unshippedSources = sources
+  const unshippedSources = sections
+    .flatMap(section => section.map.sources)
     .map(source => path.relative('.', source))
     .filter(source => UNSHIPPED_SOURCE_PATTERN.test(source));
   if (unshippedSources.length > 0) {
