@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import type {DigitKey, InputKey} from '../types/keypad';
 import {useServices} from './useServices';
@@ -11,18 +12,14 @@ const INPUT_KEY_BY_NAME: Record<string, InputKey | undefined> = {
 };
 
 interface HardwareKeyHandlers {
-  isEnabled: boolean;
   /** Absent where nothing can be typed, so that Tab keeps moving the focus. */
   onKey?(key: InputKey): void;
   onEnter(): void;
 }
 
-export function useHardwareKeys({
-  isEnabled,
-  onKey,
-  onEnter,
-}: HardwareKeyHandlers) {
+export function useHardwareKeys({onKey, onEnter}: HardwareKeyHandlers) {
   const {subscribeToHardwareKeys} = useServices();
+  const isFocused = useIsFocused();
 
   const handleKeyName = useEffectEvent((keyName: string) => {
     if (keyName === 'Enter') {
@@ -41,9 +38,9 @@ export function useHardwareKeys({
 
   useEffect(
     () =>
-      isEnabled
+      isFocused
         ? subscribeToHardwareKeys(keyName => handleKeyName(keyName))
         : undefined,
-    [isEnabled, subscribeToHardwareKeys],
+    [isFocused, subscribeToHardwareKeys],
   );
 }

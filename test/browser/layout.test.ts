@@ -75,3 +75,15 @@ test("a round's controls clear the notch and the home bar", async () => {
     height - NOTCH_INSETS.bottom,
   );
 });
+
+test('text follows a font scale of 200%', async () => {
+  async function readFontSize(fontScale) {
+    const page = await openApp({
+      preparePage: newPage => emulateFontScale(newPage, fontScale),
+    });
+    return findVisible(page, 'subtitle').evaluate(element =>
+      parseFloat(element.style.fontSize),
+    );
+  }
+  expect(await readFontSize(2)).toBe(2 * (await readFontSize(1)));
+});

@@ -5,7 +5,7 @@ const FONT_SCALE_SOURCE = `fontScale => {
   const scaledSizeByElement = new WeakMap();
   function findTextProps(element) {
     let fiber = element[Object.keys(element).find(key => key.startsWith('__reactFiber'))];
-    for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return) {
+    for (let depth = 0; fiber && depth < 8; depth++, fiber = fiber.return) {
       if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps;
     }
   }

@@ -98,7 +98,11 @@ export function ClassOverview({
       <View>
         <View aria-hidden style={styles.row}>
           <View style={styles.nameColumn}>
-            <Typography variant="caption" isBold color={COLORS.primaryDark}>
+            <Typography
+              variant="caption"
+              isBold
+              color={COLORS.primaryDark}
+              style={styles.flexible}>
               {translate('adult.overview')}
             </Typography>
           </View>

@@ -61,7 +61,7 @@ export function GateScreen({navigation}: ScreenProps<'Gate'>) {
     }
   }
 
-  useHardwareKeys({isEnabled: true, onKey: handleKey, onEnter: submitAnswer});
+  useHardwareKeys({onKey: handleKey, onEnter: submitAnswer});
 
   const expression = translate('expressions.multiply', {left, right});
   const fontSize = scaleSize(28, 60);

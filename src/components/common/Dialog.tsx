@@ -26,6 +26,7 @@ export function Dialog({
     <Overlay label={title} testID={testID}>
       <Card style={[styles.card, {maxWidth: scaleSize(480, 760)}]}>
         <ScrollView
+          tabIndex={0}
           contentContainerStyle={[
             styles.content,
             {gap: spacing, padding: spacing},
@@ -37,10 +38,10 @@ export function Dialog({
           {message !== undefined && (
             <Typography align="center">{message}</Typography>
           )}
-          <View style={[styles.buttons, {gap: spacing, marginTop: spacing}]}>
-            {children}
-          </View>
         </ScrollView>
+        <View style={[styles.buttons, {gap: spacing, marginBottom: spacing}]}>
+          {children}
+        </View>
       </Card>
     </Overlay>
   );

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Svg, {Path} from 'react-native-svg';
 import {COLORS} from '../../config/tokens';
 import {ICON_PATHS, type IconName} from './iconPaths';
@@ -10,7 +11,7 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-export function Icon({
+export const Icon = memo(function IconSvg({
   name,
   size,
   color = COLORS.ink,
@@ -29,4 +30,4 @@ export function Icon({
       />
     </Svg>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {MIN_TARGET_SIZE, TONES, type Tone} from '../../config/tokens';
 import {useMetrics} from '../../hooks/useMetrics';
@@ -14,7 +15,7 @@ interface IconButtonProps extends SpringButtonProps {
   size?: number;
 }
 
-export function IconButton({
+export const IconButton = memo(function RoundIconButton({
   icon,
   label,
   tone = 'panel',
@@ -42,7 +43,7 @@ export function IconButton({
       <Icon name={icon} color={TONES[tone].text} size={diameter * 0.52} />
     </SpringButton>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disabled: {opacity: 0.4},

@@ -1,9 +1,12 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {COLORS, FONTS, TEXT_SIZES} from '../../config/tokens';
+import {useMaxFontScale} from '../../hooks/useMaxFontScale';
 import {useMetrics} from '../../hooks/useMetrics';
 
 const LINE_HEIGHT_RATIO = 1.28;
-const MAX_FONT_SCALE = 2;
+
+// Titles are large already, and must stay on one line in a header.
+const TITLE_MAX_FONT_SCALE = 1.3;
 
 export interface TypographyProps extends TextProps {
   variant?: keyof typeof TEXT_SIZES;
@@ -24,6 +27,7 @@ export function Typography({
   ...textProps
 }: TypographyProps) {
   const {scaleSize} = useMetrics();
+  const maxFontScale = useMaxFontScale();
   const [phoneSize, tabletSize] = TEXT_SIZES[variant];
   const fontSize = size ?? scaleSize(phoneSize, tabletSize);
   const fontStyle = {
@@ -36,7 +40,9 @@ export function Typography({
   return (
     <Text
       allowFontScaling={size === undefined}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        variant === 'title' ? TITLE_MAX_FONT_SCALE : maxFontScale
+      }
       style={[styles.text, fontStyle, style]}
       {...textProps}
     />

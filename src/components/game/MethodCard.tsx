@@ -13,6 +13,7 @@ import {Card} from '../common/Card';
 import {MathText} from '../common/MathText';
 import {CoachCard} from '../feedback/CoachCard';
 import {StepControls} from '../feedback/StepControls';
+import {BoardTextLimit} from './BoardTextLimit';
 import {BoardView} from './BoardView';
 import {PaperSheet} from './PaperSheet';
 import {QuestionPrompt} from './QuestionPrompt';
@@ -57,51 +58,54 @@ export function MethodCard({unitId, children}: MethodCardProps) {
   const methodKey = `lessons.${unitId}.method` as const;
 
   return (
-    <View
-      testID="method-card"
-      style={[styles.card, !isPortrait && styles.row, {gap}]}>
-      <PaperSheet>
-        <QuestionPrompt question={question} />
-        <BoardView
-          question={question}
-          draft={draft}
-          marking={null}
-          explanationIndex={explanationIndex}
-          isLocked
-          isExample
-          isFirstUse={false}
-          onChangeDraft={() => {}}
-        />
-        <View
-          aria-live="polite"
-          style={[styles.caption, {minHeight: scaleSize(38, 64)}]}>
-          <MathText
-            text={translate(caption.key, caption.values)}
-            isBold
-            align="center"
-            color={COLORS.primaryDark}
+    <BoardTextLimit>
+      {' '}
+      <View
+        testID="method-card"
+        style={[styles.card, !isPortrait && styles.row, {gap}]}>
+        <PaperSheet>
+          <QuestionPrompt question={question} />
+          <BoardView
+            question={question}
+            draft={draft}
+            marking={null}
+            explanationIndex={explanationIndex}
+            isLocked
+            isExample
+            isFirstUse={false}
+            onChangeDraft={() => {}}
           />
+          <View
+            aria-live="polite"
+            style={[styles.caption, {minHeight: scaleSize(38, 64)}]}>
+            <MathText
+              text={translate(caption.key, caption.values)}
+              isBold
+              align="center"
+              color={COLORS.primaryDark}
+            />
+          </View>
+        </PaperSheet>
+        <View style={[!isPortrait && {width: scaleSize(210, 360)}, {gap}]}>
+          <ScrollView>
+            <CoachCard
+              kind="instruction"
+              text={translate(methodKey)}
+              voiceKey={methodKey}
+              isStacked={!isPortrait}
+            />
+          </ScrollView>
+          <Card style={{padding: gap / 2}}>
+            <StepControls
+              stepIndex={stepIndex}
+              stepCount={steps.length}
+              onSelectStep={setStepIndex}
+            />
+          </Card>
+          {children}
         </View>
-      </PaperSheet>
-      <View style={[!isPortrait && {width: scaleSize(210, 360)}, {gap}]}>
-        <ScrollView>
-          <CoachCard
-            kind="instruction"
-            text={translate(methodKey)}
-            voiceKey={methodKey}
-            isStacked={!isPortrait}
-          />
-        </ScrollView>
-        <Card style={{padding: gap / 2}}>
-          <StepControls
-            stepIndex={stepIndex}
-            stepCount={steps.length}
-            onSelectStep={setStepIndex}
-          />
-        </Card>
-        {children}
       </View>
-    </View>
+    </BoardTextLimit>
   );
 }
 

@@ -23,13 +23,13 @@ import type {Draft} from '../../types/games';
 import type {InputKey} from '../../types/keypad';
 import type {Round} from '../../types/round';
 import {ObstacleView} from '../art/obstacles/ObstacleView';
-import {ActionButton} from '../common/ActionButton';
 import {CoachCard} from '../feedback/CoachCard';
 import {getCoachLine} from '../feedback/coachLine';
 import {WorkedAnswerPanel} from '../feedback/WorkedAnswerPanel';
 import {BoardView} from './BoardView';
 import {Keypad} from './Keypad';
 import {QuestionPrompt} from './QuestionPrompt';
+import {RoundButton} from './RoundButton';
 import {Workspace} from './Workspace';
 
 interface QuestionViewProps {
@@ -66,7 +66,7 @@ export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
     (nextDraft: Draft) => dispatch(changeDraft(nextDraft)),
     [dispatch],
   );
-  const handleCheck = () => dispatch(submitDraft());
+  const handleCheck = useCallback(() => dispatch(submitDraft()), [dispatch]);
 
   function handleNext() {
     if (isRoundFinished(round)) {
@@ -77,11 +77,13 @@ export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
     }
   }
 
+  const isAnswering = phase === 'answering';
+  const handleConfirm = isAnswering ? handleCheck : handleNext;
+
   useVerdictEffect(marking);
   useHardwareKeys({
-    isEnabled: true,
     onKey: hasKeypad ? handleKey : undefined,
-    onEnter: phase === 'answering' ? handleCheck : handleNext,
+    onEnter: handleConfirm,
   });
 
   const coachLine = getCoachLine(
@@ -128,24 +130,10 @@ export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
           {!explanation && hasKeypad && (
             <Keypad optionalKeys={optionalKeys} onKey={handleKey} />
           )}
-          {phase === 'answering' ? (
-            <ActionButton
-              key="check"
-              testID="check"
-              icon="check"
-              label={translate('round.check')}
-              onPress={handleCheck}
-            />
-          ) : (
-            <ActionButton
-              key="next"
-              testID="next"
-              tone="green"
-              icon="forward"
-              label={translate('round.next')}
-              onPress={handleNext}
-            />
-          )}
+          <RoundButton
+            action={isAnswering ? 'check' : 'next'}
+            onPress={handleConfirm}
+          />
         </>
       }>
       <QuestionPrompt testID="question" question={question} />
@@ -154,7 +142,7 @@ export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
         draft={draft}
         marking={marking}
         explanationIndex={explanation ? stepIndex : null}
-        isLocked={phase !== 'answering'}
+        isLocked={!isAnswering}
         isExample={false}
         isFirstUse={isFirstRound && questionIndex === 0}
         onChangeDraft={handleChangeDraft}

@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useKeypadSize} from '../../hooks/useKeypadSize';
 import {useMetrics} from '../../hooks/useMetrics';
 import {selectSettings} from '../../store/selectors';
+import {BoardTextLimit} from './BoardTextLimit';
 import {PaperSheet} from './PaperSheet';
 
 interface WorkspaceProps {
@@ -36,36 +37,39 @@ export function Workspace({
   );
   const rowStyle = isLeftHanded ? styles.reversedRow : styles.row;
   const hasVerticalToolbar = isPhone && !isPortrait;
+  // Room for three lines, so that a hint does not move the board.
+  const coachHeight = scaleSize(61, 100);
   const isCoachBelowPaper = hasKeypad || isPortrait;
 
   return (
-    <View style={[styles.flexible, !isPortrait && rowStyle, {gap}]}>
-      <View style={[styles.flexible, hasVerticalToolbar && rowStyle, {gap}]}>
+    <BoardTextLimit>
+      {' '}
+      <View style={[styles.flexible, !isPortrait && rowStyle, {gap}]}>
+        <View style={[styles.flexible, hasVerticalToolbar && rowStyle, {gap}]}>
+          <View
+            style={[styles.toolbar, !hasVerticalToolbar && styles.row, {gap}]}>
+            {toolbar}
+          </View>
+          <View style={[styles.flexible, {gap}]}>
+            <PaperSheet>{children}</PaperSheet>
+            {isCoachBelowPaper && (
+              <View style={{minHeight: coachHeight}}>{coach}</View>
+            )}
+          </View>
+        </View>
         <View
-          style={[styles.toolbar, !hasVerticalToolbar && styles.row, {gap}]}>
-          {toolbar}
-        </View>
-        <View style={[styles.flexible, {gap}]}>
-          <PaperSheet>{children}</PaperSheet>
-          {isCoachBelowPaper && (
-            <View style={{height: scaleSize(58, 100)}}>
-              <View style={styles.coachAnchor}>{coach}</View>
-            </View>
-          )}
-        </View>
-      </View>
-      <View
-        style={[
-          isPortrait && [rowStyle, {minHeight: scaleSize(110, 220)}],
-          {gap},
-        ]}>
-        <View style={styles.flexible}>{illustration}</View>
-        <View style={[styles.controls, {width: controlsWidth, gap}]}>
-          {!isCoachBelowPaper && coach}
-          {controls}
+          style={[
+            isPortrait && [rowStyle, {minHeight: scaleSize(110, 220)}],
+            {gap},
+          ]}>
+          <View style={styles.flexible}>{illustration}</View>
+          <View style={[styles.controls, {width: controlsWidth, gap}]}>
+            {!isCoachBelowPaper && <ScrollView>{coach}</ScrollView>}
+            {controls}
+          </View>
         </View>
       </View>
-    </View>
+    </BoardTextLimit>
   );
 }
 
@@ -74,13 +78,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   reversedRow: {flexDirection: 'row-reverse'},
   toolbar: {alignItems: 'center'},
-  // A long text grows upwards over the paper, so that the board never moves.
-  coachAnchor: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    minHeight: '100%',
-  },
   controls: {justifyContent: 'flex-end', flexShrink: 1},
 });

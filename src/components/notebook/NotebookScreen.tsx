@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useReducer} from 'react';
 import {
   acceptsInput,
@@ -50,7 +49,6 @@ export function NotebookScreen() {
   useVerdictEffect(exercise?.marking ?? null);
   useBackInterceptor(exercise ? () => dispatch({type: 'editEntry'}) : null);
   useHardwareKeys({
-    isEnabled: useIsFocused(),
     onKey: handleKey,
     onEnter: handleEnter,
   });

@@ -263,7 +263,10 @@ export const BALLOON: Obstacle = {
       drawSolid('M372 62L468 62L446 96L424 122L400 94Z', STONE),
       drawSolid(traceEllipse(420, 60, 52, 13), GREEN),
       drawSolid(
-        mirrorPath('M420 52C410 26 392 16 374 16C376 40 396 54 420 52Z', 420),
+        mirrorPath(
+          'M420 54C414 22 392 14 366 18Q366 30 382 31Q376 42 395 43Q394 56 420 54Z',
+          420,
+        ),
         TEAL[0],
         3.5,
       ),

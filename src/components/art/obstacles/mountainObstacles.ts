@@ -27,7 +27,6 @@ import {
   drawLine,
   drawSolid,
   drawTube,
-  transformDrawing,
 } from '../drawing/shapes';
 import {
   createSteps,
