@@ -1,7 +1,12 @@
 import {createContext, useContext} from 'react';
 
-/** Blocks further taps around a window position for the double-tap window. */
-type BlockTaps = (position: {x: number; y: number}) => void;
+/** A press by keyboard or screen reader has no position. */
+export interface PressEvent {
+  nativeEvent?: {pageX?: number; pageY?: number};
+}
+
+/** Blocks further taps around a press for the double-tap window. */
+type BlockTaps = (event: PressEvent) => void;
 
 export const TapGuardContext = createContext<BlockTaps | null>(null);
 

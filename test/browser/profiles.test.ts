@@ -84,3 +84,11 @@ test('the picker offers no "+" at eight profiles', async () => {
   await findVisible(page, 'profile-card').nth(7).waitFor();
   expect(await findVisible(page, 'profile-add').count()).toBe(0);
 });
+
+test('Enter activates the focused button', async () => {
+  const page = await openApp({hasReducedMotion: true});
+  await findVisible(page, 'language-en').press('Enter');
+  expect(await findVisible(page, 'profile-add').innerText()).toBe(
+    'New profile',
+  );
+});

@@ -52,7 +52,7 @@ export function SpringButton({
     scale.set(isMotionEnabled ? withSpring(target, PRESS_SPRING) : target);
   }
 
-  function handlePress({nativeEvent}: GestureResponderEvent) {
+  function handlePress(event: GestureResponderEvent) {
     if (!isRepeatable) {
       // On a slow device both taps can be queued before the tap guard is drawn.
       const pressTime = Date.now();
@@ -62,7 +62,7 @@ export function SpringButton({
         return;
       }
       lastPressTimeRef.current = pressTime;
-      blockTaps?.({x: nativeEvent.pageX, y: nativeEvent.pageY});
+      blockTaps?.(event);
     }
     onPress();
   }

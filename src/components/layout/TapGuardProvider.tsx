@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {DOUBLE_TAP_WINDOW_MS} from '../../config/motion';
-import {TapGuardContext} from '../../hooks/useTapGuard';
+import {TapGuardContext, type PressEvent} from '../../hooks/useTapGuard';
 import type {Point} from '../../types/geometry';
 
 const GUARD_RADIUS = 28;
@@ -14,10 +14,10 @@ interface TapGuardProviderProps {
 export function TapGuardProvider({children}: TapGuardProviderProps) {
   const [position, setPosition] = useState<Point | null>(null);
 
-  const blockTaps = useCallback((tapPosition: Point) => {
-    // A press by keyboard or screen reader has no position.
-    if (Number.isFinite(tapPosition.x)) {
-      setPosition(tapPosition);
+  const blockTaps = useCallback(({nativeEvent}: PressEvent) => {
+    const {pageX: x, pageY: y} = nativeEvent ?? {};
+    if (x !== undefined && y !== undefined) {
+      setPosition({x, y});
     }
   }, []);
 

@@ -48,8 +48,8 @@ export function ScenePlayer({
   const {cue, isSpeaking, isSubtitleVisible, advanceLine, endScene} =
     useScenePlayback(cues, onEnd);
 
-  function handleStagePress({nativeEvent}: GestureResponderEvent) {
-    blockTaps?.({x: nativeEvent.pageX, y: nativeEvent.pageY});
+  function handleStagePress(event: GestureResponderEvent) {
+    blockTaps?.(event);
     advanceLine();
   }
 
