@@ -25,12 +25,10 @@ export function AccuracyChart({learning}: AccuracyChartProps) {
     );
   }
 
-  const bars = learning.days
-    .slice(-scaleSize(7, 11))
-    .map(day => ({
-      date: formatDayAndMonth(day.startedAt),
-      percentage: getPercentage(day),
-    }));
+  const bars = learning.days.slice(-scaleSize(7, 11)).map(day => ({
+    date: formatDayAndMonth(day.startedAt),
+    percentage: getPercentage(day),
+  }));
   const maxBarHeight = scaleSize(70, 110);
   const fontSize = scaleSize(11, 14);
   return (
