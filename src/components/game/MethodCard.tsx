@@ -59,7 +59,6 @@ export function MethodCard({unitId, children}: MethodCardProps) {
 
   return (
     <BoardTextLimit>
-      {' '}
       <View
         testID="method-card"
         style={[styles.card, !isPortrait && styles.row, {gap}]}>

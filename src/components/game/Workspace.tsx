@@ -43,7 +43,6 @@ export function Workspace({
 
   return (
     <BoardTextLimit>
-      {' '}
       <View style={[styles.flexible, !isPortrait && rowStyle, {gap}]}>
         <View style={[styles.flexible, hasVerticalToolbar && rowStyle, {gap}]}>
           <View
