@@ -5,26 +5,21 @@ import {
   createJourney,
   type Journey,
 } from '../engine/progress/journey';
-import type {RootState} from '../store/createAppStore';
-import {selectRecords} from '../store/selectors';
+import {selectActiveRecords} from '../store/selectors';
 import {useAppStore} from './useAppStore';
 import {useAudio} from './useAudio';
-
-function selectJourneyRecords(state: RootState) {
-  return selectRecords(state, state.session.activeProfileId);
-}
 
 /** Reads progress on focus without subscribing, so a round never renders the map under it. */
 export function useJourney(): Journey {
   const store = useAppStore();
   const audio = useAudio();
   const [journey, setJourney] = useState(() =>
-    createJourney(selectJourneyRecords(store.getState())),
+    createJourney(selectActiveRecords(store.getState())),
   );
 
   useFocusEffect(
     useCallback(() => {
-      const records = selectJourneyRecords(store.getState());
+      const records = selectActiveRecords(store.getState());
       setJourney(previous => advanceJourney(previous, records));
     }, [store]),
   );

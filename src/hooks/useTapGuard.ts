@@ -1,15 +1,17 @@
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useId} from 'react';
 
 /** A press by keyboard or screen reader has no position. */
-export interface PressEvent {
+interface PressEvent {
   nativeEvent?: {pageX?: number; pageY?: number};
 }
 
-/** Blocks further taps around a press for the double-tap window. */
-type BlockTaps = (event: PressEvent) => void;
+export type AcceptPress = (controlId: string, event: PressEvent) => boolean;
 
-export const TapGuardContext = createContext<BlockTaps | null>(null);
+export const TapGuardContext = createContext<AcceptPress>(() => true);
 
+/** Returns a function that registers a press, and returns false for the second tap of a double tap. */
 export function useTapGuard() {
-  return useContext(TapGuardContext);
+  const acceptPress = useContext(TapGuardContext);
+  const controlId = useId();
+  return (event: PressEvent) => acceptPress(controlId, event);
 }

@@ -56,7 +56,7 @@ function waitForPlayback(page: Page, kind: 'music' | 'voice') {
   );
 }
 
-it('plays a whole unit with its scenes and sends no request elsewhere', async () => {
+it('acceptance 11: plays a whole unit with its scenes and sends no request elsewhere', async () => {
   const origins = new Set<string>();
   const page = await openApp({
     hasReducedMotion: true,

@@ -108,3 +108,19 @@ test('a verdict is announced to screen readers', async () => {
     expect.stringMatching(/^Δοκίμασε ξανά\. ./),
   );
 });
+
+test('two queued presses of Check cost one try', async () => {
+  await renderInRound(3);
+  for (const testID of ['key-0', 'key-0', 'key-0', 'key-9', 'check', 'check']) {
+    await pressElement(testID);
+  }
+  expect(screen.getByTestId('tries')).toHaveAccessibleName(/^1 /);
+});
+
+test('a button acts again at once after another button', async () => {
+  await renderOnMap();
+  for (const testID of ['logbook-open', 'back', 'logbook-open']) {
+    await pressElement(testID);
+  }
+  expect(screen.getByTestId('screen-logbook')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import {useRef, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -12,11 +12,7 @@ import Animated, {
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
-import {
-  DOUBLE_TAP_WINDOW_MS,
-  PRESS_SPRING,
-  PRESSED_SCALE,
-} from '../../config/motion';
+import {PRESS_SPRING, PRESSED_SCALE} from '../../config/motion';
 import {MIN_TARGET_SIZE} from '../../config/tokens';
 import {useIsMotionEnabled} from '../../hooks/useIsMotionEnabled';
 import {useTapGuard} from '../../hooks/useTapGuard';
@@ -41,8 +37,7 @@ export function SpringButton({
   ...pressableProps
 }: SpringButtonProps) {
   const isMotionEnabled = useIsMotionEnabled();
-  const blockTaps = useTapGuard();
-  const lastPressTimeRef = useRef(0);
+  const acceptPress = useTapGuard();
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{scale: scale.get()}],
@@ -53,18 +48,9 @@ export function SpringButton({
   }
 
   function handlePress(event: GestureResponderEvent) {
-    if (!isRepeatable) {
-      // On a slow device both taps can be queued before the tap guard is drawn.
-      const pressTime = Date.now();
-      if (
-        Math.abs(pressTime - lastPressTimeRef.current) < DOUBLE_TAP_WINDOW_MS
-      ) {
-        return;
-      }
-      lastPressTimeRef.current = pressTime;
-      blockTaps?.(event);
+    if (isRepeatable || acceptPress(event)) {
+      onPress();
     }
-    onPress();
   }
 
   return (

@@ -1,7 +1,7 @@
-import {useCallback, useEffect, useState, type ReactNode} from 'react';
+import {useCallback, useEffect, useRef, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {DOUBLE_TAP_WINDOW_MS} from '../../config/motion';
-import {TapGuardContext, type PressEvent} from '../../hooks/useTapGuard';
+import {TapGuardContext, type AcceptPress} from '../../hooks/useTapGuard';
 import type {Point} from '../../types/geometry';
 
 const GUARD_RADIUS = 28;
@@ -14,11 +14,25 @@ interface TapGuardProviderProps {
 export function TapGuardProvider({children}: TapGuardProviderProps) {
   const [position, setPosition] = useState<Point | null>(null);
 
-  const blockTaps = useCallback(({nativeEvent}: PressEvent) => {
+  const lastPressRef = useRef({controlId: '', time: 0});
+
+  const acceptPress = useCallback<AcceptPress>((controlId, {nativeEvent}) => {
+    // On a slow device both taps can be queued before the guard view is drawn.
+    const time = Date.now();
+    const lastPress = lastPressRef.current;
+    if (
+      controlId === lastPress.controlId &&
+      Math.abs(time - lastPress.time) < DOUBLE_TAP_WINDOW_MS
+    ) {
+      return false;
+    }
+    lastPressRef.current = {controlId, time};
+
     const {pageX: x, pageY: y} = nativeEvent ?? {};
     if (x !== undefined && y !== undefined) {
       setPosition({x, y});
     }
+    return true;
   }, []);
 
   useEffect(() => {
@@ -29,7 +43,7 @@ export function TapGuardProvider({children}: TapGuardProviderProps) {
   }, [position]);
 
   return (
-    <TapGuardContext value={blockTaps}>
+    <TapGuardContext value={acceptPress}>
       {children}
       {position && (
         <View

@@ -40,7 +40,7 @@ export function ScenePlayer({
   const {translate} = useMessages();
   const {scaleSize, spacing} = useMetrics();
   const safePadding = useSafePadding();
-  const blockTaps = useTapGuard();
+  const acceptPress = useTapGuard();
   const footerHeight = scaleSize(66, 104);
   const viewport = useStageViewport(footerHeight);
 
@@ -49,8 +49,9 @@ export function ScenePlayer({
     useScenePlayback(cues, onEnd);
 
   function handleStagePress(event: GestureResponderEvent) {
-    blockTaps?.(event);
-    advanceLine();
+    if (acceptPress(event)) {
+      advanceLine();
+    }
   }
 
   return (
