@@ -99,5 +99,8 @@ export async function openApp(
   }
   await options.preparePage?.(page);
   await page.goto(`${baseUrl}?${parameters}`);
+  // With an entry to go back to, Chromium can take a sideways drag for its Back gesture.
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.resetNavigationHistory');
   return page;
 }
