@@ -1,13 +1,12 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated from 'react-native-reanimated';
 import {MAX_STARS} from '../../../config/limits';
 import {STAR_INTERVAL_MS} from '../../../config/motion';
 import {useAudio} from '../../../hooks/useAudio';
-import {useIsMotionEnabled} from '../../../hooks/useIsMotionEnabled';
 import {useMessages} from '../../../hooks/useMessages';
 import {useMetrics} from '../../../hooks/useMetrics';
 import {createRange} from '../../../utils/numbers';
+import {KeyframeView} from '../../art/props/KeyframeView';
 import {StarIcon} from '../../common/StarIcon';
 
 const LANDING_STYLE = {
@@ -26,7 +25,6 @@ interface EarnedStarsProps {
 
 export function EarnedStars({starCount}: EarnedStarsProps) {
   const audio = useAudio();
-  const isMotionEnabled = useIsMotionEnabled();
   const {translate} = useMessages();
   const size = useMetrics().scaleSize(54, 128);
 
@@ -50,16 +48,14 @@ export function EarnedStars({starCount}: EarnedStarsProps) {
           <View key={number}>
             <StarIcon size={starSize} isEarned={false} />
             {number <= starCount && (
-              <Animated.View
-                style={[
-                  StyleSheet.absoluteFill,
-                  isMotionEnabled && {
-                    ...LANDING_STYLE,
-                    animationDelay: number * STAR_INTERVAL_MS,
-                  },
-                ]}>
+              <KeyframeView
+                style={StyleSheet.absoluteFill}
+                animation={{
+                  ...LANDING_STYLE,
+                  animationDelay: number * STAR_INTERVAL_MS,
+                }}>
                 <StarIcon size={starSize} />
-              </Animated.View>
+              </KeyframeView>
             )}
           </View>
         );

@@ -5,8 +5,8 @@ import type {ActorLayout} from '../../../types/stage';
 import type {Cue} from '../../../types/story';
 import {Character} from '../../art/cast/Character';
 import {KeyframeView} from '../../art/props/KeyframeView';
+import {getFrameStyle} from '../../common/frameStyle';
 import {getActing, getFacing} from '../cues';
-import {getFrameStyle} from './frameStyle';
 
 const WALK_DURATION_MS = 1500;
 

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import type {BackdropId, BackdropLayer} from '../../../types/backdrop';
 import type {Camera, Viewport} from '../../../types/stage';
 import {Backdrop} from '../../art/backdrops/Backdrop';
+import {getFrameStyle} from '../../common/frameStyle';
 import {CameraLayer} from './CameraLayer';
-import {getFrameStyle} from './frameStyle';
 import {computeBackdropFrame} from './groundLayout';
 
 interface ParallaxViewProps {

@@ -4,9 +4,9 @@ import {useMetrics} from '../../../hooks/useMetrics';
 import type {Rectangle} from '../../../types/geometry';
 import {KeyframeView} from '../../art/props/KeyframeView';
 import {SignalWaves} from '../../art/props/SignalWaves';
+import {getFrameStyle} from '../../common/frameStyle';
 import {Typography} from '../../common/Typography';
 import {createPopIn} from './entrances';
-import {getFrameStyle} from './frameStyle';
 
 const FINAL_COUNT = 100;
 const NUMBER_INTERVAL_MS = 700;

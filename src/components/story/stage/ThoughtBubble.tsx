@@ -2,8 +2,8 @@ import type {Rectangle} from '../../../types/geometry';
 import type {ThoughtId} from '../../../types/story';
 import {KeyframeView} from '../../art/props/KeyframeView';
 import {Thought} from '../../art/props/Thought';
+import {getFrameStyle} from '../../common/frameStyle';
 import {createPopIn} from './entrances';
-import {getFrameStyle} from './frameStyle';
 
 /** The picture lands with the joke, which is at the end of the line. */
 const POP_IN = createPopIn(1500);

@@ -1,7 +1,7 @@
 import type {CharacterId} from '../../../types/cast';
 import type {Rectangle} from '../../../types/geometry';
 import type {ActorLayout, GroundLayout, Viewport} from '../../../types/stage';
-import {clampNumber} from '../../../utils/numbers';
+import {clampNumber, sumNumbers} from '../../../utils/numbers';
 
 const CHARACTER_ASPECT_RATIO = 0.75;
 const SUBJECT_ASPECT_RATIO = 1.6;
@@ -44,8 +44,7 @@ function layOutActors(
     id => ACTOR_PROPORTIONS[id].bodyWidth * rowHeight,
   );
   const actors = cast.map((characterId, index) => {
-    const left =
-      right - bodyWidths.slice(index).reduce((sum, width) => sum + width);
+    const left = right - sumNumbers(bodyWidths.slice(index));
     const height = ACTOR_PROPORTIONS[characterId].height * rowHeight;
     return {
       characterId,

@@ -5,9 +5,9 @@ import {useMessages} from '../../../../hooks/useMessages';
 import type {SlotLayout, Slots} from '../../../../types/drag';
 import type {Size} from '../../../../types/geometry';
 import {createCenteredFrame} from '../../../../utils/zones';
+import {getFrameStyle} from '../../../common/frameStyle';
 import {Typography} from '../../../common/Typography';
 import {CardFace} from './CardFace';
-import {getFrameStyle} from './frameStyle';
 import {StatusBadge} from './StatusBadge';
 
 interface AttemptCardsProps {

@@ -4,9 +4,9 @@ import {COLORS} from '../../../../config/tokens';
 import type {SlotLayout} from '../../../../types/drag';
 import type {Point} from '../../../../types/geometry';
 import {createCenteredFrame} from '../../../../utils/zones';
+import {getFrameStyle} from '../../../common/frameStyle';
 import {Typography} from '../../../common/Typography';
 import {getCardRadius} from './CardFace';
-import {getFrameStyle} from './frameStyle';
 
 interface CardOutlinesProps {
   layout: SlotLayout;

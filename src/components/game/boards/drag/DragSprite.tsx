@@ -10,7 +10,7 @@ import {useDragState} from '../../../../hooks/useDragState';
 import {useIsMotionEnabled} from '../../../../hooks/useIsMotionEnabled';
 import type {Point, Size} from '../../../../types/geometry';
 import {createCenteredFrame} from '../../../../utils/zones';
-import {getFrameStyle} from './frameStyle';
+import {getFrameStyle} from '../../../common/frameStyle';
 
 const LIFT_SCALE = 1.08;
 

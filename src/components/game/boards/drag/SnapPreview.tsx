@@ -3,7 +3,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useDragState} from '../../../../hooks/useDragState';
 import type {Size} from '../../../../types/geometry';
 import {createCenteredFrame} from '../../../../utils/zones';
-import {getFrameStyle} from './frameStyle';
+import {getFrameStyle} from '../../../common/frameStyle';
 
 const PREVIEW_OPACITY = 0.45;
 

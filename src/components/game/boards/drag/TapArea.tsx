@@ -4,7 +4,7 @@ import {useDragState} from '../../../../hooks/useDragState';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {Rectangle} from '../../../../types/geometry';
 import {createCenteredFrame, getFrameCenter} from '../../../../utils/zones';
-import {getFrameStyle} from './frameStyle';
+import {getFrameStyle} from '../../../common/frameStyle';
 
 interface TapAreaProps {
   frame: Rectangle;

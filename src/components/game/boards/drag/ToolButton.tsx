@@ -1,6 +1,6 @@
 import type {Rectangle} from '../../../../types/geometry';
+import {getFrameStyle} from '../../../common/frameStyle';
 import {IconButton} from '../../../common/IconButton';
-import {getFrameStyle} from './frameStyle';
 
 interface ToolButtonProps {
   /** Also the button's testID. */

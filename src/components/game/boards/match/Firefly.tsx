@@ -3,7 +3,7 @@ import Svg, {Circle, Path} from 'react-native-svg';
 import {COLORS} from '../../../../config/tokens';
 import type {Point} from '../../../../types/geometry';
 import {createCenteredFrame} from '../../../../utils/zones';
-import {getFrameStyle} from '../drag/frameStyle';
+import {getFrameStyle} from '../../../common/frameStyle';
 
 const LIT_COLOR = '#FDE047';
 const UNLIT_COLOR = '#BEF264';

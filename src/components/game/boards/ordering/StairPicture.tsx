@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {COLORS, RADII} from '../../../../config/tokens';
 import {createRange} from '../../../../utils/numbers';
-import {getFrameStyle} from '../drag/frameStyle';
+import {getFrameStyle} from '../../../common/frameStyle';
 import type {StairShape} from './stairLayout';
 
 const PALETTE = {

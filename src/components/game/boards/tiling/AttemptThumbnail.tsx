@@ -6,9 +6,9 @@ import {useMessages} from '../../../../hooks/useMessages';
 import type {TilingDraft} from '../../../../types/games/tiling';
 import type {Rectangle} from '../../../../types/geometry';
 import {clampNumber} from '../../../../utils/numbers';
+import {getFrameStyle} from '../../../common/frameStyle';
 import {getToneStyle} from '../../../common/toneStyle';
 import {Typography} from '../../../common/Typography';
-import {getFrameStyle} from '../drag/frameStyle';
 import {createRegionPath} from './regionPaths';
 import {PlacedTilesArt} from './TileArt';
 

@@ -9,7 +9,7 @@ import {
 import {useMessages} from '../../../../hooks/useMessages';
 import type {TilingDraft} from '../../../../types/games/tiling';
 import type {Point} from '../../../../types/geometry';
-import {getFrameStyle} from '../drag/frameStyle';
+import {getFrameStyle} from '../../../common/frameStyle';
 import {TapArea} from '../drag/TapArea';
 import {describeCell} from './describeTiles';
 import {getCellFrame, type TilingLayout} from './tilingLayout';

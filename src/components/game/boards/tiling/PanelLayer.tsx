@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
 import {RADII} from '../../../../config/tokens';
-import {getFrameStyle} from '../drag/frameStyle';
+import {getFrameStyle} from '../../../common/frameStyle';
 import type {TilingLayout} from './tilingLayout';
 
 interface PanelLayerProps {

@@ -4,8 +4,8 @@ import {useMessages} from '../../../../hooks/useMessages';
 import type {TileKind} from '../../../../types/games/tiling';
 import type {Rectangle} from '../../../../types/geometry';
 import {clampNumber} from '../../../../utils/numbers';
+import {getFrameStyle} from '../../../common/frameStyle';
 import {Typography} from '../../../common/Typography';
-import {getFrameStyle} from '../drag/frameStyle';
 import {TapArea} from '../drag/TapArea';
 import {describeTile} from './describeTiles';
 

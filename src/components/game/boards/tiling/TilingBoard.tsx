@@ -17,9 +17,9 @@ import type {
 import type {Point} from '../../../../types/geometry';
 import type {Marking} from '../../../../types/marking';
 import {getFrameCenter} from '../../../../utils/zones';
+import {getFrameStyle} from '../../../common/frameStyle';
 import {GestureDemo} from '../../GestureDemo';
 import {DragSurface} from '../drag/DragSurface';
-import {getFrameStyle} from '../drag/frameStyle';
 import {SnapPreview} from '../drag/SnapPreview';
 import {StatusBadge} from '../drag/StatusBadge';
 import {ToolButton} from '../drag/ToolButton';

@@ -1,5 +1,5 @@
 import type {ViewStyle} from 'react-native';
-import type {Rectangle} from '../../../../types/geometry';
+import type {Rectangle} from '../../types/geometry';
 
 export function getFrameStyle({x, y, width, height}: Rectangle) {
   return {
