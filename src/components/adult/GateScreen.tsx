@@ -29,7 +29,7 @@ const MAX_DIGIT_COUNT = 4;
 export function GateScreen({navigation}: ScreenProps<'Gate'>) {
   const {createSeed} = useServices();
   const {language, translate} = useMessages();
-  const {isPhone, isPortrait, scaleSize, spacing: gap} = useMetrics();
+  const {isPortrait, scaleSize, spacing: gap} = useMetrics();
   const {keypadHand} = useAppSelector(selectSettings);
   const [random] = useState(() => new Random(createSeed()));
   const [[left, right], setFactors] = useState(() =>
@@ -73,13 +73,11 @@ export function GateScreen({navigation}: ScreenProps<'Gate'>) {
           <ScrollView
             tabIndex={0}
             contentContainerStyle={[styles.question, {gap: gap * 1.5}]}>
-            {!isPhone && (
-              <Character
-                characterId="lumi"
-                pose="think"
-                height={scaleSize(80, 300)}
-              />
-            )}
+            <Character
+              characterId="lumi"
+              pose="think"
+              height={scaleSize(110, 300)}
+            />
             <Typography align="center">{translate('gate.prompt')}</Typography>
             <View style={[styles.equation, {gap}]}>
               <Typography
