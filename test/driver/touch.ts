@@ -1,15 +1,65 @@
-import type {Locator, Page} from 'playwright-core';
+import {setTimeout as delay} from 'node:timers/promises';
+import type {CDPSession, Locator, Page} from 'playwright-core';
 import type {Point} from '../../src/types/geometry';
 
 const MOVES_PER_SEGMENT = 6;
+
+interface TouchTiming {
+  /** From touch start to release. */
+  holdMs: number;
+  /** After a release, in which the driver runs no script in the page. */
+  pauseMs: number;
+}
+
+const timingByPage = new WeakMap<Page, TouchTiming | null>();
+
+/** With null, the default, taps are instantaneous. */
+export function setTouchTiming(page: Page, timing: TouchTiming | null) {
+  timingByPage.set(page, timing);
+}
 
 /** Finds by testID on the screen in front. Covered screens stay in the document, hidden. */
 export function findVisible(page: Page, testID: string | RegExp): Locator {
   return page.getByTestId(testID).filter({visible: true});
 }
 
+export async function tapPoint(page: Page, point: Point) {
+  const timing = timingByPage.get(page);
+  if (!timing) {
+    await page.touchscreen.tap(point.x, point.y);
+    return;
+  }
+  const session = await page.context().newCDPSession(page);
+  // The release does not wait for the page to handle the touch start.
+  await Promise.all([
+    session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [point],
+    }),
+    delay(timing.holdMs).then(() => releaseTouch(page, session)),
+  ]);
+}
+
+export async function tapLocator(locator: Locator) {
+  if (timingByPage.get(locator.page())) {
+    await locator.scrollIntoViewIfNeeded();
+    await tapPoint(locator.page(), await getCenter(locator));
+  } else {
+    await locator.tap();
+  }
+}
+
 export function tapElement(page: Page, testID: string): Promise<void> {
-  return findVisible(page, testID).first().tap();
+  return tapLocator(findVisible(page, testID).first());
+}
+
+async function releaseTouch(page: Page, session: CDPSession) {
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await delay(timingByPage.get(page)?.pauseMs ?? 0);
+  await session.detach();
 }
 
 export async function readLabel(page: Page, testID: string): Promise<string> {
@@ -58,11 +108,7 @@ export async function dragThrough(
     }
   }
   await beforeRelease?.();
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
-  await session.detach();
+  await releaseTouch(page, session);
 }
 
 /** Taps the keypad key of each character; "," and "." are the separator key. */

@@ -4,6 +4,7 @@ import {
   getCenter,
   readLabel,
   tapElement,
+  tapPoint,
   typeOnKeypad,
 } from '../touch';
 import {listWorkingRows, type WorkingRow} from './columnWorking';
@@ -26,8 +27,7 @@ async function readWorkingRows(page: Page): Promise<WorkingRow[]> {
 /** Taps by position, because a cell under 44 pt is not a target of its own. */
 export async function tapCell(page: Page, cell: Locator) {
   await cell.scrollIntoViewIfNeeded();
-  const {x, y} = await getCenter(cell);
-  await page.touchscreen.tap(x, y);
+  await tapPoint(page, await getCenter(cell));
 }
 
 /** Leaves the grid empty and the cursor on its first cell. */

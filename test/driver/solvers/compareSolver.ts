@@ -1,5 +1,5 @@
 import type {Page} from 'playwright-core';
-import {findVisible} from '../touch';
+import {findVisible, tapLocator} from '../touch';
 import type {Solver} from './solver';
 
 const PAIR_COUNT = 3;
@@ -20,10 +20,9 @@ export async function tapSigns(page: Page, wrongIndices: number[]) {
     const group = groups.nth(index);
     const signIndex = solvePair((await group.getAttribute('aria-label')) ?? '');
     const offset = wrongIndices.includes(index) ? 1 : 0;
-    await group
-      .getByRole('radio')
-      .nth((signIndex + offset) % SIGN_COUNT)
-      .tap();
+    await tapLocator(
+      group.getByRole('radio').nth((signIndex + offset) % SIGN_COUNT),
+    );
   }
 }
 

@@ -1,6 +1,6 @@
 import type {Locator, Page} from 'playwright-core';
 import type {Point} from '../../../src/types/geometry';
-import {dragThrough, getCenter} from '../touch';
+import {dragThrough, getCenter, tapPoint} from '../touch';
 
 export async function readLabels(locator: Locator): Promise<string[]> {
   return locator.evaluateAll(elements =>
@@ -19,8 +19,7 @@ export function dragPiece(
 
 /** Skips the wait for a stable position, which tap areas always have. */
 export async function tapCenter(locator: Locator) {
-  const {x, y} = await getCenter(locator);
-  await locator.page().touchscreen.tap(x, y);
+  await tapPoint(locator.page(), await getCenter(locator));
 }
 
 export function findSelected(page: Page): Locator {

@@ -1,5 +1,5 @@
 import type {Page} from 'playwright-core';
-import {findVisible} from '../touch';
+import {findVisible, tapLocator, tapPoint} from '../touch';
 
 export interface GridCell {
   x: number;
@@ -35,13 +35,13 @@ export async function readGridCells(page: Page): Promise<GridCell[]> {
 
 export async function tapCells(page: Page, cells: GridCell[]) {
   for (const {center} of cells) {
-    await page.touchscreen.tap(center.x, center.y);
+    await tapPoint(page, center);
   }
 }
 
 export async function clearDrawing(page: Page) {
   const button = findVisible(page, 'clear');
   if (await button.isEnabled()) {
-    await button.tap();
+    await tapLocator(button);
   }
 }

@@ -1,5 +1,11 @@
 import type {Page} from 'playwright-core';
-import {findVisible, readLabel, tapElement, typeOnKeypad} from '../touch';
+import {
+  findVisible,
+  readLabel,
+  tapElement,
+  tapLocator,
+  typeOnKeypad,
+} from '../touch';
 import type {Solver} from './solver';
 
 // prettier-ignore
@@ -93,7 +99,7 @@ export async function fillBoxes(page: Page, texts: string[]) {
   const contents = await boxes.allTextContents();
   for (const [index, text] of texts.entries()) {
     if (texts.length > 1) {
-      await boxes.nth(index).tap();
+      await tapLocator(boxes.nth(index));
     }
     for (let count = contents[index].length; count > 0; count--) {
       await tapElement(page, 'key-erase');

@@ -1,5 +1,5 @@
 import type {Page} from 'playwright-core';
-import {findVisible} from '../touch';
+import {findVisible, tapLocator} from '../touch';
 import {
   clearDrawing,
   readGridCells,
@@ -38,7 +38,7 @@ async function enterRightAnswer(page: Page) {
   await clearDrawing(page);
   for (const paint of await findVisible(page, 'paint').all()) {
     const name = await paint.getAttribute('aria-label');
-    await paint.tap();
+    await tapLocator(paint);
     await tapCells(
       page,
       cells.filter(cell => cell.expectedContent === name),

@@ -1,5 +1,5 @@
 import type {Locator, Page} from 'playwright-core';
-import {findVisible, getCenter} from '../touch';
+import {findVisible, getCenter, tapLocator} from '../touch';
 import {dragPiece, findSelected, readLabels, tapCenter} from './dragBoard';
 import type {Solver} from './solver';
 
@@ -67,7 +67,7 @@ async function fillSlots(page: Page, expectedSlots: number[]) {
 
 async function clearSelection(page: Page) {
   if ((await findSelected(page).count()) > 0) {
-    await findSelected(page).tap();
+    await tapLocator(findSelected(page));
   }
 }
 

@@ -1,5 +1,5 @@
 import type {Page} from 'playwright-core';
-import {findVisible, getCenter} from '../touch';
+import {findVisible, getCenter, tapPoint} from '../touch';
 import {dragPiece, findSelected, tapCenter} from './dragBoard';
 import type {Solver} from './solver';
 import {
@@ -46,7 +46,7 @@ async function prepareTile(page: Page, {stackIndex, turns}: Move) {
     tapCount < turnCount + (isSelected ? 0 : 1);
     tapCount++
   ) {
-    await page.touchscreen.tap(center.x, center.y);
+    await tapPoint(page, center);
   }
   return center;
 }
