@@ -1,8 +1,9 @@
 export const PRESSED_SCALE = 0.94;
 
-export const PRESS_SPRING = {mass: 0.5, damping: 14, stiffness: 420} as const;
+/** The control points of a cubic Bézier curve that overshoots once, like a spring. */
+export const SPRING_CURVE = [0.25, 1.4, 0.5, 1] as const;
 
-export const SETTLE_SPRING = {mass: 0.7, damping: 16, stiffness: 220} as const;
+export const SPRING_DURATION_MS = 240;
 
 export const STAR_INTERVAL_MS = 250;
 

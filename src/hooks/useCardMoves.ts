@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {clearLastEntry, createSlotDraft, moveCard} from '../engine/slots';
 import type {BoardProps} from '../types/board';
 import type {SlotDraft} from '../types/drag';
@@ -63,6 +64,6 @@ export function useCardMoves(board: BoardProps<unknown, SlotDraft>) {
     tapCard,
     tapSlot,
     tapTray,
-    undoMove,
+    undoMove: useLatestCallback(undoMove),
   };
 }

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import useLatestCallback from 'use-latest-callback';
 import {useUndoableDraft} from './useUndoableDraft';
 
 interface DraftHistoryOptions<Draft> {
@@ -26,9 +27,9 @@ export function useDraftHistory<Draft>({
     canClear,
     canUndo: canClear || hasHistory,
     commitDraft: changeDraft,
-    undoChange: hasHistory
-      ? undoChange
-      : () => onChangeDraft(removeLastPart(draft)),
-    clearDraft: () => changeDraft(emptyDraft),
+    undoChange: useLatestCallback(
+      hasHistory ? undoChange : () => onChangeDraft(removeLastPart(draft)),
+    ),
+    clearDraft: useLatestCallback(() => changeDraft(emptyDraft)),
   };
 }

@@ -2,6 +2,7 @@ import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {usePanGesture} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 import type {BoardProps} from '../types/board';
 import type {Point} from '../types/geometry';
 import type {StrokeRecorder} from '../types/stroke';
@@ -26,9 +27,13 @@ interface GridStrokeOptions<Draft> {
  * centres are integers). A stroke is a preview until the finger lifts. A second
  * finger, or a change of the board's draft, marking, size or lock, discards it.
  */
-export function useGridStroke<Draft>(options: GridStrokeOptions<Draft>) {
-  const {draft, marking, width, height, isLocked} = options.board;
-  const {cellSize} = options;
+export function useGridStroke<Draft>({
+  board: {draft, marking, width, height, isLocked},
+  cellSize,
+  startStroke,
+  applyTap,
+  onCommit,
+}: GridStrokeOptions<Draft>) {
   const [previewDraft, setPreviewDraft] = useState<Draft | null>(null);
   const fingerPosition = useSharedValue<Point>({x: 0, y: 0});
   const strokeRef = useRef<{
@@ -36,10 +41,6 @@ export function useGridStroke<Draft>(options: GridStrokeOptions<Draft>) {
     position: Point;
   } | null>(null);
   const hasPannedRef = useRef(false);
-  const optionsRef = useRef(options);
-  useLayoutEffect(() => {
-    optionsRef.current = options;
-  });
 
   const cancelStroke = useCallback(() => {
     strokeRef.current = null;
@@ -54,11 +55,10 @@ export function useGridStroke<Draft>(options: GridStrokeOptions<Draft>) {
     isLocked,
   ]);
 
-  const beginStroke = (position: Point) => {
+  const beginStroke = useLatestCallback((position: Point) => {
     hasPannedRef.current = false;
-    const recorder = optionsRef.current.startStroke(position);
-    strokeRef.current = {recorder, position};
-  };
+    strokeRef.current = {recorder: startStroke(position), position};
+  });
 
   const extendStroke = (position: Point) => {
     hasPannedRef.current = true;
@@ -78,13 +78,13 @@ export function useGridStroke<Draft>(options: GridStrokeOptions<Draft>) {
     setPreviewDraft(stroke.recorder.getPreview());
   };
 
-  const finishStroke = (isCanceled: boolean) => {
+  const finishStroke = useLatestCallback((isCanceled: boolean) => {
     const stroke = strokeRef.current;
     cancelStroke();
     if (stroke && !isCanceled) {
-      optionsRef.current.onCommit(stroke.recorder.finishStroke());
+      onCommit(stroke.recorder.finishStroke());
     }
-  };
+  });
 
   const convertToGrid = ({x, y}: Point) => {
     'worklet';
@@ -124,13 +124,12 @@ export function useGridStroke<Draft>(options: GridStrokeOptions<Draft>) {
   });
 
   // A short pan can end as a press on the cell where it began; it must count once.
-  const handlePress = useCallback((cell: Point) => {
-    const {board, applyTap, onCommit} = optionsRef.current;
-    if (!hasPannedRef.current && !board.isLocked) {
+  const handlePress = useLatestCallback((cell: Point) => {
+    if (!hasPannedRef.current && !isLocked) {
       onCommit(applyTap(cell));
     }
     hasPannedRef.current = false;
-  }, []);
+  });
 
   return {gesture, previewDraft, fingerPosition, handlePress};
 }

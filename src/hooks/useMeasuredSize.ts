@@ -1,12 +1,21 @@
-import {useCallback, useState} from 'react';
-import type {LayoutChangeEvent} from 'react-native';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+} from 'react';
+import type {LayoutChangeEvent, View} from 'react-native';
 import type {Size} from '../types/geometry';
 
-/** Returns a view's size (null before layout) and the handler for its onLayout. */
+/** Returns a view's size in whole points (null in the first render) and the props to give that view. */
 export function useMeasuredSize() {
+  const ref = useRef<ComponentRef<typeof View>>(null);
   const [size, setSize] = useState<Size | null>(null);
-  const handleLayout = useCallback((event: LayoutChangeEvent) => {
-    const {width, height} = event.nativeEvent.layout;
+
+  const updateSize = useCallback((layout: Size) => {
+    const width = Math.round(layout.width);
+    const height = Math.round(layout.height);
     // A hidden screen reports an empty layout; its last real size stays valid.
     if (width > 0 && height > 0) {
       setSize(previous =>
@@ -16,5 +25,16 @@ export function useMeasuredSize() {
       );
     }
   }, []);
-  return [size, handleLayout] as const;
+
+  // The first onLayout arrives after the first frame, which would be empty.
+  useLayoutEffect(() => {
+    const view = ref.current;
+    if (view) {
+      updateSize({width: view.offsetWidth, height: view.offsetHeight});
+    }
+  }, [updateSize]);
+
+  const onLayout = (event: LayoutChangeEvent) =>
+    updateSize(event.nativeEvent.layout);
+  return [size, {ref, onLayout}] as const;
 }

@@ -1,23 +1,27 @@
 import {useCallback, useEffect} from 'react';
 import {abandonRunningRound, pauseRound} from '../store/roundThunks';
-import type {Round} from '../types/round';
 import {useAppDispatch} from './useAppDispatch';
+import {useAppStore} from './useAppStore';
 import {useBackgroundListener} from './useBackgroundListener';
 import {useBackInterceptor} from './useBackInterceptor';
 import {useIdleTimeout} from './useIdleTimeout';
 import {useServices} from './useServices';
 
 /** Connects a round to the app state, the Back button, the screen lock and the idle timeout. */
-export function useRoundLifecycle(round: Round) {
+export function useRoundLifecycle(isRunning: boolean) {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const {setKeepAwake} = useServices();
-  const isRunning = round.status === 'running';
   const handlePause = useCallback(() => dispatch(pauseRound()), [dispatch]);
 
   useBackgroundListener(() => dispatch(abandonRunningRound()));
 
   const restartIdleTimeout = useIdleTimeout(isRunning, handlePause);
-  useEffect(restartIdleTimeout, [restartIdleTimeout, round]);
+  // A hardware key or a screen reader changes the round without a touch.
+  useEffect(
+    () => store.subscribe(restartIdleTimeout),
+    [restartIdleTimeout, store],
+  );
 
   useEffect(() => {
     setKeepAwake(isRunning);

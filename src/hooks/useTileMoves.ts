@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {clearLastEntry} from '../engine/slots';
 import {createEmptyDraft, type Mosaic} from '../engine/tiling/mosaic';
 import {
@@ -124,10 +125,10 @@ export function useTileMoves(
     stackTurns,
     canUndo,
     dropTile,
-    tapCell,
+    tapCell: useLatestCallback(tapCell),
     tapStack,
     tapTile,
-    turnTiles,
-    undoMove,
+    turnTiles: useLatestCallback(turnTiles),
+    undoMove: useLatestCallback(undoMove),
   };
 }

@@ -1,6 +1,7 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {createInstance} from 'i18next';
 import type {Language} from '../types/language';
-import type {Translate} from '../types/message';
+import type {MessageKey, Translate} from '../types/message';
 import {formatHundredths, formatInteger} from '../utils/notation';
 import {greekMessages} from './locales/el';
 import {englishMessages} from './locales/en';
@@ -18,6 +19,8 @@ export function createTranslator(language: Language): Translate {
   const translator = createInstance();
   translator.init({
     lng: language,
+    fallbackLng: false,
+    nsSeparator: false,
     initAsync: false,
     resources: {
       el: {translation: greekMessages},
@@ -30,5 +33,7 @@ export function createTranslator(language: Language): Translate {
       formatNumber(value, languageCode as Language),
     );
   }
-  return (key, values = {}) => translator.t(key, values);
+  const getFixedText = weakMapMemoize((key: MessageKey) => translator.t(key));
+  return (key, values) =>
+    values ? translator.t(key, values) : getFixedText(key);
 }

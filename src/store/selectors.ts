@@ -11,6 +11,11 @@ export const selectProfiles = (state: RootState) =>
 
 export const selectRound = (state: RootState) => state.round;
 
+/** Returns a new object on every call: compare it with shallowEqual. */
+export function selectRoundProgress({round}: RootState) {
+  return round && {...round, draft: undefined};
+}
+
 export function selectActiveProfile(state: RootState) {
   return selectProfiles(state).find(
     ({id}) => id === state.session.activeProfileId,

@@ -27,3 +27,5 @@ export interface Round {
   /** One entry for each question that has been checked at least once. */
   outcomes: QuestionOutcome[];
 }
+
+export type RoundProgress = Omit<Round, 'draft'>;

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
 import {COLORS} from '../../config/tokens';
+import {Deferred} from '../common/Deferred';
 
 const CELL_SIZE = 24;
 
@@ -80,35 +81,45 @@ interface StatusGridProps {
   width?: number;
 }
 
-/** A grid of status symbols, drawn as two paths per status however many cells it has. */
+/** Two paths per status, however many cells there are. */
+function StatusSymbols({rows}: Pick<StatusGridProps, 'rows'>) {
+  return (
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${rows[0].length * CELL_SIZE} ${rows.length * CELL_SIZE}`}>
+      {[...new Set(rows.flat())].map(status => {
+        const {fill, symbolColor, symbols} = APPEARANCE_BY_STATUS[status];
+        return (
+          <G key={status}>
+            <Path d={createPath(rows, status, [CELL_PATH])} fill={fill} />
+            {symbols.length > 0 && (
+              <Path
+                d={createPath(rows, status, symbols)}
+                fill={symbolColor}
+                stroke={symbolColor}
+                strokeWidth={1.4}
+                strokeLinejoin="round"
+              />
+            )}
+          </G>
+        );
+      })}
+    </Svg>
+  );
+}
+
 export function StatusGrid({rows, width}: StatusGridProps) {
-  const columnCount = rows[0].length;
   return (
     <View
       aria-hidden
-      style={{width: width ?? '100%', aspectRatio: columnCount / rows.length}}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${columnCount * CELL_SIZE} ${rows.length * CELL_SIZE}`}>
-        {[...new Set(rows.flat())].map(status => {
-          const {fill, symbolColor, symbols} = APPEARANCE_BY_STATUS[status];
-          return (
-            <G key={status}>
-              <Path d={createPath(rows, status, [CELL_PATH])} fill={fill} />
-              {symbols.length > 0 && (
-                <Path
-                  d={createPath(rows, status, symbols)}
-                  fill={symbolColor}
-                  stroke={symbolColor}
-                  strokeWidth={1.4}
-                  strokeLinejoin="round"
-                />
-              )}
-            </G>
-          );
-        })}
-      </Svg>
+      style={{
+        width: width ?? '100%',
+        aspectRatio: rows[0].length / rows.length,
+      }}>
+      <Deferred>
+        <StatusSymbols rows={rows} />
+      </Deferred>
     </View>
   );
 }

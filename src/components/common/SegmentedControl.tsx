@@ -39,7 +39,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             testID={`${testIDPrefix}-${option.value}`}
-            isRepeatable
+            activation="everyTap"
             onPress={() => onSelect(option.value)}
             style={[styles.segment, sizeStyle, isSelected && styles.selected]}>
             <Typography

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,15 +7,13 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
-import {PRESS_SPRING, PRESSED_SCALE} from '../../config/motion';
+import Animated from 'react-native-reanimated';
+import {PRESSED_SCALE} from '../../config/motion';
 import {MIN_TARGET_SIZE} from '../../config/tokens';
 import {useIsMotionEnabled} from '../../hooks/useIsMotionEnabled';
 import {useTapGuard} from '../../hooks/useTapGuard';
+import {createKeyHandlers} from './keyHandlers';
+import {SPRING_TRANSITION} from './springTransition';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -23,44 +21,47 @@ export interface SpringButtonProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPress'
 > {
-  /** Every tap counts, as on a digit key. Otherwise a double tap acts once. */
-  isRepeatable?: boolean;
+  /**
+   * When `onPress` runs: on the release of a tap unless it is the second of a
+   * double tap (the default), on every release, or as soon as a finger lands.
+   */
+  activation?: 'singleTap' | 'everyTap' | 'touchStart';
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   onPress(): void;
 }
 
 export function SpringButton({
-  isRepeatable = false,
+  activation = 'singleTap',
   style,
   onPress,
   ...pressableProps
 }: SpringButtonProps) {
   const isMotionEnabled = useIsMotionEnabled();
-  const acceptPress = useTapGuard();
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{scale: scale.get()}],
-  }));
-
-  function animateScale(target: number) {
-    scale.set(isMotionEnabled ? withSpring(target, PRESS_SPRING) : target);
-  }
+  const acceptPress = useTapGuard(pressableProps.testID);
+  const [isPressed, setIsPressed] = useState(false);
 
   function handlePress(event: GestureResponderEvent) {
-    if (isRepeatable || acceptPress(event)) {
+    if (activation === 'everyTap' || acceptPress(event)) {
       onPress();
     }
   }
 
+  // A disabled Pressable still reports touches.
+  const isKey = activation === 'touchStart' && !pressableProps.disabled;
   return (
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      onPressIn={() => animateScale(PRESSED_SCALE)}
-      onPressOut={() => animateScale(1)}
-      onPress={handlePress}
-      style={[styles.target, style, scaleStyle]}
+      {...(isKey ? createKeyHandlers(onPress) : {onPress: handlePress})}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[
+        styles.target,
+        style,
+        isPressed && styles.pressed,
+        isMotionEnabled && SPRING_TRANSITION,
+      ]}
     />
   );
 }
@@ -72,4 +73,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  pressed: {transform: [{scale: PRESSED_SCALE}]},
 });

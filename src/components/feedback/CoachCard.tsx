@@ -1,51 +1,62 @@
-import {memo, useEffect} from 'react';
+import {memo} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
-import {SETTLE_SPRING} from '../../config/motion';
+import {css, type CSSAnimationProperties} from 'react-native-reanimated';
 import {COLORS, MIN_TARGET_SIZE, RADII} from '../../config/tokens';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {useIsMotionEnabled} from '../../hooks/useIsMotionEnabled';
 import {useMessages} from '../../hooks/useMessages';
 import {useMetrics} from '../../hooks/useMetrics';
 import {useSpokenLine} from '../../hooks/useSpokenLine';
 import type {VoiceKey} from '../../types/message';
 import {CharacterPortrait} from '../art/cast/CharacterPortrait';
+import {KeyframeView} from '../art/props/KeyframeView';
 import {Icon} from '../common/Icon';
 import {MathText} from '../common/MathText';
+import {SPRING_EASING} from '../common/springTransition';
 import {getToneStyle} from '../common/toneStyle';
 
-const RISE_DISTANCE = 36;
+function createRise(distance: number): CSSAnimationProperties {
+  return {
+    animationName: css.keyframes({
+      from: {transform: [{translateY: distance}]},
+      to: {transform: [{translateY: 0}]},
+    }),
+    animationDuration: 400,
+    animationTimingFunction: SPRING_EASING,
+  };
+}
 
+// An animation restarts only when its keyframes change, so every kind has its own distance.
 const APPEARANCE_BY_KIND = {
   instruction: {
+    entrance: undefined,
     tone: 'lilac',
     expression: 'happy',
     icon: 'speaker',
     iconColor: COLORS.primaryDark,
   },
   unfinished: {
+    entrance: createRise(20),
     tone: 'lilac',
     expression: 'surprised',
     icon: 'pencil',
     iconColor: COLORS.primaryDark,
   },
   hint: {
+    entrance: createRise(32),
     tone: 'retry',
     expression: 'thinking',
     icon: 'bulb',
     iconColor: COLORS.goldDark,
   },
   cheer: {
+    entrance: createRise(40),
     tone: 'right',
     expression: 'laughing',
     icon: 'check',
     iconColor: COLORS.greenDark,
   },
   caption: {
+    entrance: createRise(26),
     tone: 'paper',
     expression: 'neutral',
     icon: 'pencil',
@@ -77,7 +88,6 @@ export const CoachCard = memo(function CoachLineCard({
 }: CoachCardProps) {
   const {translate} = useMessages();
   const {scaleSize, spacing} = useMetrics();
-  const isMotionEnabled = useIsMotionEnabled();
   const {isSpeaking, replayLine} = useSpokenLine(voiceKey, {isAutoplayEnabled});
   const spokenText =
     kind === 'hint' || kind === 'cheer'
@@ -85,25 +95,16 @@ export const CoachCard = memo(function CoachLineCard({
       : text;
   useAnnouncement(kind === 'instruction' ? null : spokenText);
 
-  const offsetY = useSharedValue(0);
-  const riseStyle = useAnimatedStyle(() => ({
-    transform: [{translateY: offsetY.get()}],
-  }));
-  useEffect(() => {
-    if (isMotionEnabled && kind !== 'instruction') {
-      offsetY.set(RISE_DISTANCE);
-      offsetY.set(withSpring(0, SETTLE_SPRING));
-    }
-  }, [isMotionEnabled, kind, offsetY]);
-
-  const {tone, expression, icon, iconColor} = APPEARANCE_BY_KIND[kind];
+  const {entrance, tone, expression, icon, iconColor} =
+    APPEARANCE_BY_KIND[kind];
   const iconElement = (
     <Icon name={icon} color={iconColor} size={scaleSize(20, 36)} />
   );
   return (
-    <Animated.View
+    <KeyframeView
       aria-live="polite"
-      style={[styles.card, getToneStyle(tone), riseStyle]}>
+      animation={entrance}
+      style={[styles.card, getToneStyle(tone)]}>
       <Pressable
         role="button"
         testID={kind}
@@ -134,7 +135,7 @@ export const CoachCard = memo(function CoachLineCard({
         </View>
         {!isStacked && iconElement}
       </Pressable>
-    </Animated.View>
+    </KeyframeView>
   );
 });
 

@@ -22,7 +22,7 @@ export function StepControls({
   return (
     <View style={styles.row}>
       <IconButton
-        isRepeatable
+        activation="everyTap"
         testID="step-previous"
         icon="left"
         tone="lilac"
@@ -38,7 +38,7 @@ export function StepControls({
         {translate('round.step', {number: stepIndex + 1, total: stepCount})}
       </Typography>
       <IconButton
-        isRepeatable
+        activation="everyTap"
         testID={isLastStep ? 'step-restart' : 'step-next'}
         icon={isLastStep ? 'rotate' : 'right'}
         tone={isLastStep ? 'lilac' : 'gold'}

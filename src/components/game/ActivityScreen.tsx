@@ -1,10 +1,11 @@
+import {shallowEqual} from 'react-redux';
 import {useAppSelector} from '../../hooks/useAppSelector';
-import {selectRound} from '../../store/selectors';
+import {selectRoundProgress} from '../../store/selectors';
 import type {ScreenProps} from '../../types/navigation';
 import {RoundView} from './RoundView';
 
 export function ActivityScreen({navigation}: ScreenProps<'Activity'>) {
-  const round = useAppSelector(selectRound);
+  const round = useAppSelector(selectRoundProgress, shallowEqual);
   return (
     round && (
       <RoundView round={round} onFinish={() => navigation.replace('Results')} />

@@ -39,7 +39,7 @@ export function AnswerBox({
   };
   return (
     <SpringButton
-      isRepeatable
+      activation="everyTap"
       testID={testID}
       aria-label={`${label}: ${text || translate('common.empty')}`}
       disabled={!onPress}

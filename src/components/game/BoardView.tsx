@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import {useDeferredValue, type ComponentType} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import type {BoardProps} from '../../types/board';
@@ -39,15 +39,19 @@ type BoardViewProps = Omit<BoardProps<Question, Draft>, 'width' | 'height'>;
 
 /** Fills its parent with the question's board. Each question gets a new board instance. */
 export function BoardView(props: BoardViewProps) {
-  const [size, handleLayout] = useMeasuredSize();
+  const [size, measureProps] = useMeasuredSize();
   const Board = getBoard(props.question.gameType);
+  // A board that opens on a worked answer takes no input, so its screen paints first.
+  const isMounted = useDeferredValue(true, props.explanationIndex === null);
   return (
     <View
       testID={`board-${props.question.gameType}`}
       style={styles.area}
-      onLayout={handleLayout}>
+      {...measureProps}>
       <View style={[StyleSheet.absoluteFill, styles.centered]}>
-        {size && <Board key={props.question.key} {...props} {...size} />}
+        {size && isMounted && (
+          <Board key={props.question.key} {...props} {...size} />
+        )}
       </View>
     </View>
   );

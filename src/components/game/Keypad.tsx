@@ -34,7 +34,7 @@ export const Keypad = memo(function KeypadKeys({
   function getKeyProps(key: InputKey) {
     return {
       testID: `key-${key}`,
-      isRepeatable: true,
+      activation: 'touchStart' as const,
       onPress() {
         onKey(key);
         audio.playEffect('key');

@@ -12,39 +12,32 @@ import {useHardwareKeys} from '../../hooks/useHardwareKeys';
 import {useMessages} from '../../hooks/useMessages';
 import {useMetrics} from '../../hooks/useMetrics';
 import {useVerdictEffect} from '../../hooks/useVerdictEffect';
-import {
-  changeDraft,
-  pressKey,
-  showNextQuestion,
-  submitDraft,
-} from '../../store/roundThunks';
-import {selectActiveUnits} from '../../store/selectors';
-import type {Draft} from '../../types/games';
+import {pressKey, showNextQuestion, submitDraft} from '../../store/roundThunks';
 import type {InputKey} from '../../types/keypad';
-import type {Round} from '../../types/round';
+import type {RoundProgress} from '../../types/round';
 import {ObstacleView} from '../art/obstacles/ObstacleView';
 import {CoachCard} from '../feedback/CoachCard';
 import {getCoachLine} from '../feedback/coachLine';
 import {WorkedAnswerPanel} from '../feedback/WorkedAnswerPanel';
-import {BoardView} from './BoardView';
 import {Keypad} from './Keypad';
 import {QuestionPrompt} from './QuestionPrompt';
+import {RoundBoard} from './RoundBoard';
 import {RoundButton} from './RoundButton';
 import {Workspace} from './Workspace';
 
 interface QuestionViewProps {
-  round: Round;
+  round: RoundProgress;
   toolbar: ReactNode;
   onFinish(): void;
 }
 
 export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
-  const {unitId, questionIndex, phase, draft, marking} = round;
+  const {unitId, questionIndex, phase, marking} = round;
   const dispatch = useAppDispatch();
   const {translate} = useMessages();
   const {isPortrait} = useMetrics();
-  const isFirstRound = useAppSelector(
-    state => selectActiveUnits(state)[unitId - 1].attempts === 0,
+  const explainedDraft = useAppSelector(state =>
+    state.round?.phase === 'explaining' ? state.round.draft : null,
   );
   const [stepIndex, setStepIndex] = useState(0);
 
@@ -56,14 +49,10 @@ export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
     [rules, question],
   );
   const explanation =
-    phase === 'explaining' ? rules.explainAnswer(question, draft) : null;
+    explainedDraft && rules.explainAnswer(question, explainedDraft);
 
   const handleKey = useCallback(
     (key: InputKey) => dispatch(pressKey(key)),
-    [dispatch],
-  );
-  const handleChangeDraft = useCallback(
-    (nextDraft: Draft) => dispatch(changeDraft(nextDraft)),
     [dispatch],
   );
   const handleCheck = useCallback(() => dispatch(submitDraft()), [dispatch]);
@@ -137,16 +126,7 @@ export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
         </>
       }>
       <QuestionPrompt testID="question" question={question} />
-      <BoardView
-        question={question}
-        draft={draft}
-        marking={marking}
-        explanationIndex={explanation ? stepIndex : null}
-        isLocked={!isAnswering}
-        isExample={false}
-        isFirstUse={isFirstRound && questionIndex === 0}
-        onChangeDraft={handleChangeDraft}
-      />
+      <RoundBoard stepIndex={stepIndex} />
     </Workspace>
   );
 }

@@ -12,6 +12,7 @@ interface RoundButtonProps {
   onPress(): void;
 }
 
+/** One button for both actions, so that it keeps a screen reader's focus. */
 export const RoundButton = memo(function CheckOrNextButton({
   action,
   onPress,
@@ -19,7 +20,6 @@ export const RoundButton = memo(function CheckOrNextButton({
   const {translate} = useMessages();
   return (
     <ActionButton
-      key={action}
       testID={action}
       label={translate(`round.${action}`)}
       {...APPEARANCE_BY_ACTION[action]}

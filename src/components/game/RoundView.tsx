@@ -4,7 +4,7 @@ import {getUnit} from '../../config/units';
 import {useMessages} from '../../hooks/useMessages';
 import {useMusic} from '../../hooks/useMusic';
 import {useRoundLifecycle} from '../../hooks/useRoundLifecycle';
-import type {Round} from '../../types/round';
+import type {RoundProgress} from '../../types/round';
 import {ActionButton} from '../common/ActionButton';
 import {Overlay} from '../common/Overlay';
 import {Screen} from '../layout/Screen';
@@ -14,14 +14,16 @@ import {AbandonedDialog, PauseDialog} from './RoundDialogs';
 import {RoundToolbar} from './RoundToolbar';
 
 interface RoundViewProps {
-  round: Round;
+  round: RoundProgress;
   onFinish(): void;
 }
 
 export function RoundView({round, onFinish}: RoundViewProps) {
   const {translate} = useMessages();
   const {regionId} = getUnit(round.unitId);
-  const {handlePause, restartIdleTimeout} = useRoundLifecycle(round);
+  const {handlePause, restartIdleTimeout} = useRoundLifecycle(
+    round.status === 'running',
+  );
   const [isMethodOpen, setIsMethodOpen] = useState(false);
   const openMethod = useCallback(() => setIsMethodOpen(true), []);
   useMusic(regionId);

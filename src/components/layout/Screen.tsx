@@ -1,14 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useDeferredValue, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  MotionContext,
-  useIsMotionEnabled,
-} from '../../hooks/useIsMotionEnabled';
 import {useMetrics} from '../../hooks/useMetrics';
 import {useSafePadding} from '../../hooks/useSafePadding';
 import type {BackdropId} from '../../types/backdrop';
 import {Backdrop} from '../art/backdrops/Backdrop';
+import {MotionScope} from '../common/MotionScope';
 
 interface ScreenProps {
   testID: string;
@@ -22,12 +19,11 @@ interface ScreenProps {
 export function Screen({testID, backdropId, overlay, children}: ScreenProps) {
   const {spacing} = useMetrics();
   const safePadding = useSafePadding();
-  const isMotionEnabled = useIsMotionEnabled();
   // A covered screen stays mounted; its looping animations must not keep running.
   // Deferred, so that stopping them does not delay the next screen.
   const isFocused = useDeferredValue(useIsFocused());
   return (
-    <MotionContext value={isMotionEnabled && isFocused}>
+    <MotionScope isEnabled={isFocused}>
       <View testID={testID} style={styles.screen}>
         {backdropId && <Backdrop backdropId={backdropId} />}
         <View
@@ -37,7 +33,7 @@ export function Screen({testID, backdropId, overlay, children}: ScreenProps) {
         </View>
         {overlay}
       </View>
-    </MotionContext>
+    </MotionScope>
   );
 }
 

@@ -27,7 +27,7 @@ interface EntryFormProps {
 
 export function EntryForm({entry, dispatch}: EntryFormProps) {
   const {language, translate} = useMessages();
-  const [size, handleLayout] = useMeasuredSize();
+  const [size, measureProps] = useMeasuredSize();
 
   function renderOperand(side: OperandSide, {width, height}: Size) {
     const label = translate(`notebook.operands.${side}`);
@@ -64,7 +64,7 @@ export function EntryForm({entry, dispatch}: EntryFormProps) {
       <Typography variant="heading" role="heading" align="center">
         {translate('notebook.prompt')}
       </Typography>
-      <View style={styles.area} onLayout={handleLayout}>
+      <View style={styles.area} {...measureProps}>
         {size && (
           <View style={[StyleSheet.absoluteFill, styles.form]}>
             {renderOperand('left', size)}

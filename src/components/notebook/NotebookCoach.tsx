@@ -5,6 +5,7 @@ import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {selectSettings} from '../../store/selectors';
 import type {Pose} from '../../types/cast';
 import {Character} from '../art/cast/Character';
+import {MotionScope} from '../common/MotionScope';
 import type {CoachLine} from '../feedback/CoachCard';
 
 const POSE_BY_LINE_KIND: Record<CoachLine['kind'], Pose> = {
@@ -21,22 +22,24 @@ interface NotebookCoachProps {
   lineKind: CoachLine['kind'];
 }
 
-/** Lumi stands on the controls and faces the paper. */
+/** Lumi stands on the controls and faces the paper. He holds still while the child works. */
 export const NotebookCoach = memo(function CoachFigure({
   lineKind,
 }: NotebookCoachProps) {
-  const [size, handleLayout] = useMeasuredSize();
+  const [size, measureProps] = useMeasuredSize();
   const {keypadHand} = useAppSelector(selectSettings);
   return (
-    <View aria-hidden style={styles.area} onLayout={handleLayout}>
+    <View aria-hidden style={styles.area} {...measureProps}>
       <View style={[StyleSheet.absoluteFill, styles.stage]}>
         {size && size.height >= MIN_HEIGHT && (
-          <Character
-            characterId="lumi"
-            height={Math.min(size.height, size.width)}
-            pose={POSE_BY_LINE_KIND[lineKind]}
-            facing={keypadHand === 'left' ? 'right' : 'left'}
-          />
+          <MotionScope isEnabled={lineKind === 'cheer'}>
+            <Character
+              characterId="lumi"
+              height={Math.min(size.height, size.width)}
+              pose={POSE_BY_LINE_KIND[lineKind]}
+              facing={keypadHand === 'left' ? 'right' : 'left'}
+            />
+          </MotionScope>
         )}
       </View>
     </View>

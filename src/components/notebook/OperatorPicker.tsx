@@ -49,7 +49,7 @@ export const OperatorPicker = memo(function OperatorTiles({
         return (
           <SpringButton
             key={operator}
-            isRepeatable
+            activation="everyTap"
             role="radio"
             aria-checked={isSelected}
             aria-label={label}

@@ -27,7 +27,7 @@ const AvatarOption = memo(function AvatarButton({
   const {translate} = useMessages();
   return (
     <SpringButton
-      isRepeatable
+      activation="everyTap"
       role="radio"
       testID={`avatar-${avatarId}`}
       aria-label={translate(`avatars.${avatarId}`)}

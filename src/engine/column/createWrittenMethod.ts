@@ -1,3 +1,4 @@
+import {lruMemoize} from '@reduxjs/toolkit';
 import type {
   Calculation,
   CellDigits,
@@ -37,20 +38,23 @@ function createCheckCaption(calculation: Calculation): Message {
   };
 }
 
-export function createWrittenMethod(question: ColumnQuestion): WrittenMethod {
-  const {operator, hasDecimals} = question;
-  const method = METHOD_FACTORIES[operator](question);
-  return {
-    ...method,
-    steps: [
-      createNarrationStep({
-        key: `column.layouts.${hasDecimals ? 'decimals' : operator}`,
-      }),
-      ...method.steps,
-      createNarrationStep(createCheckCaption(question)),
-    ],
-  };
-}
+/** Memoized for the latest `question`, which every key press asks for. */
+export const createWrittenMethod = lruMemoize(
+  (question: ColumnQuestion): WrittenMethod => {
+    const {operator, hasDecimals} = question;
+    const method = METHOD_FACTORIES[operator](question);
+    return {
+      ...method,
+      steps: [
+        createNarrationStep({
+          key: `column.layouts.${hasDecimals ? 'decimals' : operator}`,
+        }),
+        ...method.steps,
+        createNarrationStep(createCheckCaption(question)),
+      ],
+    };
+  },
+);
 
 /** Returns everything that is on the paper after `steps`. */
 export function replaySteps(steps: MethodStep[]): CellDigits {

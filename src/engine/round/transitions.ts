@@ -2,7 +2,7 @@ import {QUESTIONS_PER_ROUND, TRIES_PER_QUESTION} from '../../config/limits';
 import type {Draft, Question} from '../../types/games';
 import type {InputKey} from '../../types/keypad';
 import type {Marking} from '../../types/marking';
-import type {Round, RoundItem} from '../../types/round';
+import type {Round, RoundItem, RoundProgress} from '../../types/round';
 import type {QuestionOutcome} from '../../types/save';
 import {getRules} from '../gameRules';
 
@@ -59,18 +59,18 @@ export function createRound(setup: RoundSetup): Round {
   };
 }
 
-export function getCurrentQuestion(round: Round): Question {
+export function getCurrentQuestion(round: RoundProgress): Question {
   return round.items[round.questionIndex].question;
 }
 
 /** Outcomes of the questions that have no try pending. */
-export function listFinalOutcomes(round: Round): QuestionOutcome[] {
+export function listFinalOutcomes(round: RoundProgress): QuestionOutcome[] {
   return round.phase === 'answering'
     ? round.outcomes.slice(0, round.questionIndex)
     : round.outcomes;
 }
 
-export function isRoundFinished(round: Round): boolean {
+export function isRoundFinished(round: RoundProgress): boolean {
   return listFinalOutcomes(round).length === QUESTIONS_PER_ROUND;
 }
 

@@ -37,7 +37,7 @@ export function TablePicker({profile}: TablePickerProps) {
           return (
             <ActionButton
               key={table}
-              isRepeatable
+              activation="everyTap"
               role="checkbox"
               aria-checked={isSelected}
               aria-label={translate('adult.tables.option', {table})}

@@ -34,7 +34,7 @@ function MethodOption({method, isSelected, onPress}: MethodOptionProps) {
   const label = translate(`settings.${method}`);
   return (
     <SpringButton
-      isRepeatable
+      activation="everyTap"
       role="radio"
       aria-checked={isSelected}
       aria-label={label}

@@ -29,9 +29,9 @@ export function CreatureGrid({
   onSelect,
 }: CreatureGridProps) {
   const {spacing} = useMetrics();
-  const [size, handleLayout] = useMeasuredSize();
+  const [size, measureProps] = useMeasuredSize();
   return (
-    <View style={styles.area} onLayout={handleLayout}>
+    <View style={styles.area} {...measureProps}>
       {size && (
         <View
           role="radiogroup"

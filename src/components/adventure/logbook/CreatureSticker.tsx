@@ -44,7 +44,7 @@ export const CreatureSticker = memo(function CreatureStickerView({
       role="radio"
       aria-checked={isSelected}
       aria-label={label}
-      isRepeatable
+      activation="everyTap"
       onPress={() => onSelect(unitId)}
       style={[
         styles.sticker,

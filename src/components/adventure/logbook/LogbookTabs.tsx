@@ -36,7 +36,7 @@ export function LogbookTabs({selectedTabId, onSelect}: LogbookTabsProps) {
             role="tab"
             aria-selected={isSelected}
             testID={`logbook-tab-${tabId}`}
-            isRepeatable
+            activation="everyTap"
             onPress={() => onSelect(tabId)}
             style={[getToneStyle(tone), styles.tab, sizeStyle]}>
             <Typography size={scaleSize(14, 22)} color={TONES[tone].text}>

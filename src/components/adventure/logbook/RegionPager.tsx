@@ -22,7 +22,7 @@ export function RegionPager({regionId, subtitle, onSelect}: RegionPagerProps) {
         icon="left"
         tone="lilac"
         label={translate('logbook.previousRegion')}
-        isRepeatable
+        activation="everyTap"
         disabled={index === 0}
         onPress={() => onSelect(REGION_IDS[index - 1])}
       />
@@ -43,7 +43,7 @@ export function RegionPager({regionId, subtitle, onSelect}: RegionPagerProps) {
         icon="right"
         tone="lilac"
         label={translate('logbook.nextRegion')}
-        isRepeatable
+        activation="everyTap"
         disabled={index === REGION_IDS.length - 1}
         onPress={() => onSelect(REGION_IDS[index + 1])}
       />

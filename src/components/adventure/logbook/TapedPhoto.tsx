@@ -24,7 +24,7 @@ export function TapedPhoto({
   renderSubject,
 }: TapedPhotoProps) {
   const {scaleSize} = useMetrics();
-  const [pictureSize, handleLayout] = useMeasuredSize();
+  const [pictureSize, measureProps] = useMeasuredSize();
   const borderSize = scaleSize(4, 12);
   const tapeStyle = {
     top: -borderSize,
@@ -33,7 +33,7 @@ export function TapedPhoto({
   };
   return (
     <View style={[styles.frame, {padding: borderSize, gap: borderSize / 2}]}>
-      <View style={styles.picture} onLayout={handleLayout}>
+      <View style={styles.picture} {...measureProps}>
         <View style={[StyleSheet.absoluteFill, isFaded && styles.faded]}>
           <Backdrop backdropId={backdropId} />
         </View>

@@ -38,7 +38,7 @@ interface UnitNodeProps {
   layout: MapLayout;
   unit: UnitProgress;
   isCurrent: boolean;
-  /** When false, the node is only a labelled button. */
+  /** When false, the node is only a button with the unit's title. */
   isDrawn: boolean;
   onOpen(unitId: UnitId): void;
 }
@@ -54,11 +54,13 @@ export const UnitNode = memo(function UnitNodeView({
   const {nodeSize, titleSize} = layout;
   const {disc, numberColor, titleTone} = APPEARANCE_BY_STATE[state];
   const title = translate(`units.${unitId}`);
-  const label = translate(`map.unit.${state}`, {
-    number: unitId,
-    title,
-    stars: translate('common.stars', {count: stars}),
-  });
+  const label = isDrawn
+    ? translate(`map.unit.${state}`, {
+        number: unitId,
+        title,
+        stars: translate('common.stars', {count: stars}),
+      })
+    : title;
   return (
     <SpringButton
       testID={`unit-${unitId}`}

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import type {BackdropId, BackdropLayer} from '../../../types/backdrop';
 import {BACKDROP_IMAGES} from './backdropImages';
@@ -9,7 +10,10 @@ interface BackdropProps {
 }
 
 /** Covers its parent, absolutely positioned. */
-export function Backdrop({backdropId, layer}: BackdropProps) {
+export const Backdrop = memo(function BackdropImage({
+  backdropId,
+  layer,
+}: BackdropProps) {
   return (
     <View aria-hidden style={styles.frame}>
       <Image
@@ -20,7 +24,7 @@ export function Backdrop({backdropId, layer}: BackdropProps) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

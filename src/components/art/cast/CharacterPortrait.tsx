@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {CharacterId, Expression} from '../../../types/cast';
 import {Deferred} from '../../common/Deferred';
+import {MotionScope} from '../../common/MotionScope';
 import {PuppetHead} from './PuppetHead';
 import {PuppetPart} from './PuppetPart';
 import {getTorso} from './puppetParts';
@@ -14,6 +15,7 @@ interface CharacterPortraitProps {
   isSpeaking?: boolean;
 }
 
+/** A head in a round badge. It moves only while it speaks. */
 export const CharacterPortrait = memo(function CharacterPortraitView({
   characterId,
   size,
@@ -36,12 +38,14 @@ export const CharacterPortrait = memo(function CharacterPortraitView({
         ]}>
         <Deferred>
           <PuppetPart drawing={getTorso(puppet)} scale={scale} />
-          <PuppetHead
-            characterId={characterId}
-            expression={expression}
-            isSpeaking={isSpeaking}
-            scale={scale}
-          />
+          <MotionScope isEnabled={isSpeaking}>
+            <PuppetHead
+              characterId={characterId}
+              expression={expression}
+              isSpeaking={isSpeaking}
+              scale={scale}
+            />
+          </MotionScope>
         </Deferred>
       </View>
       <View

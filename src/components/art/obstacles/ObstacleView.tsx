@@ -11,6 +11,7 @@ import type {Size} from '../../../types/geometry';
 import type {Marking} from '../../../types/marking';
 import type {RegionId, UnitId} from '../../../types/unit';
 import {Deferred} from '../../common/Deferred';
+import {MotionScope} from '../../common/MotionScope';
 import {getToneStyle} from '../../common/toneStyle';
 import {Typography} from '../../common/Typography';
 import {Backdrop} from '../backdrops/Backdrop';
@@ -137,13 +138,13 @@ const ObstacleStage = memo(function Stage({
   );
 });
 
-/** The framed obstacle and the cast, filling the parent. */
+/** The framed obstacle and the cast, filling the parent. They hold still while the child works. */
 export const ObstacleView = memo(function ObstacleFrame(
   props: ObstacleViewProps,
 ) {
-  const {unitId, correctCount} = props;
+  const {unitId, correctCount, verdict} = props;
   const {translate} = useMessages();
-  const [size, handleLayout] = useMeasuredSize();
+  const [size, measureProps] = useMeasuredSize();
   const {regionId} = getUnit(unitId);
   const goal = translate(`obstacles.goals.${unitId}`);
   return (
@@ -157,10 +158,14 @@ export const ObstacleView = memo(function ObstacleFrame(
         total: QUESTIONS_PER_ROUND,
       })}
       style={[styles.frame, getToneStyle('panel')]}
-      onLayout={handleLayout}>
+      {...measureProps}>
       <Backdrop backdropId={regionId} layer="sky" />
       <View style={[StyleSheet.absoluteFill, styles.haze]} />
-      <Deferred>{size && <ObstacleStage {...props} {...size} />}</Deferred>
+      <Deferred>
+        <MotionScope isEnabled={verdict === 'right'}>
+          {size && <ObstacleStage {...props} {...size} />}
+        </MotionScope>
+      </Deferred>
     </View>
   );
 });

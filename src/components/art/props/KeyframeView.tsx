@@ -1,20 +1,23 @@
-import type {ReactNode} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
+import type {StyleProp, ViewProps, ViewStyle} from 'react-native';
 import Animated, {type CSSAnimationProperties} from 'react-native-reanimated';
 import {useIsMotionEnabled} from '../../../hooks/useIsMotionEnabled';
 
-interface KeyframeViewProps {
+interface KeyframeViewProps extends ViewProps {
   animation?: CSSAnimationProperties;
   /** Alone, it must give the still form that reduce motion shows. */
   style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
 }
 
-export function KeyframeView({animation, style, children}: KeyframeViewProps) {
+export function KeyframeView({
+  animation,
+  style,
+  ...viewProps
+}: KeyframeViewProps) {
   const isMotionEnabled = useIsMotionEnabled();
   return (
-    <Animated.View style={[style, isMotionEnabled && animation]}>
-      {children}
-    </Animated.View>
+    <Animated.View
+      {...viewProps}
+      style={[style, isMotionEnabled && animation]}
+    />
   );
 }

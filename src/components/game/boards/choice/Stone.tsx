@@ -55,7 +55,7 @@ export const Stone = memo(function SteppingStone({
   };
   return (
     <SpringButton
-      isRepeatable
+      activation="touchStart"
       role="radio"
       testID={`choice-${value}`}
       aria-label={translate(

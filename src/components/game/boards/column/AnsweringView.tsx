@@ -1,4 +1,5 @@
-import {memo, useCallback, useLayoutEffect, useRef} from 'react';
+import {memo} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {MIN_TARGET_SIZE} from '../../../../config/tokens';
 import {
   findCursor,
@@ -40,19 +41,11 @@ export function AnsweringView({
 }: AnsweringViewProps) {
   const {translate} = useMessages();
   const {isPhone} = useMetrics();
-  // The handlers read the draft through a ref, so that a key press does not change their identity.
-  const draftRef = useRef(draft);
-  useLayoutEffect(() => {
-    draftRef.current = draft;
-  }, [draft]);
-  const handleSelectCell = useCallback(
-    (cellId: string) =>
-      onChangeDraft(selectCell(method, draftRef.current, cellId)),
-    [method, onChangeDraft],
+  const handleSelectCell = useLatestCallback((cellId: string) =>
+    onChangeDraft(selectCell(method, draft, cellId)),
   );
-  const handleNextRow = useCallback(
-    () => onChangeDraft(moveToNextField(method, draftRef.current)),
-    [method, onChangeDraft],
+  const handleNextRow = useLatestCallback(() =>
+    onChangeDraft(moveToNextField(method, draft)),
   );
 
   const {isStacked, gridSize, panelSize} = planBoard(
@@ -100,7 +93,7 @@ export function AnsweringView({
       {hasNextRowButton && (
         <MemoizedButton
           isSmall={isPhone}
-          isRepeatable
+          activation="everyTap"
           testID="next-row"
           icon={isPhone ? undefined : 'down'}
           tone={isRowEnding ? 'gold' : 'paper'}

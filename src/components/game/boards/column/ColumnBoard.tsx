@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {createWrittenMethod} from '../../../../engine/column/createWrittenMethod';
 import type {BoardProps} from '../../../../types/board';
 import type {ColumnDraft, ColumnQuestion} from '../../../../types/games/column';
@@ -7,7 +6,7 @@ import {ExplanationView} from './ExplanationView';
 
 export function ColumnBoard(props: BoardProps<ColumnQuestion, ColumnDraft>) {
   const {question, explanationIndex, isExample} = props;
-  const method = useMemo(() => createWrittenMethod(question), [question]);
+  const method = createWrittenMethod(question);
   if (explanationIndex === null) {
     return <AnsweringView {...props} method={method} />;
   }

@@ -1,11 +1,11 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle, withSpring} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import Svg, {Path} from 'react-native-svg';
-import {SETTLE_SPRING} from '../../../../config/motion';
 import {COLORS} from '../../../../config/tokens';
 import {useIsMotionEnabled} from '../../../../hooks/useIsMotionEnabled';
 import type {Relation} from '../../../../types/games/compare';
+import {SPRING_TRANSITION} from '../../../common/springTransition';
 
 // The beam turns about the centre of the view box.
 const VIEW_BOX = '-66 -24 132 48';
@@ -29,15 +29,14 @@ export const Balance = memo(function FruitBalance({
 }: BalanceProps) {
   const isMotionEnabled = useIsMotionEnabled();
   const angle = `${TILT_DEGREES[relation ?? '=']}deg`;
-  const tiltStyle = useAnimatedStyle(() => ({
-    transform: [
-      {rotate: isMotionEnabled ? withSpring(angle, SETTLE_SPRING) : angle},
-    ],
-  }));
   const size = {width: height * ASPECT_RATIO, height};
   return (
     <View aria-hidden style={size}>
-      <Animated.View style={tiltStyle}>
+      <Animated.View
+        style={[
+          {transform: [{rotate: angle}]},
+          isMotionEnabled && SPRING_TRANSITION,
+        ]}>
         <Svg {...size} viewBox={VIEW_BOX}>
           <Path d="M-48-2h96v4h-96z" fill={COLORS.gold} {...OUTLINE} />
           <Path

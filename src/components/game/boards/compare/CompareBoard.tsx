@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {compareRules} from '../../../../engine/compare/compareRules';
 import {useAudio} from '../../../../hooks/useAudio';
 import type {BoardProps} from '../../../../types/board';
@@ -28,14 +29,16 @@ export function CompareBoard({
   const gap = height * GAP_RATIO;
   const rowSize = {width, height: height / pairs.length - gap};
 
-  function handleSelect(pairIndex: number, selection: Relation) {
-    onChangeDraft({
-      relations: draft.relations.map((relation, index) =>
-        index === pairIndex ? selection : relation,
-      ),
-    });
-    audio.playEffect('snap');
-  }
+  const handleSelect = useLatestCallback(
+    (pairIndex: number, selection: Relation) => {
+      onChangeDraft({
+        relations: draft.relations.map((relation, index) =>
+          index === pairIndex ? selection : relation,
+        ),
+      });
+      audio.playEffect('snap');
+    },
+  );
 
   function getState(pairIndex: number): PairCardState {
     if (marking?.verdict === 'wrong') {
@@ -70,10 +73,11 @@ export function CompareBoard({
         <PairPicker
           key={index}
           pair={pair}
+          pairIndex={index}
           selection={draft.relations[index]}
           state={getState(index)}
           isLocked={isLocked}
-          onSelect={selection => handleSelect(index, selection)}
+          onSelect={handleSelect}
           {...rowSize}
         />
       ))}

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {COLORS} from '../../../../config/tokens';
 import type {FractionPair} from '../../../../types/games/compare';
 import {StackedFraction} from '../../../common/StackedFraction';
@@ -11,7 +12,11 @@ interface PairFractionProps {
   size: number;
 }
 
-export function PairFraction({pair, sideIndex, size}: PairFractionProps) {
+export const PairFraction = memo(function PairSideFraction({
+  pair,
+  sideIndex,
+  size,
+}: PairFractionProps) {
   const fraction = pair[sideIndex];
   const color = SIDE_COLORS[sideIndex];
   return fraction.denominator === 1 ? (
@@ -21,4 +26,4 @@ export function PairFraction({pair, sideIndex, size}: PairFractionProps) {
   ) : (
     <StackedFraction {...fraction} size={size} color={color} />
   );
-}
+});

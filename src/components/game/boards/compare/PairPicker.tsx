@@ -1,30 +1,32 @@
+import {memo, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {MIN_TARGET_SIZE, TONES} from '../../../../config/tokens';
+import {MIN_TARGET_SIZE} from '../../../../config/tokens';
 import {formatFraction, RELATIONS} from '../../../../engine/compare/fractions';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {FractionPair, Relation} from '../../../../types/games/compare';
 import type {Size} from '../../../../types/geometry';
-import {SpringButton} from '../../../common/SpringButton';
-import {getToneStyle} from '../../../common/toneStyle';
 import {Balance} from './Balance';
 import {PairBar} from './PairBar';
 import {PairCard, type PairCardState} from './PairCard';
 import {PairFraction} from './PairFraction';
-import {RELATION_LABEL_KEYS, RelationSign} from './RelationSign';
+import {RELATION_LABEL_KEYS} from './RelationSign';
+import {SignKey} from './SignKey';
 
 const MIN_BALANCE_HEIGHT = 24;
 
 interface PairPickerProps extends Size {
   pair: FractionPair;
+  pairIndex: number;
   selection: Relation | null;
   state: PairCardState;
   isLocked: boolean;
-  onSelect(relation: Relation): void;
+  onSelect(pairIndex: number, relation: Relation): void;
 }
 
 /** Two fractions with their bars, and the three signs between them. */
-export function PairPicker({
+export const PairPicker = memo(function PairSignPicker({
   pair,
+  pairIndex,
   selection,
   state,
   isLocked,
@@ -44,6 +46,11 @@ export function PairPicker({
   const selectedTone = state === 'right' ? 'green' : 'primary';
   const [left, right] = pair.map(formatFraction);
 
+  const handleSelect = useCallback(
+    (relation: Relation) => onSelect(pairIndex, relation),
+    [onSelect, pairIndex],
+  );
+
   function renderSide(sideIndex: number) {
     return (
       <View style={styles.centered}>
@@ -61,24 +68,18 @@ export function PairPicker({
   }
 
   function renderKey(relation: Relation) {
-    const tone = relation === selection ? selectedTone : 'lilac';
-    const shape = {width: keySize, height: keySize, borderRadius: keySize / 2};
+    const isSelected = relation === selection;
     return (
-      <SpringButton
+      <SignKey
         key={relation}
-        isRepeatable
-        role="radio"
-        aria-label={`${left} ${translate(RELATION_LABEL_KEYS[relation])} ${right}`}
-        aria-checked={relation === selection}
-        disabled={isLocked}
-        onPress={() => onSelect(relation)}
-        style={[getToneStyle(tone), shape]}>
-        <RelationSign
-          relation={relation}
-          size={keySize * 0.55}
-          color={TONES[tone].text}
-        />
-      </SpringButton>
+        relation={relation}
+        label={`${left} ${translate(RELATION_LABEL_KEYS[relation])} ${right}`}
+        size={keySize}
+        tone={isSelected ? selectedTone : 'lilac'}
+        isSelected={isSelected}
+        isLocked={isLocked}
+        onSelect={handleSelect}
+      />
     );
   }
 
@@ -102,7 +103,7 @@ export function PairPicker({
       {renderSide(1)}
     </PairCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   centered: {alignItems: 'center', justifyContent: 'center'},

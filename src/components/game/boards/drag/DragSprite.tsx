@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {
+  Easing,
   useAnimatedStyle,
   useDerivedValue,
-  withSpring,
+  withTiming,
 } from 'react-native-reanimated';
-import {SETTLE_SPRING} from '../../../../config/motion';
+import {SPRING_CURVE, SPRING_DURATION_MS} from '../../../../config/motion';
 import {useDragState} from '../../../../hooks/useDragState';
 import {useIsMotionEnabled} from '../../../../hooks/useIsMotionEnabled';
 import type {Point, Size} from '../../../../types/geometry';
@@ -13,6 +14,11 @@ import {createCenteredFrame} from '../../../../utils/zones';
 import {getFrameStyle} from '../../../common/frameStyle';
 
 const LIFT_SCALE = 1.08;
+
+const SETTLE_TIMING = {
+  duration: SPRING_DURATION_MS,
+  easing: Easing.bezier(...SPRING_CURVE),
+};
 
 interface DragSpriteProps {
   pieceIndex: number;
@@ -45,7 +51,7 @@ export function DragSprite({
     function animateToValue<Value extends number | string>(
       value: Value,
     ): Value {
-      return isMotionEnabled ? withSpring(value, SETTLE_SPRING) : value;
+      return isMotionEnabled ? withTiming(value, SETTLE_TIMING) : value;
     }
     const phase = ownDrag.get()?.phase ?? 'idle';
     const center = ownDrag.get()?.center ?? {x, y};
@@ -59,7 +65,12 @@ export function DragSprite({
       transform: [
         {translateX: phase === 'moving' ? center.x : animateToValue(center.x)},
         {translateY: phase === 'moving' ? center.y : animateToValue(center.y)},
-        {scale: animateToValue(scaleByPhase[phase])},
+        {
+          scale:
+            phase === 'pressed'
+              ? scaleByPhase.pressed
+              : animateToValue(scaleByPhase[phase]),
+        },
         {rotate: animateToValue(`${angleDegrees}deg`)},
       ],
     };

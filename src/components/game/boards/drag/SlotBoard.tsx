@@ -10,13 +10,11 @@ import {GestureDemo} from '../../GestureDemo';
 import {AttemptCards} from './AttemptCards';
 import {CardFace, type CardState} from './CardFace';
 import {CardOutlines} from './CardOutlines';
-import {DragSprite} from './DragSprite';
+import {CardSprite} from './CardSprite';
 import {DragSurface} from './DragSurface';
 import {SnapPreview} from './SnapPreview';
 import {TapArea} from './TapArea';
 import {ToolButton} from './ToolButton';
-
-const SELECTED_SCALE = 1.07;
 
 interface SlotBoardProps {
   board: BoardProps<unknown, SlotDraft>;
@@ -32,6 +30,7 @@ interface SlotBoardProps {
   /** Where the first-use hand stops. It lies between slots, so that it suggests no answer. */
   demoTarget: Point;
   background: ReactNode;
+  /** Must keep its identity between renders, or every card re-renders. */
   renderCard(cardIndex: number, size: Size): ReactNode;
 }
 
@@ -111,16 +110,14 @@ export function SlotBoard({
         </SnapPreview>
       )}
       sprites={pieces.map(({center}, cardIndex) => (
-        <DragSprite
+        <CardSprite
           key={cardIndex}
-          pieceIndex={cardIndex}
+          cardIndex={cardIndex}
           size={cardSize}
           center={center}
-          scale={cardIndex === selectedIndex ? SELECTED_SCALE : 1}>
-          <CardFace size={cardSize} state={getCardState(cardIndex)}>
-            {renderCard(cardIndex, cardSize)}
-          </CardFace>
-        </DragSprite>
+          state={getCardState(cardIndex)}
+          renderCard={renderCard}
+        />
       ))}>
       {trayCenters.map((center, cardIndex) => (
         <TapArea

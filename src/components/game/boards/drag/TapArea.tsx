@@ -1,4 +1,7 @@
+import isEqual from 'fast-deep-equal';
+import {memo} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {COLORS, MIN_TARGET_SIZE, RADII} from '../../../../config/tokens';
 import {useDragState} from '../../../../hooks/useDragState';
 import {useMessages} from '../../../../hooks/useMessages';
@@ -14,26 +17,19 @@ interface TapAreaProps {
   onPress(): void;
 }
 
-/** A transparent button over a piece or a target: the way to play by taps or by screen reader. */
-export function TapArea({
+const TapButton = memo(function TransparentButton({
   frame,
   label,
   testID,
   isSelected = false,
+  isLocked,
   onPress,
-}: TapAreaProps) {
+}: TapAreaProps & {isLocked: boolean}) {
   const {translate} = useMessages();
-  const {isLocked, isPressSuppressed} = useDragState();
   const targetFrame = createCenteredFrame(getFrameCenter(frame), {
     width: Math.max(frame.width, MIN_TARGET_SIZE),
     height: Math.max(frame.height, MIN_TARGET_SIZE),
   });
-
-  function handlePress() {
-    if (!isPressSuppressed()) {
-      onPress();
-    }
-  }
 
   return (
     <Pressable
@@ -41,12 +37,25 @@ export function TapArea({
       testID={testID}
       aria-label={isSelected ? translate('drag.selected', {label}) : label}
       disabled={isLocked}
-      onPress={handlePress}
+      onPress={onPress}
       style={({pressed}) => [
         getFrameStyle(targetFrame),
         pressed && styles.pressed,
       ]}
     />
+  );
+}, isEqual);
+
+/** A transparent button over a piece or a target: the way to play by taps or by screen reader. */
+export function TapArea({onPress, ...buttonProps}: TapAreaProps) {
+  const {isLocked, isPressSuppressed} = useDragState();
+  const handlePress = useLatestCallback(() => {
+    if (!isPressSuppressed()) {
+      onPress();
+    }
+  });
+  return (
+    <TapButton {...buttonProps} isLocked={isLocked} onPress={handlePress} />
   );
 }
 

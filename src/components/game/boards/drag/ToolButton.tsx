@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {Rectangle} from '../../../../types/geometry';
 import {getFrameStyle} from '../../../common/frameStyle';
 import {IconButton} from '../../../common/IconButton';
@@ -11,7 +12,7 @@ interface ToolButtonProps {
   onPress(): void;
 }
 
-export function ToolButton({
+export const ToolButton = memo(function BoardToolButton({
   icon,
   label,
   frame,
@@ -20,7 +21,7 @@ export function ToolButton({
 }: ToolButtonProps) {
   return (
     <IconButton
-      isRepeatable
+      activation="everyTap"
       testID={icon}
       icon={icon}
       tone={icon === 'rotate' ? 'gold' : 'lilac'}
@@ -31,4 +32,4 @@ export function ToolButton({
       style={getFrameStyle(frame)}
     />
   );
-}
+});

@@ -57,7 +57,7 @@ export function DrawingFrame({
           ]}>
           {tools}
           <IconButton
-            isRepeatable
+            activation="everyTap"
             testID="undo"
             icon="undo"
             tone="lilac"
@@ -72,7 +72,7 @@ export function DrawingFrame({
             </View>
           ) : (
             <IconButton
-              isRepeatable
+              activation="everyTap"
               testID="clear"
               icon="trash"
               tone="lilac"

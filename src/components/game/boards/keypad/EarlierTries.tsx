@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, RADII} from '../../../../config/tokens';
 import {useMessages} from '../../../../hooks/useMessages';
@@ -50,7 +52,10 @@ interface EarlierTriesProps {
   boardWidth: number;
 }
 
-export function EarlierTries({tries, boardWidth}: EarlierTriesProps) {
+export const EarlierTries = memo(function WrongAnswers({
+  tries,
+  boardWidth,
+}: EarlierTriesProps) {
   const {translate} = useMessages();
   if (tries.length === 0) {
     return null;
@@ -104,7 +109,7 @@ export function EarlierTries({tries, boardWidth}: EarlierTriesProps) {
       ))}
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', columnGap: 6},

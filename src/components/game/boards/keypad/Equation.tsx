@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import isEqual from 'fast-deep-equal';
+import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BORDER_WIDTH, COLORS, RADII} from '../../../../config/tokens';
 import {Typography} from '../../../common/Typography';
@@ -15,10 +16,38 @@ import {
   type BoxTerm,
   type EquationTerms,
   type Term,
+  type TextTerm,
 } from './terms';
 
 /** The distance from the middle of a line to its baseline, as a ratio to the font size. */
 const BASELINE_RATIO = 0.37;
+
+interface TermTextProps {
+  term: TextTerm;
+  fontSize: number;
+  isHighlighted: boolean;
+}
+
+const TermText = memo(function PrintedTerm({
+  term,
+  fontSize,
+  isHighlighted,
+}: TermTextProps) {
+  const size = getTermFontSize(term, fontSize);
+  // Terms are centred on the line, so a unit is lowered to the digits' baseline.
+  const top = term.type === 'unit' ? (fontSize - size) * BASELINE_RATIO : 0;
+  return (
+    <View style={{top, paddingHorizontal: size * TERM_PADDING_RATIO}}>
+      {isHighlighted && <View testID="highlight" style={styles.highlight} />}
+      <Typography
+        size={size}
+        align="center"
+        color={term.type === 'symbol' ? COLORS.ink : COLORS.inkMuted}>
+        {term.text}
+      </Typography>
+    </View>
+  );
+}, isEqual);
 
 interface EquationProps {
   terms: EquationTerms;
@@ -62,22 +91,14 @@ export function Equation({
         </View>
       );
     }
-    const size = getTermFontSize(term, fontSize);
-    // Terms are centred on the line, so a unit is lowered to the digits' baseline.
-    const top = term.type === 'unit' ? (fontSize - size) * BASELINE_RATIO : 0;
     const isHighlighted = term.id !== undefined && highlights.includes(term.id);
     return (
-      <View
+      <TermText
         key={index}
-        style={{top, paddingHorizontal: size * TERM_PADDING_RATIO}}>
-        {isHighlighted && <View testID="highlight" style={styles.highlight} />}
-        <Typography
-          size={size}
-          align="center"
-          color={term.type === 'symbol' ? COLORS.ink : COLORS.inkMuted}>
-          {term.text}
-        </Typography>
-      </View>
+        term={term}
+        fontSize={fontSize}
+        isHighlighted={isHighlighted}
+      />
     );
   }
 

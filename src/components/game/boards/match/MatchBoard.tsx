@@ -1,10 +1,11 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {COLORS} from '../../../../config/tokens';
 import {getTargetHighlight} from '../../../../engine/match/matchMistakes';
 import {solveMatch} from '../../../../engine/match/quantities';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {BoardProps} from '../../../../types/board';
 import type {MatchDraft, MatchQuestion} from '../../../../types/games/match';
+import type {Size} from '../../../../types/geometry';
 import {SlotBoard} from '../drag/SlotBoard';
 import {describeQuantity} from './describeQuantity';
 import {createMatchLayout} from './matchLayout';
@@ -42,10 +43,24 @@ export function MatchBoard(board: MatchBoardProps) {
     () => createMatchLayout(question, {width, height}, !isExample),
     [question, width, height, isExample],
   );
-  const slotLabels = useMemo(
+  const [slotLabels, cardLabels] = useMemo(
     () =>
-      targets.map(target => describeQuantity(target, arrangement, messages)),
-    [targets, arrangement, messages],
+      [targets, cards].map(quantities =>
+        quantities.map(quantity =>
+          describeQuantity(quantity, arrangement, messages),
+        ),
+      ),
+    [targets, cards, arrangement, messages],
+  );
+  const renderCard = useCallback(
+    (cardIndex: number, size: Size) => (
+      <QuantityView
+        quantity={cards[cardIndex]}
+        textColor={COLORS.primaryDark}
+        {...size}
+      />
+    ),
+    [cards],
   );
   const states = targets.map((_, index) => getTargetState(board, index));
 
@@ -55,9 +70,7 @@ export function MatchBoard(board: MatchBoardProps) {
       layout={layout}
       solution={solveMatch(question)}
       solvedCount={explanationIndex === null ? null : explanationIndex + 1}
-      cardLabels={cards.map(card =>
-        describeQuantity(card, arrangement, messages),
-      )}
+      cardLabels={cardLabels}
       slotLabels={slotLabels}
       slotTestIDs={targets.map(({form}) => `slot-${form}`)}
       demoTarget={{x: width / 2, y: layout.targetArea.height / 2}}
@@ -76,13 +89,7 @@ export function MatchBoard(board: MatchBoardProps) {
           ))
         )
       }
-      renderCard={(cardIndex, size) => (
-        <QuantityView
-          quantity={cards[cardIndex]}
-          textColor={COLORS.primaryDark}
-          {...size}
-        />
-      )}
+      renderCard={renderCard}
     />
   );
 }

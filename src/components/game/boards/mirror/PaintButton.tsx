@@ -27,7 +27,7 @@ export const PaintButton = memo(function PaintChoice({
   const tileSize = size * 0.72;
   return (
     <SpringButton
-      isRepeatable
+      activation="touchStart"
       role="radio"
       testID="paint"
       aria-label={translate(`mirror.paints.${paint}`)}

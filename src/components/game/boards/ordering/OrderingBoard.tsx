@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {COLORS} from '../../../../config/tokens';
 import {solveOrdering} from '../../../../engine/ordering/numberOrder';
 import {spellNumber} from '../../../../engine/ordering/numberWords';
@@ -50,38 +50,45 @@ export function OrderingBoard(
     explanationIndex === null
       ? null
       : listOrderingSteps(question)[explanationIndex];
-  const cardLabels = numbers.map((value, index) => {
-    if (index !== wordsIndex) {
-      return formatInteger(value, language);
-    }
-    const {key, values} = spellNumber(value);
-    return translate(key, values);
-  });
+  const cardLabels = useMemo(
+    () =>
+      numbers.map((value, index) => {
+        if (index !== wordsIndex) {
+          return formatInteger(value, language);
+        }
+        const {key, values} = spellNumber(value);
+        return translate(key, values);
+      }),
+    [numbers, wordsIndex, language, translate],
+  );
   const [, {center: second}, {center: third}] = layout.slotZones;
 
-  function renderCard(cardIndex: number, size: Size) {
-    if (cardIndex === wordsIndex && !step) {
-      // The longest numbers take three tight lines.
-      const fontSize = Math.min(size.width * 0.105, size.height * 0.25);
+  const renderCard = useCallback(
+    (cardIndex: number, size: Size) => {
+      if (cardIndex === wordsIndex && !step) {
+        // The longest numbers take three tight lines.
+        const fontSize = Math.min(size.width * 0.105, size.height * 0.25);
+        return (
+          <Typography
+            size={fontSize}
+            style={{lineHeight: fontSize * 1.1}}
+            align="center"
+            color={COLORS.primaryDark}>
+            {cardLabels[cardIndex]}
+          </Typography>
+        );
+      }
       return (
-        <Typography
-          size={fontSize}
-          style={{lineHeight: fontSize * 1.1}}
-          align="center"
-          color={COLORS.primaryDark}>
-          {cardLabels[cardIndex]}
-        </Typography>
+        <StepNumber
+          value={numbers[cardIndex]}
+          isUnderlined={step?.cardIndices.includes(cardIndex) ?? false}
+          digitIndex={step?.digitIndex ?? null}
+          {...size}
+        />
       );
-    }
-    return (
-      <StepNumber
-        value={numbers[cardIndex]}
-        isUnderlined={step?.cardIndices.includes(cardIndex) ?? false}
-        digitIndex={step?.digitIndex ?? null}
-        {...size}
-      />
-    );
-  }
+    },
+    [numbers, wordsIndex, cardLabels, step],
+  );
 
   return (
     <SlotBoard

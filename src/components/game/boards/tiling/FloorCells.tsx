@@ -1,4 +1,5 @@
-import {useMemo} from 'react';
+import isEqual from 'fast-deep-equal';
+import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 import {listPlacedTiles, type Mosaic} from '../../../../engine/tiling/mosaic';
 import {
@@ -7,8 +8,9 @@ import {
   listTileQuarters,
 } from '../../../../engine/tiling/quarters';
 import {useMessages} from '../../../../hooks/useMessages';
-import type {TilingDraft} from '../../../../types/games/tiling';
+import type {PlacedTile, TilingDraft} from '../../../../types/games/tiling';
 import type {Point} from '../../../../types/geometry';
+import {isSamePoint} from '../../../../utils/vectors';
 import {getFrameStyle} from '../../../common/frameStyle';
 import {TapArea} from '../drag/TapArea';
 import {describeCell} from './describeTiles';
@@ -18,55 +20,73 @@ interface FloorCellsProps {
   mosaic: Mosaic;
   layout: TilingLayout;
   draft: TilingDraft;
+  /** Must keep its identity between renders, or every cell re-renders. */
   onPressCell(cell: Point): void;
 }
 
-/** A button on each cell of the floor and a label on each fixed cell, in reading order. */
-export function FloorCells({
-  mosaic,
-  layout,
-  draft,
-  onPressCell,
-}: FloorCellsProps) {
-  const {translate} = useMessages();
-  const cells = useMemo(() => {
-    const {floor, fixedTiles} = mosaic;
-    return listCells([...floor, ...fixedTiles.flatMap(listTileQuarters)]).map(
-      cell => ({
-        cell,
-        quarters: listCellQuarters(cell),
-        initialLabel: describeCell(cell, floor, fixedTiles, translate),
-      }),
-    );
-  }, [mosaic, translate]);
-  const tiles = listPlacedTiles(mosaic, draft);
-  const covered = new Set(tiles.flatMap(listTileQuarters));
-
-  return cells.map(({cell, quarters, initialLabel}, index) => {
-    const frame = getCellFrame(layout, cell);
-    if (!quarters.some(quarter => mosaic.floor.includes(quarter))) {
-      return (
-        <View
-          key={index}
-          accessible
-          role="img"
-          testID="cell-fixed"
-          aria-label={initialLabel}
-          style={getFrameStyle(frame)}
-        />
-      );
-    }
-    const label = quarters.some(quarter => covered.has(quarter))
-      ? describeCell(cell, mosaic.floor, tiles, translate)
-      : initialLabel;
-    return (
-      <TapArea
-        key={index}
-        testID="cell-floor"
-        frame={frame}
-        label={label}
-        onPress={() => onPressCell(cell)}
-      />
-    );
-  });
+interface FloorCellProps extends Omit<FloorCellsProps, 'draft'> {
+  cell: Point;
+  /** The tiles that cover any part of the cell. */
+  tiles: PlacedTile[];
 }
+
+const FloorCell = memo(function LabelledCell({
+  mosaic: {floor},
+  layout,
+  cell,
+  tiles,
+  onPressCell,
+}: FloorCellProps) {
+  const {translate} = useMessages();
+  const frame = getCellFrame(layout, cell);
+  const label = describeCell(cell, floor, tiles, translate);
+  return listCellQuarters(cell).some(quarter => floor.includes(quarter)) ? (
+    <TapArea
+      testID="cell-floor"
+      frame={frame}
+      label={label}
+      onPress={() => onPressCell(cell)}
+    />
+  ) : (
+    <View
+      accessible
+      role="img"
+      testID="cell-fixed"
+      aria-label={label}
+      style={getFrameStyle(frame)}
+    />
+  );
+}, isEqual);
+
+/** A button on each cell of the floor and a label on each fixed cell, in reading order. */
+export const FloorCells = memo(function LabelledCells({
+  draft,
+  ...cellProps
+}: FloorCellsProps) {
+  const {mosaic} = cellProps;
+  const cells = useMemo(
+    () =>
+      listCells([
+        ...mosaic.floor,
+        ...mosaic.fixedTiles.flatMap(listTileQuarters),
+      ]),
+    [mosaic],
+  );
+  const footprints = [
+    ...mosaic.fixedTiles,
+    ...listPlacedTiles(mosaic, draft),
+  ].map(tile => ({tile, tileCells: listCells(listTileQuarters(tile))}));
+
+  return cells.map((cell, index) => (
+    <FloorCell
+      key={index}
+      {...cellProps}
+      cell={cell}
+      tiles={footprints
+        .filter(({tileCells}) =>
+          tileCells.some(tileCell => isSamePoint(tileCell, cell)),
+        )
+        .map(({tile}) => tile)}
+    />
+  ));
+});

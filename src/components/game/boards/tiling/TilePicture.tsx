@@ -6,13 +6,14 @@ import type {Size} from '../../../../types/geometry';
 import {TileArt} from './TileArt';
 
 /** Room for the outline, in cells. */
-const MARGIN = 0.05;
+const MIN_MARGIN = 0.05;
 
+/** In whole points, because the native Svg truncates its width and height. */
 export function getTilePictureSize(shape: TileShape, cellSize: number): Size {
   const {width, height} = getFootprint(shape, 0);
   return {
-    width: (width + 2 * MARGIN) * cellSize,
-    height: (height + 2 * MARGIN) * cellSize,
+    width: Math.ceil((width + 2 * MIN_MARGIN) * cellSize),
+    height: Math.ceil((height + 2 * MIN_MARGIN) * cellSize),
   };
 }
 
@@ -25,11 +26,14 @@ export const TilePicture = memo(function LooseTile({
   color,
   cellSize,
 }: TilePictureProps) {
-  const {width, height} = getTilePictureSize(shape, 1);
+  const footprint = getFootprint(shape, 0);
+  const size = getTilePictureSize(shape, cellSize);
+  const width = size.width / cellSize;
+  const height = size.height / cellSize;
+  const left = (footprint.width - width) / 2;
+  const top = (footprint.height - height) / 2;
   return (
-    <Svg
-      {...getTilePictureSize(shape, cellSize)}
-      viewBox={`${-MARGIN} ${-MARGIN} ${width} ${height}`}>
+    <Svg {...size} viewBox={`${left} ${top} ${width} ${height}`}>
       <TileArt shape={shape} color={color} />
     </Svg>
   );

@@ -1,17 +1,24 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
+import type {TileKind} from '../../../../types/games/tiling';
+import type {Point} from '../../../../types/geometry';
 import {DragSprite} from '../drag/DragSprite';
 import {getTilePictureSize, TilePicture} from './TilePicture';
-import type {TilePiece} from './tilePieces';
 
-interface TileSpriteProps {
+interface TileSpriteProps extends TileKind, Point {
   tileIndex: number;
-  piece: TilePiece;
+  turns: number;
+  scale: number;
   cellSize: number;
 }
 
-export function TileSprite({
+export const TileSprite = memo(function DraggableTile({
   tileIndex,
-  piece: {shape, color, center, scale, turns},
+  shape,
+  color,
+  x,
+  y,
+  turns,
+  scale,
   cellSize,
 }: TileSpriteProps) {
   // The nearest equivalent angle, so that the fourth turn does not spin back through the other three.
@@ -25,10 +32,10 @@ export function TileSprite({
     <DragSprite
       pieceIndex={tileIndex}
       size={getTilePictureSize(shape, cellSize)}
-      center={center}
+      center={{x, y}}
       scale={scale}
       angleDegrees={90 * nearestTurns}>
       <TilePicture shape={shape} color={color} cellSize={cellSize} />
     </DragSprite>
   );
-}
+});

@@ -114,11 +114,15 @@ export function TilingBoard(board: BoardProps<TilingQuestion, TilingDraft>) {
         </>
       }
       renderPreview={renderPreview}
-      sprites={pieces.map((piece, tileIndex) => (
+      sprites={pieces.map(({shape, color, center, turns, scale}, tileIndex) => (
         <TileSprite
           key={tileIndex}
           tileIndex={tileIndex}
-          piece={piece}
+          shape={shape}
+          color={color}
+          {...center}
+          turns={turns}
+          scale={scale}
           cellSize={layout.cellSize}
         />
       ))}>

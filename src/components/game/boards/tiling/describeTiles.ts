@@ -2,7 +2,6 @@ import {TILE_SHAPES} from '../../../../config/puzzles/tileShapes';
 import {
   getQuarterSide,
   listCellQuarters,
-  listTileQuarters,
 } from '../../../../engine/tiling/quarters';
 import type {
   PlacedTile,
@@ -30,22 +29,17 @@ export function describeTile(
   });
 }
 
-/** Names a cell, which half of it is floor, and the tiles on it. */
+/** Names a cell, which half of it is floor, and `tiles`, which lie on it. */
 export function describeCell(
   cell: Point,
   floor: Quarter[],
   tiles: PlacedTile[],
   translate: Translate,
 ): string {
-  const cellQuarters = listCellQuarters(cell);
-  const floorSides = cellQuarters
+  const floorSides = listCellQuarters(cell)
     .filter(quarter => floor.includes(quarter))
     .map(getQuarterSide);
-  const contents = tiles
-    .filter(tile =>
-      listTileQuarters(tile).some(quarter => cellQuarters.includes(quarter)),
-    )
-    .map(tile => describeTile(tile, translate));
+  const contents = tiles.map(tile => describeTile(tile, translate));
   return translate('tiling.labels.cell', {
     row: cell.y + 1,
     column: cell.x + 1,

@@ -1,0 +1,28 @@
+import type {PressableProps} from 'react-native';
+
+type KeyHandlers = Pick<
+  PressableProps,
+  'onTouchStart' | 'onTouchEnd' | 'onPress'
+>;
+
+/** Calls `onKeyDown` once when a finger lands, or once for a press by mouse, keyboard or screen reader. */
+export function createKeyHandlers(onKeyDown: () => void): KeyHandlers {
+  return {
+    onTouchStart({nativeEvent: {touches, target}}) {
+      // Android reports every further finger to the first finger's target, wherever it lands.
+      if (
+        Array.from(touches).filter(touch => touch.target === target).length <= 1
+      ) {
+        onKeyDown();
+      }
+    },
+    // Cancels the mouse click that a platform may emulate after a touch.
+    onTouchEnd: event => event.preventDefault(),
+    onPress({nativeEvent}) {
+      const isTouch = 'touches' in nativeEvent;
+      if (!isTouch) {
+        onKeyDown();
+      }
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import {useCallback} from 'react';
+import {getCurrentQuestion} from '../../engine/round/transitions';
+import {useAppDispatch} from '../../hooks/useAppDispatch';
+import {useAppSelector} from '../../hooks/useAppSelector';
+import {changeDraft} from '../../store/roundThunks';
+import {selectActiveUnits, selectRound} from '../../store/selectors';
+import type {Draft} from '../../types/games';
+import {BoardView} from './BoardView';
+
+interface RoundBoardProps {
+  /** The step that the worked answer shows. */
+  stepIndex: number;
+}
+
+/** The current question's board. Only it subscribes to the draft, so that an edit renders nothing else. */
+export function RoundBoard({stepIndex}: RoundBoardProps) {
+  const dispatch = useAppDispatch();
+  const round = useAppSelector(selectRound);
+  const units = useAppSelector(selectActiveUnits);
+  const handleChangeDraft = useCallback(
+    (draft: Draft) => dispatch(changeDraft(draft)),
+    [dispatch],
+  );
+  return (
+    round && (
+      <BoardView
+        question={getCurrentQuestion(round)}
+        draft={round.draft}
+        marking={round.marking}
+        explanationIndex={round.phase === 'explaining' ? stepIndex : null}
+        isLocked={round.phase !== 'answering'}
+        isExample={false}
+        isFirstUse={
+          round.questionIndex === 0 && units[round.unitId - 1].attempts === 0
+        }
+        onChangeDraft={handleChangeDraft}
+      />
+    )
+  );
+}
