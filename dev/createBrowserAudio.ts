@@ -1,10 +1,4 @@
-/// <reference types="vite/types/importMeta.d.ts" />
 import type {AudioBackend, ClipPlayer} from '../src/types/audio';
-
-const URL_LOADER_BY_PATH = import.meta.glob<string>('../assets/audio/*.mp3', {
-  query: '?url',
-  import: 'default',
-});
 
 /** The events that grant user activation, before which a browser plays nothing. */
 const ACTIVATION_EVENTS = ['pointerup', 'touchend', 'keydown'];
@@ -61,21 +55,30 @@ function createClipPlayer(element: HTMLAudioElement): ClipPlayer {
   };
 }
 
+/** Runs each call in a later task, in order: the phone's player does its work off the JS thread. */
+function deferCalls(player: ClipPlayer): ClipPlayer {
+  return {
+    play: onEnd => setTimeout(player.play, 0, onEnd),
+    pause: () => setTimeout(player.pause),
+    stop: () => setTimeout(player.stop),
+    setGain: gain => setTimeout(player.setGain, 0, gain),
+    enableLooping: () => setTimeout(player.enableLooping),
+    release: () => setTimeout(player.release),
+  };
+}
+
 export function createBrowserAudio(): AudioBackend {
   return {
     async loadClip(clipName) {
-      const loadUrl = URL_LOADER_BY_PATH[`../assets/audio/${clipName}.mp3`];
-      if (!loadUrl) {
-        throw new Error(`Clip "${clipName}" is not in assets/audio.`);
-      }
+      await new Promise(resolve => setTimeout(resolve));
       // Fetched whole, so that releasing a player aborts no request.
-      const response = await fetch(await loadUrl());
+      const response = await fetch(`./${clipName}.mp3`);
       const element = new Audio(URL.createObjectURL(await response.blob()));
       await new Promise((resolve, reject) => {
         element.addEventListener('canplaythrough', resolve, {once: true});
         element.addEventListener('error', reject, {once: true});
       });
-      return createClipPlayer(element);
+      return deferCalls(createClipPlayer(element));
     },
   };
 }

@@ -45,6 +45,7 @@ export default defineConfig(({mode}) => {
   return {
     root: import.meta.dirname,
     base: './',
+    publicDir: '../assets/audio',
     define,
     plugins: [createWorkletsPlugin()],
     resolve: {
