@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {useIsMotionEnabled} from '../../../hooks/useIsMotionEnabled';
 import type {Coordinates} from '../../../types/drawing';
-import type {JointMotion} from './puppetMotion';
+import {JOINT_SIZE, type JointMotion} from './puppetMotion';
 
 const LOOP_SETTINGS = {
   animationIterationCount: 'infinite',
@@ -20,6 +20,7 @@ interface PuppetJointProps {
   children: ReactNode;
 }
 
+/** A small view centred on `pivot`, so that its layer is no larger than the parts that overflow it. */
 export function PuppetJoint({
   motion,
   pivot,
@@ -31,12 +32,18 @@ export function PuppetJoint({
   if (!motion) {
     return children;
   }
+  const radius = Math.ceil((JOINT_SIZE / 2) * scale);
+  const left = Math.round(pivot[0] * scale) - radius;
+  const top = Math.round(pivot[1] * scale) - radius;
   return (
     <Animated.View
       style={[
-        StyleSheet.absoluteFill,
+        styles.absolute,
         {
-          transformOrigin: [pivot[0] * scale, pivot[1] * scale, 0],
+          left,
+          top,
+          width: 2 * radius,
+          height: 2 * radius,
           transform: motion.stillTransform,
         },
         isMotionEnabled && {
@@ -46,7 +53,13 @@ export function PuppetJoint({
           ...LOOP_SETTINGS,
         },
       ]}>
-      {children}
+      <View style={[styles.absolute, {left: -left, top: -top}]}>
+        {children}
+      </View>
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  absolute: {position: 'absolute'},
+});

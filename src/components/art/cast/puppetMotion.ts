@@ -18,6 +18,14 @@ interface PoseMotion {
   legs?: [JointMotion, JointMotion];
 }
 
+/** The side of a joint's view, in canvas units. */
+export const JOINT_SIZE = 40;
+
+/** A percentage, so that `canvasUnits` scale with the puppet. */
+function createLift(canvasUnits: number) {
+  return {translateY: `${(-100 * canvasUnits) / JOINT_SIZE}%` as const};
+}
+
 /** Creates a loop from transforms keyed by percentage. It ends on the transform at 0. */
 function createLoop(
   durationMs: number,
@@ -53,14 +61,14 @@ const JUMP_MS = 720;
 const BREATH_MS = 3200;
 
 const BREATHE = createLoop(BREATH_MS, {
-  0: [{scaleY: 1}],
-  50: [{scaleY: 1.018}],
+  0: [{rotate: '0.1deg'}, {scaleY: 1}],
+  50: [{rotate: '0.6deg'}, {scaleY: 1.018}],
 });
 
 const JUMP = createLoop(JUMP_MS, {
-  0: [{translateY: '0%'}, {scaleY: 0.95}],
-  45: [{translateY: '-7%'}, {scaleY: 1.03}],
-  85: [{translateY: '0%'}, {scaleY: 1}],
+  0: [createLift(0), {scaleY: 0.95}],
+  45: [createLift(28), {scaleY: 1.03}],
+  85: [createLift(0), {scaleY: 1}],
 });
 
 export const POSE_MOTIONS: Record<PuppetPose, PoseMotion> = {
@@ -72,8 +80,8 @@ export const POSE_MOTIONS: Record<PuppetPose, PoseMotion> = {
   },
   walk: {
     body: createLoop(STRIDE_MS / 2, {
-      0: [{translateY: '0.5%'}, {rotate: '2deg'}],
-      50: [{translateY: '-1.5%'}, {rotate: '2deg'}],
+      0: [createLift(-2), {rotate: '2deg'}],
+      50: [createLift(6), {rotate: '2deg'}],
     }),
     head: createSwing(STRIDE_MS, -2, 1),
     arms: [createSwing(STRIDE_MS, -16, 18), createSwing(STRIDE_MS, 16, -18)],

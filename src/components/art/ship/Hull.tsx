@@ -21,8 +21,28 @@ interface HullBackProps {
   hasThirdSeat: boolean;
 }
 
-/** What is behind the crew: the mast, the cockpit, the stern, the prow and the wheels. */
+/** What is behind the crew: the cockpit, within COCKPIT_BOUNDS. */
 export function HullBack({hasThirdSeat}: HullBackProps) {
+  return (
+    <G>
+      <Path d="M250 58V48L258 42L250 36" />
+      <Path d="M244 31a6 6 0 1 0 12 0a6 6 0 1 0-12 0" fill={PALETTE.coral} />
+      <Path d={DOME} fill={PALETTE.glass} fillOpacity={0.88} stroke="none" />
+      {hasThirdSeat && <Path d={LUMI_SEAT} fill={PALETTE.gold} />}
+      <Path d={CHILD_SEATS} fill={PALETTE.coral} />
+      <Path d={HELM} strokeWidth={7} />
+      <Path d={HELM} stroke={PALETTE.wood} strokeWidth={3} />
+    </G>
+  );
+}
+
+interface HullFrontProps {
+  /** The eye on the prow is shut while the ship has no battery. */
+  isPowered: boolean;
+}
+
+/** What is in front of the crew: the glass and the water heater, rigged and painted like an ancient ship. */
+export function HullFront({isPowered}: HullFrontProps) {
   return (
     <G>
       <Path d="M108 4L76 9L108 17Z" fill={PALETTE.blue} strokeWidth={2} />
@@ -47,26 +67,6 @@ export function HullBack({hasThirdSeat}: HullBackProps) {
         fill={PALETTE.gold}
         strokeWidth={2}
       />
-      <Path d="M250 58V48L258 42L250 36" />
-      <Path d="M244 31a6 6 0 1 0 12 0a6 6 0 1 0-12 0" fill={PALETTE.coral} />
-      <Path d={DOME} fill={PALETTE.glass} fillOpacity={0.88} stroke="none" />
-      {hasThirdSeat && <Path d={LUMI_SEAT} fill={PALETTE.gold} />}
-      <Path d={CHILD_SEATS} fill={PALETTE.coral} />
-      <Path d={HELM} strokeWidth={7} />
-      <Path d={HELM} stroke={PALETTE.wood} strokeWidth={3} />
-    </G>
-  );
-}
-
-interface HullFrontProps {
-  /** The eye on the prow is shut while the ship has no battery. */
-  isPowered: boolean;
-}
-
-/** What is in front of the crew: the glass and the water heater, painted like an ancient ship. */
-export function HullFront({isPowered}: HullFrontProps) {
-  return (
-    <G>
       <Path d={DOME} />
       <Path
         d="M186 108Q196 82 220 72M180 126L181 121"

@@ -10,7 +10,12 @@ import {Sparkles} from '../props/Sparkles';
 import {HullBack, HullFront} from './Hull';
 import {MovingPart} from './MovingPart';
 import {PART_DRAWINGS} from './partDrawings';
-import {getPartCenter, PART_SILHOUETTES, SHIP_BOUNDS} from './shipGeometry';
+import {
+  COCKPIT_BOUNDS,
+  getPartCenter,
+  PART_SILHOUETTES,
+  SHIP_BOUNDS,
+} from './shipGeometry';
 
 const FITTING_DURATION_MS = 1600;
 
@@ -60,17 +65,26 @@ export function Ship({
   hasThirdSeat = false,
   crew,
 }: ShipProps) {
+  const scale = width / SHIP_BOUNDS.width;
   const stillIds = regionIds.filter(regionId => regionId !== newRegionId);
   const outlinedIds = hasOutlines
     ? REGION_IDS.filter(regionId => !regionIds.includes(regionId))
     : [];
   return (
     <View aria-hidden style={[styles.ship, {width}]}>
-      <OutlinedSvg bounds={SHIP_BOUNDS} width={width}>
-        <HullBack hasThirdSeat={hasThirdSeat} />
-      </OutlinedSvg>
+      <View
+        style={[
+          styles.cockpit,
+          {left: COCKPIT_BOUNDS.x * scale, top: COCKPIT_BOUNDS.y * scale},
+        ]}>
+        <OutlinedSvg
+          bounds={COCKPIT_BOUNDS}
+          width={COCKPIT_BOUNDS.width * scale}>
+          <HullBack hasThirdSeat={hasThirdSeat} />
+        </OutlinedSvg>
+      </View>
       {crew}
-      <View style={StyleSheet.absoluteFill}>
+      <View>
         <OutlinedSvg bounds={SHIP_BOUNDS} width={width}>
           <HullFront isPowered={regionIds.includes('valley')} />
           {stillIds.map(regionId => (
@@ -107,5 +121,6 @@ export function Ship({
 }
 
 const styles = StyleSheet.create({
+  cockpit: {position: 'absolute'},
   ship: {pointerEvents: 'none'},
 });

@@ -4,6 +4,13 @@ import type {RegionId} from '../../../types/unit';
 /** The view box that the hull and every part are drawn in. The ship faces right. */
 export const SHIP_BOUNDS: Rectangle = {x: 0, y: 0, width: 400, height: 300};
 
+export const COCKPIT_BOUNDS: Rectangle = {
+  x: 164,
+  y: 22,
+  width: 172,
+  height: 150,
+};
+
 export const PART_BOUNDS: Record<RegionId, Rectangle> = {
   valley: {x: 78, y: 124, width: 88, height: 46},
   forest: {x: 44, y: 16, width: 130, height: 108},

@@ -11,7 +11,7 @@ import {createOffset} from './flightMotion';
 import {FlyingShip} from './FlyingShip';
 import {StarStreaks} from './StarStreaks';
 
-const COCKPIT_ZOOM = 1.5;
+const COCKPIT_ZOOM = 1.4;
 
 const ARRIVAL: CSSAnimationProperties = {
   animationName: {
@@ -66,6 +66,7 @@ export function FlightStage({
 }: FlightStageProps) {
   const {backdropId} = cue.shot;
   const isInSpace = backdropId === 'space';
+  const isCruising = isInSpace && phase === 'cruise';
   const shipFrame = computeShipFrame(viewport.actionArea, isInSpace);
   const camera =
     cue.line.framing === 'wide'
@@ -73,11 +74,11 @@ export function FlightStage({
       : aimAtCockpit(viewport, shipFrame);
   return (
     <ParallaxView backdropId={backdropId} viewport={viewport} camera={camera}>
-      {isInSpace && (
+      {isCruising && (
         <StarStreaks width={viewport.width} height={viewport.height} />
       )}
       <KeyframeView
-        animation={isInSpace ? ARRIVAL : undefined}
+        animation={isCruising ? ARRIVAL : undefined}
         style={getFrameStyle(shipFrame)}>
         <FlyingShip
           cue={cue}

@@ -29,7 +29,7 @@ export function FlyingShip({cue, phase, width, isSpeaking}: FlyingShipProps) {
     height: width * 0.4,
   };
   return (
-    <KeyframeView key={phase} animation={animation} style={stillStyle}>
+    <KeyframeView animation={animation} style={stillStyle}>
       {isIntact ? (
         <View
           style={[styles.exhaust, {left: -width * 0.25, top: width * 0.388}]}>

@@ -6,7 +6,7 @@ import type {Camera} from '../../../types/stage';
 
 const CAMERA_MOVE: CSSTransitionProperties = {
   transitionProperty: 'transform',
-  transitionDuration: 1000,
+  transitionDuration: 800,
   transitionTimingFunction: 'ease-in-out',
 };
 

@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import type {BackdropId, BackdropLayer} from '../../../types/backdrop';
 import type {Camera, Viewport} from '../../../types/stage';
 import {Backdrop} from '../../art/backdrops/Backdrop';
 import {getFrameStyle} from '../../common/frameStyle';
 import {CameraLayer} from './CameraLayer';
+import {Foreground} from './Foreground';
 import {computeBackdropFrame} from './groundLayout';
 
 interface ParallaxViewProps {
@@ -21,16 +22,13 @@ export function ParallaxView({
   camera,
   children,
 }: ParallaxViewProps) {
+  const frame = computeBackdropFrame(viewport);
   // In space the land layer holds planets, which stay as still as the sky.
   const isLandDistant = backdropId === 'space';
 
   function renderBackdrop(layer: BackdropLayer) {
     return (
-      <View
-        style={[
-          getFrameStyle(computeBackdropFrame(viewport)),
-          layer === 'foreground' && styles.foreground,
-        ]}>
+      <View style={getFrameStyle(frame)}>
         <Backdrop backdropId={backdropId} layer={layer} />
       </View>
     );
@@ -44,13 +42,8 @@ export function ParallaxView({
         {children}
       </CameraLayer>
       <CameraLayer camera={camera} parallax={1.5}>
-        {renderBackdrop('foreground')}
+        <Foreground backdropId={backdropId} frame={frame} />
       </CameraLayer>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Pushes the plants into the corners, clear of the cast.
-  foreground: {transform: [{scale: 1.18}]},
-});

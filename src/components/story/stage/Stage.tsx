@@ -26,7 +26,7 @@ export const Stage = memo(function StageView(props: StageProps) {
         animation={FADE_IN}
         style={StyleSheet.absoluteFill}>
         {subject.kind === 'flight' ? (
-          <FlightStage {...props} phase={subject.phase} />
+          <FlightStage key={subject.phase} {...props} phase={subject.phase} />
         ) : (
           <GroundStage {...props} subject={subject} />
         )}
