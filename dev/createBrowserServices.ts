@@ -6,7 +6,6 @@ import type {DeviceLocale} from '../src/types/language';
 import type {Services} from '../src/types/services';
 import {createMemoryStorage} from '../test/fakes/memoryStorage';
 import {createBrowserAudio} from './createBrowserAudio';
-import {createSampleSave} from './sampleSaves';
 
 function getDeviceLocale(languageTag: string | null): DeviceLocale {
   const tags = languageTag ? [languageTag] : navigator.languages;
@@ -59,11 +58,14 @@ const subscribeToHardwareKeys: Services['subscribeToHardwareKeys'] =
     return () => controller.abort();
   };
 
-function createStorage(parameters: URLSearchParams): Services['storage'] {
+async function createStorage(
+  parameters: URLSearchParams,
+): Promise<Services['storage']> {
   const sampleName = parameters.get('save');
   if (sampleName === null) {
     return createAsyncStorage(DATABASE_NAME);
   }
+  const {createSampleSave} = await import('./sampleSaves');
   const settings = JSON.parse(parameters.get('settings') ?? '{}');
   return createMemoryStorage({
     ...createSampleSave(sampleName),
@@ -71,9 +73,11 @@ function createStorage(parameters: URLSearchParams): Services['storage'] {
   });
 }
 
-export function createBrowserServices(parameters: URLSearchParams): Services {
+export async function createBrowserServices(
+  parameters: URLSearchParams,
+): Promise<Services> {
   return {
-    storage: createStorage(parameters),
+    storage: await createStorage(parameters),
     audio: createBrowserAudio(),
     deviceLocale: getDeviceLocale(parameters.get('lang')),
     createId: () => crypto.randomUUID(),

@@ -2,7 +2,9 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../App';
 import {createBrowserServices} from './createBrowserServices';
 
-const services = createBrowserServices(new URLSearchParams(location.search));
+const services = await createBrowserServices(
+  new URLSearchParams(location.search),
+);
 
 createRoot(document.getElementById('root')!).render(
   <App services={services} />,

@@ -1,7 +1,9 @@
+import type {Level} from '../types/question';
 import type {AvatarId} from '../types/save';
 
 export const QUESTIONS_PER_ROUND = 10;
 export const TRIES_PER_QUESTION = 2;
+export const DEFAULT_LEVELS: Level[] = [1, 1, 2, 2, 3, 3, 4, 4, 5, 5];
 
 /** The minimum number of correct answers for one, two and three stars. */
 export const STAR_THRESHOLDS = [5, 8, 10];

@@ -1,5 +1,5 @@
 import {useCallback, useEffect} from 'react';
-import {abandonRunningRound, pauseRound} from '../store/roundThunks';
+import {abandonRunningRound, pauseRound} from '../store/roundStatusThunks';
 import {useAppDispatch} from './useAppDispatch';
 import {useAppStore} from './useAppStore';
 import {useBackgroundListener} from './useBackgroundListener';

@@ -8,56 +8,19 @@ import {
   advanceQuestion,
   applyInputKey,
   createRound,
-  isRoundFinished,
-  listFinalOutcomes,
   markCurrentDraft,
   replaceDraft,
 } from '../engine/round/transitions';
 import type {Draft} from '../types/games';
 import type {InputKey} from '../types/keypad';
-import type {Round} from '../types/round';
 import type {RoundMode} from '../types/save';
 import type {UnitId} from '../types/unit';
 import type {AppThunk} from './createAppStore';
-import {appendAttempt, endOpenAttempt} from './profileRecords';
+import {appendAttempt} from './profileRecords';
 import {setRound} from './roundSlice';
+import {abandonRound, updateRound} from './roundStatusThunks';
 import {setRecords} from './saveSlice';
 import {selectActiveRecords, selectActiveTables} from './selectors';
-
-function isOpen(round: Round): boolean {
-  return round.status !== 'abandoned' && !isRoundFinished(round);
-}
-
-function endAttempt(round: Round): AppThunk {
-  return (dispatch, getState, {services}) => {
-    const {profileId} = round;
-    const isFinished = isRoundFinished(round);
-    const records = endOpenAttempt(
-      getState().save.recordsByProfileId[profileId],
-      {
-        status: isFinished ? 'finished' : 'abandoned',
-        finishedAt: isFinished ? services.getCurrentDate().toISOString() : null,
-        outcomes: listFinalOutcomes(round),
-      },
-    );
-    dispatch(setRecords({profileId, records}));
-  };
-}
-
-/** Applies `transition` to the round, and ends the attempt if that closes the round. */
-function updateRound(transition: (round: Round) => Round): AppThunk {
-  return (dispatch, getState) => {
-    const {round} = getState();
-    if (round === null || round.status === 'abandoned') {
-      return;
-    }
-    const nextRound = transition(round);
-    dispatch(setRound(nextRound));
-    if (isOpen(round) && !isOpen(nextRound)) {
-      dispatch(endAttempt(nextRound));
-    }
-  };
-}
 
 export const changeDraft = (draft: Draft) =>
   updateRound(round => replaceDraft(round, draft));
@@ -68,26 +31,6 @@ export const pressKey = (key: InputKey) =>
 export const submitDraft = () => updateRound(markCurrentDraft);
 
 export const showNextQuestion = () => updateRound(advanceQuestion);
-
-export const pauseRound = () =>
-  updateRound(round => ({...round, status: 'paused'}));
-
-export const resumeRound = () =>
-  updateRound(round => ({...round, status: 'running'}));
-
-export const abandonRound = () =>
-  updateRound(round =>
-    isOpen(round) ? {...round, status: 'abandoned'} : round,
-  );
-
-/** A paused round survives in the background; a running one does not. */
-export function abandonRunningRound(): AppThunk {
-  return (dispatch, getState) => {
-    if (getState().round?.status === 'running') {
-      dispatch(abandonRound());
-    }
-  };
-}
 
 type RoundContent = Pick<
   RoundRequest,

@@ -22,3 +22,5 @@ export type RouteParams = {
 
 export type ScreenProps<Name extends keyof RouteParams> =
   NativeStackScreenProps<RouteParams, Name>;
+
+export type LazyRouteName = Exclude<keyof RouteParams, 'Picker'>;

@@ -1,11 +1,8 @@
 import {Random} from 'random';
-import {ALL_TABLES} from '../../src/config/limits';
+import {DEFAULT_LEVELS, ALL_TABLES} from '../../src/config/limits';
 import {filterUnambiguous} from '../../src/engine/diagnosis';
 import {getRules} from '../../src/engine/gameRules';
-import {
-  DEFAULT_LEVELS,
-  generateRound,
-} from '../../src/engine/round/generateRound';
+import {generateRound} from '../../src/engine/round/generateRound';
 import {EMPTY_RECORDS} from '../../src/storage/defaults';
 import type {Question} from '../../src/types/games';
 import type {DigitKey} from '../../src/types/keypad';

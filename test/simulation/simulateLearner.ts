@@ -1,6 +1,6 @@
 import {Random} from 'random';
+import {DEFAULT_LEVELS} from '../../src/config/limits';
 import {estimateSkill, selectLevels} from '../../src/engine/learning/skill';
-import {DEFAULT_LEVELS} from '../../src/engine/round/generateRound';
 import {EMPTY_RECORDS} from '../../src/storage/defaults';
 import type {QuestionOutcome} from '../../src/types/save';
 import type {UnitId} from '../../src/types/unit';

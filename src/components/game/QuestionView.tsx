@@ -5,7 +5,7 @@ import {countCorrect} from '../../engine/round/scoring';
 import {
   getCurrentQuestion,
   isRoundFinished,
-} from '../../engine/round/transitions';
+} from '../../engine/round/roundProgress';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {useHardwareKeys} from '../../hooks/useHardwareKeys';

@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {getCurrentQuestion} from '../../engine/round/transitions';
+import {getCurrentQuestion} from '../../engine/round/roundProgress';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {changeDraft} from '../../store/roundThunks';

@@ -5,19 +5,8 @@ import {useAppStore} from '../../hooks/useAppStore';
 import {useIsMotionEnabled} from '../../hooks/useIsMotionEnabled';
 import {selectActiveProfile} from '../../store/selectors';
 import type {RouteParams} from '../../types/navigation';
-import {AboutScreen} from '../adult/AboutScreen';
-import {AdultScreen} from '../adult/AdultScreen';
-import {GateScreen} from '../adult/GateScreen';
-import {SettingsScreen} from '../adult/SettingsScreen';
-import {LogbookScreen} from '../adventure/logbook/LogbookScreen';
-import {MapScreen} from '../adventure/map/MapScreen';
-import {ResultsScreen} from '../adventure/results/ResultsScreen';
-import {UnitScreen} from '../adventure/UnitScreen';
-import {ActivityScreen} from '../game/ActivityScreen';
-import {NotebookScreen} from '../notebook/NotebookScreen';
 import {PickerScreen} from '../onboarding/PickerScreen';
-import {ProfileScreen} from '../onboarding/ProfileScreen';
-import {SceneScreen} from '../story/SceneScreen';
+import {LazyScreen, ScreenPreloader} from './LazyScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -41,19 +30,20 @@ export function AppNavigator() {
       <Stack.Navigator
         screenOptions={{headerShown: false, gestureEnabled: false, animation}}>
         <Stack.Screen name="Picker" component={PickerScreen} />
-        <Stack.Screen name="Profile" component={ProfileScreen} />
-        <Stack.Screen name="Scene" component={SceneScreen} />
-        <Stack.Screen name="Map" component={MapScreen} />
-        <Stack.Screen name="Unit" component={UnitScreen} />
-        <Stack.Screen name="Activity" component={ActivityScreen} />
-        <Stack.Screen name="Results" component={ResultsScreen} />
-        <Stack.Screen name="Logbook" component={LogbookScreen} />
-        <Stack.Screen name="Notebook" component={NotebookScreen} />
-        <Stack.Screen name="Gate" component={GateScreen} />
-        <Stack.Screen name="Adult" component={AdultScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Profile" component={LazyScreen} />
+        <Stack.Screen name="Scene" component={LazyScreen} />
+        <Stack.Screen name="Map" component={LazyScreen} />
+        <Stack.Screen name="Unit" component={LazyScreen} />
+        <Stack.Screen name="Activity" component={LazyScreen} />
+        <Stack.Screen name="Results" component={LazyScreen} />
+        <Stack.Screen name="Logbook" component={LazyScreen} />
+        <Stack.Screen name="Notebook" component={LazyScreen} />
+        <Stack.Screen name="Gate" component={LazyScreen} />
+        <Stack.Screen name="Adult" component={LazyScreen} />
+        <Stack.Screen name="Settings" component={LazyScreen} />
+        <Stack.Screen name="About" component={LazyScreen} />
       </Stack.Navigator>
+      <ScreenPreloader />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import {Provider as StoreProvider} from 'react-redux';
 import {COLORS} from '../../config/tokens';
 import {ServicesContext} from '../../hooks/useServices';
 import {createAppStore} from '../../store/createAppStore';
+import {loadSave} from '../../store/persistence';
 import type {Services} from '../../types/services';
 import {AudioProvider} from './AudioProvider';
 import {MessagesProvider} from './MessagesProvider';
@@ -20,6 +21,12 @@ interface AppProvidersProps {
 
 export function AppProviders({services, children}: AppProvidersProps) {
   const [store] = useState(() => createAppStore(services));
+
+  // Above SafeAreaProvider, which mounts its children only after it has the insets.
+  useEffect(() => {
+    store.dispatch(loadSave());
+  }, [store]);
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>

@@ -1,9 +1,8 @@
-import {useEffect} from 'react';
 import {StatusBar} from 'react-native';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {loadSave} from '../../store/persistence';
-import {abandonRound} from '../../store/roundThunks';
+import {abandonRound} from '../../store/roundStatusThunks';
 import {AppNavigator} from './AppNavigator';
 import {ErrorBoundary} from './ErrorBoundary';
 import {ErrorNotice} from './ErrorNotice';
@@ -12,10 +11,6 @@ import {SaveToast} from './SaveToast';
 export function AppRoot() {
   const dispatch = useAppDispatch();
   const loadStatus = useAppSelector(state => state.session.loadStatus);
-
-  useEffect(() => {
-    dispatch(loadSave());
-  }, [dispatch]);
 
   return (
     <>

@@ -1,9 +1,9 @@
+import {DEFAULT_LEVELS} from '../../config/limits';
 import type {Learning} from '../../types/learning';
 import type {Level} from '../../types/question';
 import type {QuestionOutcome} from '../../types/save';
 import type {UnitId} from '../../types/unit';
 import {averageNumbers, clampNumber, findMaxBy} from '../../utils/numbers';
-import {DEFAULT_LEVELS} from '../round/generateRound';
 
 const TARGET_SUCCESS_RATE = 0.8;
 

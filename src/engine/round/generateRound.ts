@@ -11,8 +11,6 @@ import {filterUnambiguous} from '../diagnosis';
 import {getRules} from '../gameRules';
 import {getGenerator} from '../generators';
 
-export const DEFAULT_LEVELS: Level[] = [1, 1, 2, 2, 3, 3, 4, 4, 5, 5];
-
 const CANDIDATE_COUNT = 3;
 const MAX_DRAW_COUNT = 500;
 

@@ -1,10 +1,11 @@
-import {QUESTIONS_PER_ROUND, TRIES_PER_QUESTION} from '../../config/limits';
-import type {Draft, Question} from '../../types/games';
+import {TRIES_PER_QUESTION} from '../../config/limits';
+import type {Draft} from '../../types/games';
 import type {InputKey} from '../../types/keypad';
 import type {Marking} from '../../types/marking';
-import type {Round, RoundItem, RoundProgress} from '../../types/round';
+import type {Round, RoundItem} from '../../types/round';
 import type {QuestionOutcome} from '../../types/save';
 import {getRules} from '../gameRules';
+import {getCurrentQuestion, isRoundFinished} from './roundProgress';
 
 type RoundSetup = Pick<
   Round,
@@ -57,21 +58,6 @@ export function createRound(setup: RoundSetup): Round {
     status: 'running',
     outcomes: [],
   };
-}
-
-export function getCurrentQuestion(round: RoundProgress): Question {
-  return round.items[round.questionIndex].question;
-}
-
-/** Outcomes of the questions that have no try pending. */
-export function listFinalOutcomes(round: RoundProgress): QuestionOutcome[] {
-  return round.phase === 'answering'
-    ? round.outcomes.slice(0, round.questionIndex)
-    : round.outcomes;
-}
-
-export function isRoundFinished(round: RoundProgress): boolean {
-  return listFinalOutcomes(round).length === QUESTIONS_PER_ROUND;
 }
 
 export function replaceDraft(round: Round, draft: Draft): Round {

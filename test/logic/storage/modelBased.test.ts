@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {resetProgress} from '../../../src/store/profileThunks';
-import {abandonRound, startRound} from '../../../src/store/roundThunks';
+import {abandonRound} from '../../../src/store/roundStatusThunks';
+import {startRound} from '../../../src/store/roundThunks';
 import {deleteProfile, updateSettings} from '../../../src/store/saveSlice';
 import {activateProfile} from '../../../src/store/sessionSlice';
 import {createMemoryStorage} from '../../fakes/memoryStorage';

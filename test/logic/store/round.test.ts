@@ -2,8 +2,10 @@ import {countStars} from '../../../src/engine/round/scoring';
 import {
   abandonRunningRound,
   pauseRound,
-  pressKey,
   resumeRound,
+} from '../../../src/store/roundStatusThunks';
+import {
+  pressKey,
   showNextQuestion,
   startRound,
   submitDraft,

@@ -1,4 +1,4 @@
-import {getCurrentQuestion} from '../../../src/engine/round/transitions';
+import {getCurrentQuestion} from '../../../src/engine/round/roundProgress';
 import {createAppStore, type AppStore} from '../../../src/store/createAppStore';
 import {loadSave} from '../../../src/store/persistence';
 import {createProfile} from '../../../src/store/profileThunks';

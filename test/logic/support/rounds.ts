@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 import {Random} from 'random';
-import {ALL_TABLES} from '../../../src/config/limits';
+import {DEFAULT_LEVELS, ALL_TABLES} from '../../../src/config/limits';
 import {UNITS} from '../../../src/config/units';
 import {getRules} from '../../../src/engine/gameRules';
 import {LEVEL_PLANS} from '../../../src/engine/learning/skill';
 import {
-  DEFAULT_LEVELS,
   generateRound,
   type RoundRequest,
 } from '../../../src/engine/round/generateRound';
