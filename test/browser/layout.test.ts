@@ -5,7 +5,7 @@ import {
   NOTCH_INSETS,
 } from '../driver/deviceEmulation';
 import {listLayoutDefects} from '../driver/layoutAudit';
-import {openFirstProfile, startUnit} from '../driver/play';
+import {openFirstProfile, solveQuestions, startUnit} from '../driver/play';
 import {tourScreens, tourUnit} from '../driver/screenTour';
 import {findVisible} from '../driver/touch';
 import {collectFindings, UNIT_ID_PER_BOARD} from './collectFindings';
@@ -47,13 +47,32 @@ describe.each([
         visit(page, `unit ${unitId} ${name}`),
       );
     }
-    // The drawing grids of units 12 and 14 cannot hold 44 pt cells at 568×320.
-    const isKnownLimit = finding =>
-      device.viewport === VIEWPORTS.smallestPhone &&
-      finding.includes('Target under 44 pt: cell-');
-    expect(findings.filter(finding => !isKnownLimit(finding))).toEqual([]);
+    expect(findings).toEqual([]);
   });
 });
+
+test.each([
+  [568, 320],
+  [667, 375],
+  [800, 360],
+])(
+  'every grid of a hard symmetry round has 44 pt cells at %i×%i',
+  async (width, height) => {
+    const page = await openApp({
+      viewport: {width, height},
+      save: 'expert',
+      hasReducedMotion: true,
+    });
+    await openFirstProfile(page);
+    await startUnit(page, 12);
+    const defects = [];
+    for (let index = 0; index < 10; index++) {
+      defects.push(...(await listLayoutDefects(page)));
+      await solveQuestions(page, 1);
+    }
+    expect(defects).toEqual([]);
+  },
+);
 
 test("a round's controls clear the notch and the home bar", async () => {
   const {width, height} = VIEWPORTS.phone;

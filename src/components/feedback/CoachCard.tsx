@@ -72,8 +72,8 @@ export interface CoachLine {
 }
 
 interface CoachCardProps extends CoachLine {
-  /** Puts Lumi above the text, for the narrow side panel. */
-  isStacked?: boolean;
+  /** Lumi is beside the text, above it, or left out. */
+  layout?: 'row' | 'stacked' | 'textOnly';
   /** When false, a voiced line waits for a tap. */
   isAutoplayEnabled?: boolean;
 }
@@ -83,7 +83,7 @@ export const CoachCard = memo(function CoachLineCard({
   kind,
   text,
   voiceKey,
-  isStacked = false,
+  layout = 'row',
   isAutoplayEnabled,
 }: CoachCardProps) {
   const {translate} = useMessages();
@@ -115,25 +115,28 @@ export const CoachCard = memo(function CoachLineCard({
         onPress={replayLine}
         style={[
           styles.content,
-          isStacked ? {paddingVertical: spacing} : styles.row,
+          layout !== 'stacked' && styles.row,
+          layout !== 'row' && {paddingVertical: spacing},
           {paddingHorizontal: spacing, columnGap: spacing},
         ]}>
-        <View style={[styles.row, styles.portraitRow]}>
-          <CharacterPortrait
-            characterId="lumi"
-            expression={expression}
-            isSpeaking={isSpeaking}
-            size={scaleSize(40, 84)}
-          />
-          {isStacked && iconElement}
-        </View>
-        <View style={!isStacked && styles.text}>
+        {layout !== 'textOnly' && (
+          <View style={[styles.row, styles.portraitRow]}>
+            <CharacterPortrait
+              characterId="lumi"
+              expression={expression}
+              isSpeaking={isSpeaking}
+              size={scaleSize(40, 84)}
+            />
+            {layout === 'stacked' && iconElement}
+          </View>
+        )}
+        <View style={layout !== 'stacked' && styles.text}>
           <MathText
             text={text}
             variant={kind === 'cheer' ? 'heading' : 'body'}
           />
         </View>
-        {!isStacked && iconElement}
+        {layout === 'row' && iconElement}
       </Pressable>
     </KeyframeView>
   );

@@ -91,7 +91,7 @@ export function MethodCard({unitId, children}: MethodCardProps) {
               kind="instruction"
               text={translate(methodKey)}
               voiceKey={methodKey}
-              isStacked={!isPortrait}
+              layout={isPortrait ? 'row' : 'stacked'}
             />
           </ScrollView>
           <Card style={{padding: gap / 2}}>

@@ -8,11 +8,13 @@ const MAX_HEADING_LENGTH = 44;
 
 interface QuestionPromptProps {
   question: QuestionBase;
+  isCompact?: boolean;
   testID?: string;
 }
 
 export const QuestionPrompt = memo(function PromptText({
   question: {prompt, expression},
+  isCompact = false,
   testID,
 }: QuestionPromptProps) {
   const {translate} = useMessages();
@@ -20,14 +22,11 @@ export const QuestionPrompt = memo(function PromptText({
   const label = expression
     ? `${text} ${translate(expression.key, expression.values)}`
     : text;
+  const variant =
+    isCompact || text.length > MAX_HEADING_LENGTH ? 'body' : 'heading';
   return (
     <View accessible role="heading" aria-label={label} testID={testID}>
-      <MathText
-        text={text}
-        variant={text.length > MAX_HEADING_LENGTH ? 'body' : 'heading'}
-        isBold
-        align="center"
-      />
+      <MathText text={text} variant={variant} isBold align="center" />
     </View>
   );
 });

@@ -19,6 +19,7 @@ import {ObstacleView} from '../art/obstacles/ObstacleView';
 import {CoachCard} from '../feedback/CoachCard';
 import {getCoachLine} from '../feedback/coachLine';
 import {WorkedAnswerPanel} from '../feedback/WorkedAnswerPanel';
+import {CompactWorkspace} from './CompactWorkspace';
 import {Keypad} from './Keypad';
 import {QuestionPrompt} from './QuestionPrompt';
 import {RoundBoard} from './RoundBoard';
@@ -28,10 +29,16 @@ import {Workspace} from './Workspace';
 interface QuestionViewProps {
   round: RoundProgress;
   toolbar: ReactNode;
+  isCompact: boolean;
   onFinish(): void;
 }
 
-export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
+export function QuestionView({
+  round,
+  toolbar,
+  isCompact,
+  onFinish,
+}: QuestionViewProps) {
   const {unitId, questionIndex, phase, marking} = round;
   const dispatch = useAppDispatch();
   const {translate} = useMessages();
@@ -85,9 +92,18 @@ export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
     translate,
   );
 
+  const coachLayout = hasKeypad || isPortrait ? 'row' : 'stacked';
+  const Layout = isCompact ? CompactWorkspace : Workspace;
   return (
-    <Workspace
+    <Layout
       toolbar={toolbar}
+      prompt={
+        <QuestionPrompt
+          testID="question"
+          question={question}
+          isCompact={isCompact}
+        />
+      }
       hasKeypad={hasKeypad}
       coach={
         <CoachCard
@@ -95,7 +111,7 @@ export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
           isAutoplayEnabled={
             coachLine.kind !== 'instruction' || questionIndex === 0
           }
-          isStacked={!hasKeypad && !isPortrait}
+          layout={isCompact ? 'textOnly' : coachLayout}
         />
       }
       illustration={
@@ -125,8 +141,7 @@ export function QuestionView({round, toolbar, onFinish}: QuestionViewProps) {
           />
         </>
       }>
-      <QuestionPrompt testID="question" question={question} />
       <RoundBoard stepIndex={stepIndex} />
-    </Workspace>
+    </Layout>
   );
 }

@@ -13,6 +13,8 @@ interface RoundToolbarProps {
   title: string;
   questionIndex: number;
   triesLeft: number;
+  /** For CompactWorkspace's short row. */
+  isCompact: boolean;
   onPause(): void;
   onOpenMethod(): void;
 }
@@ -21,6 +23,7 @@ export const RoundToolbar = memo(function RoundControls({
   title,
   questionIndex,
   triesLeft,
+  isCompact,
   onPause,
   onOpenMethod,
 }: RoundToolbarProps) {
@@ -40,7 +43,7 @@ export const RoundToolbar = memo(function RoundControls({
         style={[
           styles.status,
           directionStyle,
-          {gap: spacing},
+          !isCompact && {gap: spacing},
           !isVertical && {paddingHorizontal: spacing * 1.5},
         ]}>
         {!isPhone && (
@@ -63,12 +66,12 @@ export const RoundToolbar = memo(function RoundControls({
           role="img"
           testID="tries"
           aria-label={translate('round.triesLeft', {count: triesLeft})}
-          style={directionStyle}>
+          style={isCompact ? styles.row : directionStyle}>
           {createRange(TRIES_PER_QUESTION).map(index => (
             <Icon
               key={index}
               name="heart"
-              size={scaleSize(28, 38)}
+              size={isCompact ? 22 : scaleSize(28, 38)}
               strokeWidth={1.6}
               color={COLORS.pinkTint}
               fill={index < triesLeft ? COLORS.pink : 'none'}

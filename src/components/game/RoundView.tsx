@@ -1,9 +1,11 @@
 import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getUnit} from '../../config/units';
+import {useIsWorkspaceCramped} from '../../hooks/useIsWorkspaceCramped';
 import {useMessages} from '../../hooks/useMessages';
 import {useMusic} from '../../hooks/useMusic';
 import {useRoundLifecycle} from '../../hooks/useRoundLifecycle';
+import type {GameType} from '../../types/games';
 import type {RoundProgress} from '../../types/round';
 import {ActionButton} from '../common/ActionButton';
 import {Overlay} from '../common/Overlay';
@@ -13,6 +15,8 @@ import {QuestionView} from './QuestionView';
 import {AbandonedDialog, PauseDialog} from './RoundDialogs';
 import {RoundToolbar} from './RoundToolbar';
 
+const DRAWING_GAME_TYPES: GameType[] = ['mirror', 'tracing'];
+
 interface RoundViewProps {
   round: RoundProgress;
   onFinish(): void;
@@ -20,12 +24,16 @@ interface RoundViewProps {
 
 export function RoundView({round, onFinish}: RoundViewProps) {
   const {translate} = useMessages();
-  const {regionId} = getUnit(round.unitId);
+  const {regionId, gameType} = getUnit(round.unitId);
   const {handlePause, restartIdleTimeout} = useRoundLifecycle(
     round.status === 'running',
   );
   const [isMethodOpen, setIsMethodOpen] = useState(false);
   const openMethod = useCallback(() => setIsMethodOpen(true), []);
+  const isCompact =
+    useIsWorkspaceCramped() &&
+    DRAWING_GAME_TYPES.includes(gameType) &&
+    round.phase !== 'explaining';
   useMusic(regionId);
 
   function renderOverlay() {
@@ -60,6 +68,7 @@ export function RoundView({round, onFinish}: RoundViewProps) {
         {!overlay && (
           <QuestionView
             round={round}
+            isCompact={isCompact}
             onFinish={onFinish}
             toolbar={
               <RoundToolbar
@@ -70,6 +79,7 @@ export function RoundView({round, onFinish}: RoundViewProps) {
                 }
                 questionIndex={round.questionIndex}
                 triesLeft={round.triesLeft}
+                isCompact={isCompact}
                 onPause={handlePause}
                 onOpenMethod={openMethod}
               />

@@ -1,16 +1,16 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useAppSelector} from '../../hooks/useAppSelector';
+import {useHandedRowStyle} from '../../hooks/useHandedRowStyle';
 import {useKeypadSize} from '../../hooks/useKeypadSize';
 import {useMetrics} from '../../hooks/useMetrics';
-import {selectSettings} from '../../store/selectors';
 import {BoardTextLimit} from './BoardTextLimit';
 import {PaperSheet} from './PaperSheet';
 
-interface WorkspaceProps {
+export interface WorkspaceProps {
   /** A row above the paper, or a 44 pt column beside it on a landscape phone. */
   toolbar: ReactNode;
-  /** The content of the paper. */
+  prompt?: ReactNode;
+  /** The content of the paper, under `prompt`. */
   children: ReactNode;
   /** A CoachCard. */
   coach: ReactNode;
@@ -24,6 +24,7 @@ interface WorkspaceProps {
 /** The layout of every screen on which something is worked out. */
 export function Workspace({
   toolbar,
+  prompt,
   children,
   coach,
   hasKeypad,
@@ -32,10 +33,7 @@ export function Workspace({
 }: WorkspaceProps) {
   const {isPhone, isPortrait, scaleSize, spacing: gap} = useMetrics();
   const {width: controlsWidth} = useKeypadSize();
-  const isLeftHanded = useAppSelector(
-    state => selectSettings(state).keypadHand === 'left',
-  );
-  const rowStyle = isLeftHanded ? styles.reversedRow : styles.row;
+  const rowStyle = useHandedRowStyle();
   const hasVerticalToolbar = isPhone && !isPortrait;
   // Room for three lines, so that a hint does not move the board.
   const coachHeight = scaleSize(61, 100);
@@ -50,7 +48,10 @@ export function Workspace({
             {toolbar}
           </View>
           <View style={[styles.flexible, {gap}]}>
-            <PaperSheet>{children}</PaperSheet>
+            <PaperSheet>
+              {prompt}
+              {children}
+            </PaperSheet>
             {isCoachBelowPaper && (
               <View style={{minHeight: coachHeight}}>{coach}</View>
             )}
@@ -75,7 +76,6 @@ export function Workspace({
 const styles = StyleSheet.create({
   flexible: {flex: 1},
   row: {flexDirection: 'row'},
-  reversedRow: {flexDirection: 'row-reverse'},
   toolbar: {alignItems: 'center'},
   controls: {justifyContent: 'flex-end', flexShrink: 1},
 });
