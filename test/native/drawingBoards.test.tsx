@@ -2,8 +2,10 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {BoardView} from '../../src/components/game/BoardView';
 import {AppProviders} from '../../src/components/layout/AppProviders';
+import {TRACING_PUZZLES} from '../../src/config/puzzles/tracingPuzzles';
 import {getRules} from '../../src/engine/gameRules';
 import {getGenerator} from '../../src/engine/generators';
+import {createTracingQuestion} from '../../src/engine/tracing/tracingGenerators';
 import type {Question} from '../../src/types/games';
 import {createTestServices} from '../fakes/testServices';
 
@@ -61,4 +63,12 @@ describe.each([12, 14] as const)('unit %i', unitId => {
     renderBoard({question, isFirstUse: false});
     expect(isDemoShown()).toBe(false);
   });
+});
+
+test("a figure's star tells a screen reader where its lines lead", () => {
+  const puzzle = TRACING_PUZZLES.find(({key}) => key === 'plane');
+  renderBoard({question: createTracingQuestion(puzzle), isFirstUse: false});
+  expect(screen.getByTestId('cell-0-0')).toHaveAccessibleName(
+    'Σειρά 1, στήλη 1: αστέρι. Ενώνεται με τα αστέρια: Σειρά 3, στήλη 1. Σειρά 3, στήλη 3.',
+  );
 });

@@ -9,6 +9,8 @@ interface GridTargetProps extends Point {
   cellSize: number;
   /** Describes what the cell holds, for screen readers. */
   contentKey: MessageKey;
+  /** Further sentences of the label. */
+  detail?: string;
   /** Absent for a cell that can only be read. */
   onPress?(cell: Point): void;
 }
@@ -19,6 +21,7 @@ export const GridTarget = memo(function GridCellTarget({
   y,
   cellSize,
   contentKey,
+  detail,
   onPress,
 }: GridTargetProps) {
   const {translate} = useMessages();
@@ -26,7 +29,7 @@ export const GridTarget = memo(function GridCellTarget({
   const label = translate('mirror.cell', {
     row: y + 1,
     column: x + 1,
-    content: translate(contentKey),
+    content: [translate(contentKey), detail].filter(Boolean).join('. '),
   });
   const frameStyle = [
     styles.target,

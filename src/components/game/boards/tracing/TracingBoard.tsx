@@ -11,6 +11,7 @@ import {
 import {listPieceCorners, listStars} from '../../../../engine/tracing/figures';
 import {useDraftHistory} from '../../../../hooks/useDraftHistory';
 import {useGridStroke} from '../../../../hooks/useGridStroke';
+import {useMessages} from '../../../../hooks/useMessages';
 import {useMetrics} from '../../../../hooks/useMetrics';
 import type {BoardProps} from '../../../../types/board';
 import type {
@@ -18,8 +19,7 @@ import type {
   TracingQuestion,
 } from '../../../../types/games/tracing';
 import type {Point} from '../../../../types/geometry';
-import type {MessageKey} from '../../../../types/message';
-import {getPointKey, isSamePoint} from '../../../../utils/vectors';
+import {getPointKey} from '../../../../utils/vectors';
 import {GestureDemo} from '../../GestureDemo';
 import {DrawingFrame} from '../drawing/DrawingFrame';
 import {
@@ -28,27 +28,13 @@ import {
   HISTORY_TOOL_COUNT,
 } from '../drawing/gridLayout';
 import {GridTarget} from '../drawing/GridTarget';
+import {describeStarLinks, getStarLabelKey} from './describeStars';
 import {DraftLines} from './DraftLines';
 import {NightSky} from './NightSky';
 import {RubberBand} from './RubberBand';
 import {SolvedShape} from './SolvedShape';
 import {StarLayer} from './StarLayer';
 import {TracingExplanation} from './TracingExplanation';
-
-function getStarLabelKey(
-  question: TracingQuestion,
-  draft: TracingDraft,
-  star: Point,
-): MessageKey {
-  const includesStar = (line: Point[]) =>
-    line.some(point => isSamePoint(point, star));
-  if (includesStar(question.givenLine)) {
-    return 'tracing.stars.given';
-  }
-  return draft.lines.some(includesStar)
-    ? 'tracing.stars.joined'
-    : 'tracing.stars.free';
-}
 
 /** A side that is no part of the answer: of a figure's second piece, or along the top edge. */
 function listDemoStars({figureId}: TracingQuestion): Point[] {
@@ -63,6 +49,11 @@ function listDemoStars({figureId}: TracingQuestion): Point[] {
 export function TracingBoard(board: BoardProps<TracingQuestion, TracingDraft>) {
   const {question, draft, marking, explanationIndex, isLocked} = board;
   const stars = useMemo(() => listStars(question), [question]);
+  const {translate} = useMessages();
+  const linkDescriptions = useMemo(
+    () => stars.map(star => describeStarLinks(question, star, translate)),
+    [question, stars, translate],
+  );
   const toolCount = explanationIndex === null ? HISTORY_TOOL_COUNT : 0;
   const layout = computeGridLayout(
     STAR_GRID_SIZE,
@@ -141,12 +132,13 @@ export function TracingBoard(board: BoardProps<TracingQuestion, TracingDraft>) {
       )}
       {renderDrawing()}
       {explanationIndex === null &&
-        stars.map(star => (
+        stars.map((star, index) => (
           <GridTarget
             key={getPointKey(star)}
             {...star}
             cellSize={cellSize}
             contentKey={getStarLabelKey(question, draft, star)}
+            detail={linkDescriptions[index]}
             onPress={handlePress}
           />
         ))}
