@@ -1,11 +1,10 @@
-import {DeviceEventEmitter} from 'react-native';
-
-const HARDWARE_KEY_EVENT = 'hardwareKeyDown';
+import {NativeEventEmitter, NativeModules} from 'react-native';
 
 export function subscribeToHardwareKeys(listener: (keyName: string) => void) {
-  const subscription = DeviceEventEmitter.addListener(
-    HARDWARE_KEY_EVENT,
-    listener,
+  // The module exists on iOS only. On Android, MainActivity emits the event.
+  const emitter = new NativeEventEmitter<{hardwareKeyDown: [string]}>(
+    NativeModules.HardwareKeys,
   );
+  const subscription = emitter.addListener('hardwareKeyDown', listener);
   return () => subscription.remove();
 }
