@@ -1,10 +1,11 @@
 import {execFileSync} from 'node:child_process';
-import {existsSync, readdirSync} from 'node:fs';
+import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {parse as parseXcodeProject} from '@bacons/xcode/json';
 import plist, {type PlistObject} from 'plist';
 import sharp from 'sharp';
 import {runInTemporaryDirectory} from '../../../scripts/audio/temporaryDirectory';
+import {readLineMetrics} from '../../../scripts/fonts/lineMetrics';
 import {FONTS} from '../../../src/config/tokens';
 import {APP_ID, listXmlElements, readText} from './projectFiles';
 
@@ -141,6 +142,22 @@ describe('bundle', () => {
       expect.objectContaining({name: 'AVFoundation.framework'}),
     );
   });
+
+  it('compiles the module that forwards hardware keys', () => {
+    expect(
+      listPhaseFiles('PBXSourcesBuildPhase').map(file => file.path),
+    ).toContain('Arithmonauts/HardwareKeys.m');
+  });
+
+  it.each(FONT_FILE_NAMES)(
+    '%s fits the tightest line height, 1.08 em',
+    fileName => {
+      const {ascender, descender, unitsPerEm} = readLineMetrics(
+        readFileSync(`assets/fonts/${fileName}`),
+      );
+      expect((ascender - descender) / unitsPerEm).toBeLessThanOrEqual(1.08);
+    },
+  );
 
   it('registers every font', () => {
     expect(info.UIAppFonts).toEqual(FONT_FILE_NAMES);

@@ -1,5 +1,6 @@
 import {copyFile, mkdir, readFile, writeFile} from 'node:fs/promises';
 import subsetFont from 'subset-font';
+import {setLineHeight} from './lineMetrics';
 
 const SOURCE_DIRECTORY = 'node_modules/@expo-google-fonts/m-plus-rounded-1c';
 const OUTPUT_DIRECTORY = 'assets/fonts';
@@ -9,6 +10,9 @@ const POSTSCRIPT_NAME_BY_WEIGHT = {
   '500Medium': 'RoundedMplus1c-Medium',
   '800ExtraBold': 'RoundedMplus1c-ExtraBold',
 };
+
+// iOS centres text only in a lineHeight of at least the font's own, which is 1.395 in the source.
+const LINE_HEIGHT_EMS = 1.075;
 
 const CODE_POINT_RANGES = [
   [0x20, 0x17f], // Latin
@@ -32,10 +36,11 @@ async function buildFonts() {
     const source = await readFile(
       `${SOURCE_DIRECTORY}/${weight}/MPLUSRounded1c_${weight}.ttf`,
     );
-    await writeFile(
-      `${OUTPUT_DIRECTORY}/${name}.ttf`,
-      await subsetFont(source, listCharacters(), {targetFormat: 'sfnt'}),
-    );
+    const font = await subsetFont(source, listCharacters(), {
+      targetFormat: 'sfnt',
+    });
+    setLineHeight(font, LINE_HEIGHT_EMS);
+    await writeFile(`${OUTPUT_DIRECTORY}/${name}.ttf`, font);
   }
   await copyFile(
     `${SOURCE_DIRECTORY}/LICENSE_FONT`,
