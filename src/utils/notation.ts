@@ -28,3 +28,11 @@ export function formatHundredths(
     ? integerPart + NOTATION[language].decimalSeparator + decimalPart
     : integerPart;
 }
+
+/** Formats a number as it is being typed, with "." for each decimal separator in `text`. */
+export function formatEntry(text: string, language: Language): string {
+  const [integerDigits, ...decimalParts] = text.split('.');
+  return [formatInteger(integerDigits, language), ...decimalParts].join(
+    NOTATION[language].decimalSeparator,
+  );
+}

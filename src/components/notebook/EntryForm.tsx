@@ -4,21 +4,13 @@ import type {NotebookAction} from '../../engine/notebook/reduceNotebook';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {useMessages} from '../../hooks/useMessages';
 import type {Size} from '../../types/geometry';
-import type {Language} from '../../types/language';
 import type {CalculationEntry, OperandSide} from '../../types/notebook';
-import {formatInteger, NOTATION} from '../../utils/notation';
+import {formatEntry} from '../../utils/notation';
 import {Typography} from '../common/Typography';
 import {AnswerBox} from '../game/AnswerBox';
 import {OperatorPicker} from './OperatorPicker';
 
 const BOX_DIGIT_COUNT = 10;
-
-function formatEntry(text: string, language: Language): string {
-  const [integerDigits, ...decimalParts] = text.split('.');
-  return [formatInteger(integerDigits, language), ...decimalParts].join(
-    NOTATION[language].decimalSeparator,
-  );
-}
 
 interface EntryFormProps {
   entry: CalculationEntry;

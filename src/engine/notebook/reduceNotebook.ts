@@ -10,6 +10,7 @@ import type {
 import type {SubtractionMethod} from '../../types/question';
 import {columnRules} from '../column/columnRules';
 import {createColumnQuestion} from '../column/createColumnQuestion';
+import {editDraft} from '../editDraft';
 import {editDecimal} from '../keypad/entries';
 import {parseEntry} from './parseEntry';
 
@@ -100,12 +101,6 @@ function reduceEntry(
   }
 }
 
-function replaceDraft(exercise: Exercise, draft: ColumnDraft): Exercise {
-  const marking =
-    exercise.marking?.verdict === 'wrong' ? exercise.marking : null;
-  return {...exercise, draft, marking};
-}
-
 function checkDraft(exercise: Exercise): Exercise {
   const {question, draft} = exercise;
   const marking = columnRules.markDraft(question, draft);
@@ -132,12 +127,12 @@ function reduceExercise(exercise: Exercise, action: NotebookAction): Exercise {
   const {question, draft} = exercise;
   switch (action.type) {
     case 'pressKey':
-      return replaceDraft(
+      return editDraft(
         exercise,
         columnRules.keypad.applyKey(question, draft, action.key),
       );
     case 'changeDraft':
-      return replaceDraft(exercise, action.draft);
+      return editDraft(exercise, action.draft);
     case 'checkDraft':
       return checkDraft(exercise);
     default:

@@ -4,6 +4,7 @@ import type {InputKey} from '../../types/keypad';
 import type {Marking} from '../../types/marking';
 import type {Round, RoundItem} from '../../types/round';
 import type {QuestionOutcome} from '../../types/save';
+import {editDraft} from '../editDraft';
 import {getRules} from '../gameRules';
 import {getCurrentQuestion, isRoundFinished} from './roundProgress';
 
@@ -61,12 +62,7 @@ export function createRound(setup: RoundSetup): Round {
 }
 
 export function replaceDraft(round: Round, draft: Draft): Round {
-  if (!acceptsInput(round)) {
-    return round;
-  }
-  // A hint stays while the child corrects the answer; an "unfinished" message does not.
-  const marking = round.marking?.verdict === 'wrong' ? round.marking : null;
-  return {...round, draft, marking};
+  return acceptsInput(round) ? editDraft(round, draft) : round;
 }
 
 export function applyInputKey(round: Round, key: InputKey): Round {

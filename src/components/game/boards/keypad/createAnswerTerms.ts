@@ -7,17 +7,11 @@ import type {
 } from '../../../../types/games/keypad';
 import type {Language} from '../../../../types/language';
 import type {Translate} from '../../../../types/message';
-import {formatInteger, NOTATION} from '../../../../utils/notation';
+import {formatEntry} from '../../../../utils/notation';
 import type {BoxTerm, Term} from './terms';
 import {createUnitTerm, listCurrencyTerms} from './unitTerms';
 
 /** Integers are grouped as they are typed; decimals take the language's separator. */
-function formatEntry(task: KeypadTask, entry: string, language: Language) {
-  return task.kind === 'decimal'
-    ? entry.replace(/\./g, NOTATION[language].decimalSeparator)
-    : formatInteger(entry, language);
-}
-
 /** Returns the right side of a task's equation, with `entries` in its boxes. */
 export function createAnswerTerms(
   task: KeypadTask,
@@ -33,7 +27,7 @@ export function createAnswerTerms(
     digitCount: number,
   ): BoxTerm {
     const index = boxIds.indexOf(id);
-    const text = formatEntry(task, entries[index] ?? '', language);
+    const text = formatEntry(entries[index] ?? '', language);
     return {type: 'box', id, label, text, index, digitCount};
   }
 
