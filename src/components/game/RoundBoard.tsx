@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useDeferredValue} from 'react';
 import {getCurrentQuestion} from '../../engine/round/roundProgress';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
@@ -17,6 +17,8 @@ export function RoundBoard({stepIndex}: RoundBoardProps) {
   const dispatch = useAppDispatch();
   const round = useAppSelector(selectRound);
   const units = useAppSelector(selectActiveUnits);
+  // Disabling every control can follow the verdict's frame: a solved round already ignores edits.
+  const isVerdictPainted = useDeferredValue(round?.phase === 'solved');
   const handleChangeDraft = useCallback(
     (draft: Draft) => dispatch(changeDraft(draft)),
     [dispatch],
@@ -28,7 +30,11 @@ export function RoundBoard({stepIndex}: RoundBoardProps) {
         draft={round.draft}
         marking={round.marking}
         explanationIndex={round.phase === 'explaining' ? stepIndex : null}
-        isLocked={round.phase !== 'answering'}
+        isLocked={
+          round.phase === 'solved'
+            ? isVerdictPainted
+            : round.phase === 'explaining'
+        }
         isExample={false}
         isFirstUse={
           round.questionIndex === 0 && units[round.unitId - 1].attempts === 0

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {COLORS, RADII} from '../../../config/tokens';
 import type {Size} from '../../../types/geometry';
 import {clampNumber} from '../../../utils/numbers';
+import {Deferred} from '../../common/Deferred';
 
 const MIN_HEIGHT = 60;
 const OUTLINE_WIDTH = 2;
@@ -28,7 +29,9 @@ export function PicturePanel({
   };
   return (
     <View aria-hidden testID="picture" style={[styles.panel, {width, height}]}>
-      <View style={[styles.content, size]}>{renderPicture(size)}</View>
+      <View style={[styles.content, size]}>
+        <Deferred>{renderPicture(size)}</Deferred>
+      </View>
     </View>
   );
 }

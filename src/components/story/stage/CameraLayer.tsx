@@ -6,7 +6,7 @@ import type {Camera} from '../../../types/stage';
 
 const CAMERA_MOVE: CSSTransitionProperties = {
   transitionProperty: 'transform',
-  transitionDuration: 800,
+  transitionDuration: 650,
   transitionTimingFunction: 'ease-in-out',
 };
 
