@@ -17,6 +17,9 @@ import {SPRING_TRANSITION} from './springTransition';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
+/** An untouched button registers no transition, which shortens the mount of a screen. */
+type PressState = 'untouched' | 'pressed' | 'released';
+
 export interface SpringButtonProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPress'
@@ -39,7 +42,7 @@ export function SpringButton({
 }: SpringButtonProps) {
   const isMotionEnabled = useIsMotionEnabled();
   const acceptPress = useTapGuard(pressableProps.testID);
-  const [isPressed, setIsPressed] = useState(false);
+  const [pressState, setPressState] = useState<PressState>('untouched');
 
   function handlePress(event: GestureResponderEvent) {
     if (activation === 'everyTap' || acceptPress(event)) {
@@ -54,13 +57,13 @@ export function SpringButton({
       role="button"
       {...pressableProps}
       {...(isKey ? createKeyHandlers(onPress) : {onPress: handlePress})}
-      onPressIn={() => setIsPressed(true)}
-      onPressOut={() => setIsPressed(false)}
+      onPressIn={() => setPressState('pressed')}
+      onPressOut={() => setPressState('released')}
       style={[
         styles.target,
         style,
-        isPressed && styles.pressed,
-        isMotionEnabled && SPRING_TRANSITION,
+        pressState === 'pressed' && styles.pressed,
+        isMotionEnabled && pressState !== 'untouched' && SPRING_TRANSITION,
       ]}
     />
   );

@@ -6,7 +6,7 @@ import {useIsMotionEnabled} from '../../hooks/useIsMotionEnabled';
 import {selectActiveProfile} from '../../store/selectors';
 import type {RouteParams} from '../../types/navigation';
 import {PickerScreen} from '../onboarding/PickerScreen';
-import {LazyScreen, ScreenPreloader} from './LazyScreen';
+import {LazyScreen, LazyScreenProvider} from './LazyScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -27,23 +27,28 @@ export function AppNavigator() {
       theme={THEME}
       documentTitle={{enabled: false}}
       initialState={hasActiveProfile ? RECOVERY_STATE : undefined}>
-      <Stack.Navigator
-        screenOptions={{headerShown: false, gestureEnabled: false, animation}}>
-        <Stack.Screen name="Picker" component={PickerScreen} />
-        <Stack.Screen name="Profile" component={LazyScreen} />
-        <Stack.Screen name="Scene" component={LazyScreen} />
-        <Stack.Screen name="Map" component={LazyScreen} />
-        <Stack.Screen name="Unit" component={LazyScreen} />
-        <Stack.Screen name="Activity" component={LazyScreen} />
-        <Stack.Screen name="Results" component={LazyScreen} />
-        <Stack.Screen name="Logbook" component={LazyScreen} />
-        <Stack.Screen name="Notebook" component={LazyScreen} />
-        <Stack.Screen name="Gate" component={LazyScreen} />
-        <Stack.Screen name="Adult" component={LazyScreen} />
-        <Stack.Screen name="Settings" component={LazyScreen} />
-        <Stack.Screen name="About" component={LazyScreen} />
-      </Stack.Navigator>
-      <ScreenPreloader />
+      <LazyScreenProvider>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            gestureEnabled: false,
+            animation,
+          }}>
+          <Stack.Screen name="Picker" component={PickerScreen} />
+          <Stack.Screen name="Profile" component={LazyScreen} />
+          <Stack.Screen name="Scene" component={LazyScreen} />
+          <Stack.Screen name="Map" component={LazyScreen} />
+          <Stack.Screen name="Unit" component={LazyScreen} />
+          <Stack.Screen name="Activity" component={LazyScreen} />
+          <Stack.Screen name="Results" component={LazyScreen} />
+          <Stack.Screen name="Logbook" component={LazyScreen} />
+          <Stack.Screen name="Notebook" component={LazyScreen} />
+          <Stack.Screen name="Gate" component={LazyScreen} />
+          <Stack.Screen name="Adult" component={LazyScreen} />
+          <Stack.Screen name="Settings" component={LazyScreen} />
+          <Stack.Screen name="About" component={LazyScreen} />
+        </Stack.Navigator>
+      </LazyScreenProvider>
     </NavigationContainer>
   );
 }

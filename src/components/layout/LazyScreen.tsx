@@ -1,41 +1,44 @@
-import {lruMemoize} from '@reduxjs/toolkit';
-import {Suspense, use, type ComponentType} from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import type {LazyRouteName, ScreenProps} from '../../types/navigation';
-import {Deferred} from '../common/Deferred';
+import type {ScreenTable} from './screenTable';
 
-const loadScreenTable = lruMemoize(() => import('./screenTable'));
+const ScreenTableContext = createContext<ScreenTable | null>(null);
 
-function LoadedScreen<Name extends LazyRouteName>(props: ScreenProps<Name>) {
-  const {SCREEN_BY_ROUTE} = use(loadScreenTable());
-  const Screen: ComponentType<ScreenProps<Name>> =
-    SCREEN_BY_ROUTE[props.route.name as Name];
-  return <Screen {...props} />;
+interface LazyScreenProviderProps {
+  children: ReactNode;
 }
 
-/** The screen of `route.name`, from a module that the launch does not wait for. */
+/** Loads the lazy screens after its children have mounted. React.lazy would hold each one back for 300 ms. */
+export function LazyScreenProvider({children}: LazyScreenProviderProps) {
+  const [result, setResult] = useState<ScreenTable | Error | null>(null);
+  useEffect(() => {
+    import('./screenTable').then(
+      ({SCREEN_BY_ROUTE}) => setResult(SCREEN_BY_ROUTE),
+      setResult,
+    );
+  }, []);
+  if (result instanceof Error) {
+    throw result;
+  }
+  return <ScreenTableContext value={result}>{children}</ScreenTableContext>;
+}
+
+/** The screen of `route.name`, or nothing until it has loaded. */
 export function LazyScreen<Name extends LazyRouteName>(
   props: ScreenProps<Name>,
 ) {
-  return (
-    <Suspense>
-      <LoadedScreen {...props} />
-    </Suspense>
-  );
-}
-
-// React suspends on every promise that it has not seen before, even a resolved one.
-function ScreenTableReader() {
-  use(loadScreenTable());
-  return null;
-}
-
-/** Loads the lazy screens after the first paint, so that they open without suspending. */
-export function ScreenPreloader() {
-  return (
-    <Deferred>
-      <Suspense>
-        <ScreenTableReader />
-      </Suspense>
-    </Deferred>
-  );
+  const screenByRoute = use(ScreenTableContext);
+  if (!screenByRoute) {
+    return null;
+  }
+  const Screen: ComponentType<ScreenProps<Name>> =
+    screenByRoute[props.route.name as Name];
+  return <Screen {...props} />;
 }

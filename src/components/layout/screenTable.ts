@@ -13,9 +13,11 @@ import {NotebookScreen} from '../notebook/NotebookScreen';
 import {ProfileScreen} from '../onboarding/ProfileScreen';
 import {SceneScreen} from '../story/SceneScreen';
 
-export const SCREEN_BY_ROUTE: {
+export type ScreenTable = {
   [Name in LazyRouteName]: ComponentType<ScreenProps<Name>>;
-} = {
+};
+
+export const SCREEN_BY_ROUTE: ScreenTable = {
   Profile: ProfileScreen,
   Scene: SceneScreen,
   Map: MapScreen,
