@@ -14,6 +14,7 @@ import {
   readLabel,
   tapElement,
   typeOnKeypad,
+  waitForPaint,
 } from '../driver/touch';
 import {doubleTapElement} from './screenQueries';
 import {setUpBrowser} from './setUpBrowser';
@@ -178,4 +179,17 @@ test('a review round ends without stars', async () => {
   await playRound(page);
   expect(await readLabelNumber(page, 'result-correct')).toBe(10);
   expect(await findVisible(page, 'result-stars').count()).toBe(0);
+});
+
+test('the cast holds still while the child works, and cheers a right answer', async () => {
+  const page = await openRound({hasReducedMotion: false});
+  async function countAnimations() {
+    await waitForPaint(page);
+    return findVisible(page, 'obstacle').evaluate(
+      element => element.getAnimations({subtree: true}).length,
+    );
+  }
+  expect(await countAnimations()).toBe(0);
+  await submitRightAnswer(page);
+  expect(await countAnimations()).toBeGreaterThan(0);
 });

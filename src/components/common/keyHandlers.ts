@@ -1,4 +1,5 @@
 import type {PressableProps} from 'react-native';
+import {isTouchPress} from '../../utils/pressEvents';
 
 type KeyHandlers = Pick<
   PressableProps,
@@ -18,9 +19,8 @@ export function createKeyHandlers(onKeyDown: () => void): KeyHandlers {
     },
     // Cancels the mouse click that a platform may emulate after a touch.
     onTouchEnd: event => event.preventDefault(),
-    onPress({nativeEvent}) {
-      const isTouch = 'touches' in nativeEvent;
-      if (!isTouch) {
+    onPress(event) {
+      if (!isTouchPress(event)) {
         onKeyDown();
       }
     },

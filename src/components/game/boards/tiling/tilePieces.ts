@@ -25,7 +25,7 @@ const DROP_ZONE_SIZE = 1.6;
 const GRIP_ZONE_SIZE = 1;
 const TRAY_MARGIN = 0.45;
 
-export interface TilePiece extends DragPiece, TileKind {
+interface TilePiece extends DragPiece, TileKind {
   turns: number;
   scale: number;
   /** The placement of each drop zone. */
