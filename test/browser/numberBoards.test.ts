@@ -18,10 +18,10 @@ import {setUpBrowser} from './setUpBrowser';
 
 const openApp = setUpBrowser();
 
-async function openUnit(unitId) {
+async function openUnit(unitId, viewport = VIEWPORTS.smallPhone) {
   const page = await openApp({
     save: 'all-open',
-    viewport: VIEWPORTS.smallPhone,
+    viewport,
     hasReducedMotion: true,
   });
   await openFirstProfile(page);
@@ -53,6 +53,15 @@ test('a miss clears the boxes and keeps the first answer in view', async () => {
   expect(await findVisible(page, 'earlier-try').textContent()).toMatch(
     /88.*77/,
   );
+});
+
+test('two wrong fractions stay above the picture on a wide phone', async () => {
+  const page = await openUnit(18, VIEWPORTS.phone);
+  await submitWrongAnswer(page);
+  await submitWrongAnswer(page);
+  const chip = await findVisible(page, 'earlier-try').nth(1).boundingBox();
+  const picture = await findVisible(page, 'picture').boundingBox();
+  expect(chip.y + chip.height).toBeLessThanOrEqual(picture.y);
 });
 
 test('tapping stones selects the last one and costs no try', async () => {

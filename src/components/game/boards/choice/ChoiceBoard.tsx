@@ -94,7 +94,11 @@ export function ChoiceBoard({
           />
         )}
       />
-      <EarlierTries tries={tries} boardWidth={width} />
+      <EarlierTries
+        tries={tries}
+        boardWidth={width}
+        equationHeight={layout.height}
+      />
       <DivisionJumps
         question={question}
         jumpCount={step?.jumpCount ?? (isSolved ? quotient : hintJumpCount)}

@@ -15,6 +15,7 @@ const LABEL_WIDTH_RATIO = 6;
 const CHARACTER_WIDTH_RATIO = 0.62;
 const ROW_HEIGHT_RATIO = 1.9;
 const MARGIN_WIDTH_RATIO = 6.8;
+const STACKED_HEIGHT_RATIO = 3.3;
 
 function getTextSize(boardWidth: number): number {
   return clampNumber(boardWidth / 32, 10, 20);
@@ -50,19 +51,26 @@ interface EarlierTriesProps {
   /** The child's wrong answers, oldest first. */
   tries: Term[][];
   boardWidth: number;
+  /** Tries in the margin fit within it. */
+  equationHeight: number;
 }
 
 export const EarlierTries = memo(function WrongAnswers({
   tries,
   boardWidth,
+  equationHeight,
 }: EarlierTriesProps) {
   const {translate} = useMessages();
   if (tries.length === 0) {
     return null;
   }
+  const isInMargin = isStacked(tries[0]);
   const size = Math.min(
     getTextSize(boardWidth),
     boardWidth / estimateRowWidthRatio(tries),
+    isInMargin
+      ? equationHeight / (tries.length * STACKED_HEIGHT_RATIO)
+      : Infinity,
   );
 
   function renderTerm(term: Term, index: number) {
@@ -85,7 +93,6 @@ export const EarlierTries = memo(function WrongAnswers({
     );
   }
 
-  const isInMargin = isStacked(tries[0]);
   const hasLongLabel = tries.length === 1 && !isInMargin;
   const spacing = {columnGap: size * 0.3, paddingHorizontal: size * 0.5};
   return (

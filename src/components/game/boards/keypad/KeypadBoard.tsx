@@ -111,7 +111,11 @@ export function KeypadBoard({
           </>
         )}
       />
-      <EarlierTries tries={tries} boardWidth={width} />
+      <EarlierTries
+        tries={tries}
+        boardWidth={width}
+        equationHeight={layout.height}
+      />
       <TaskPicture
         task={task}
         stage={getStage()}
