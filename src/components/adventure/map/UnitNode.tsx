@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {Pressable, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {COLORS} from '../../../config/tokens';
 import {useMessages} from '../../../hooks/useMessages';
 import type {UnitProgress} from '../../../types/save';
@@ -38,7 +38,7 @@ interface UnitNodeProps {
   layout: MapLayout;
   unit: UnitProgress;
   isCurrent: boolean;
-  /** When false, the node is only a plain button with the unit's title. */
+  /** When false, the node is only a button with the unit's title. */
   isDrawn: boolean;
   onOpen(unitId: UnitId): void;
 }
@@ -54,30 +54,32 @@ export const UnitNode = memo(function UnitNodeView({
   const {nodeSize, titleSize} = layout;
   const {disc, numberColor, titleTone} = APPEARANCE_BY_STATE[state];
   const title = translate(`units.${unitId}`);
-  const buttonProps = {
-    testID: `unit-${unitId}`,
-    disabled: state === 'locked',
-    onPress: () => onOpen(unitId),
-    style: [styles.node, getStopFrame(layout, unitId)],
-  };
-  if (!isDrawn) {
-    return <Pressable role="button" aria-label={title} {...buttonProps} />;
-  }
-  const label = translate(`map.unit.${state}`, {
-    number: unitId,
-    title,
-    stars: translate('common.stars', {count: stars}),
-  });
+  const label = isDrawn
+    ? translate(`map.unit.${state}`, {
+        number: unitId,
+        title,
+        stars: translate('common.stars', {count: stars}),
+      })
+    : title;
   return (
-    <SpringButton aria-label={label} {...buttonProps}>
-      {isCurrent && <NodePulse size={nodeSize} />}
-      <NodeDisc size={nodeSize} {...disc}>
-        <Typography size={nodeSize * 0.42} color={numberColor}>
-          {unitId}
-        </Typography>
-      </NodeDisc>
-      <StopTitle title={title} size={titleSize} tone={titleTone} />
-      <NodeBadges nodeSize={nodeSize} state={state} starCount={stars} />
+    <SpringButton
+      testID={`unit-${unitId}`}
+      aria-label={label}
+      disabled={state === 'locked'}
+      onPress={() => onOpen(unitId)}
+      style={[styles.node, getStopFrame(layout, unitId)]}>
+      {isDrawn && (
+        <>
+          {isCurrent && <NodePulse size={nodeSize} />}
+          <NodeDisc size={nodeSize} {...disc}>
+            <Typography size={nodeSize * 0.42} color={numberColor}>
+              {unitId}
+            </Typography>
+          </NodeDisc>
+          <StopTitle title={title} size={titleSize} tone={titleTone} />
+          <NodeBadges nodeSize={nodeSize} state={state} starCount={stars} />
+        </>
+      )}
     </SpringButton>
   );
 });
