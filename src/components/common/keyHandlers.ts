@@ -18,7 +18,11 @@ export function createKeyHandlers(onKeyDown: () => void): KeyHandlers {
       }
     },
     // Cancels the mouse click that a platform may emulate after a touch.
-    onTouchEnd: event => event.preventDefault(),
+    onTouchEnd(event) {
+      if (event.cancelable) {
+        event.preventDefault();
+      }
+    },
     onPress(event) {
       if (!isTouchPress(event)) {
         onKeyDown();
