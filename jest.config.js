@@ -5,6 +5,7 @@ const ES_MODULE_PACKAGES = [
   '@reduxjs',
   '@sayem314',
   'immer',
+  'quick-lru',
   'random',
   'react-redux',
   'standard-navigation',

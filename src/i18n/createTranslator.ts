@@ -1,10 +1,12 @@
-import {weakMapMemoize} from '@reduxjs/toolkit';
 import {createInstance} from 'i18next';
+import QuickLRU from 'quick-lru';
 import type {Language} from '../types/language';
-import type {MessageKey, Translate} from '../types/message';
+import type {Translate} from '../types/message';
 import {formatHundredths, formatInteger} from '../utils/notation';
 import {greekMessages} from './locales/el';
 import {englishMessages} from './locales/en';
+
+const CACHED_TEXT_COUNT = 400;
 
 /** Formats for use in messages, as in "{{price, money}}". */
 const NUMBER_FORMATS = {
@@ -33,7 +35,13 @@ export function createTranslator(language: Language): Translate {
       formatNumber(value, languageCode as Language),
     );
   }
-  const getFixedText = weakMapMemoize((key: MessageKey) => translator.t(key));
-  return (key, values) =>
-    values ? translator.t(key, values) : getFixedText(key);
+
+  // Boards and the map ask for the same labels on every render.
+  const cache = new QuickLRU<string, string>({maxSize: CACHED_TEXT_COUNT});
+  return (key, values = {}) => {
+    const cacheKey = key + JSON.stringify(values);
+    const text = cache.get(cacheKey) ?? translator.t(key, values);
+    cache.set(cacheKey, text);
+    return text;
+  };
 }

@@ -38,7 +38,7 @@ interface UnitNodeProps {
   layout: MapLayout;
   unit: UnitProgress;
   isCurrent: boolean;
-  /** When false, the node is only a button with the unit's title. */
+  /** When false, the node is only a labelled button. */
   isDrawn: boolean;
   onOpen(unitId: UnitId): void;
 }
@@ -54,13 +54,11 @@ export const UnitNode = memo(function UnitNodeView({
   const {nodeSize, titleSize} = layout;
   const {disc, numberColor, titleTone} = APPEARANCE_BY_STATE[state];
   const title = translate(`units.${unitId}`);
-  const label = isDrawn
-    ? translate(`map.unit.${state}`, {
-        number: unitId,
-        title,
-        stars: translate('common.stars', {count: stars}),
-      })
-    : title;
+  const label = translate(`map.unit.${state}`, {
+    number: unitId,
+    title,
+    stars: translate('common.stars', {count: stars}),
+  });
   return (
     <SpringButton
       testID={`unit-${unitId}`}
