@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useHasPainted} from '../../../hooks/useHasPainted';
 import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
 import {useMetrics} from '../../../hooks/useMetrics';
 import type {Size} from '../../../types/geometry';
@@ -30,9 +31,10 @@ export function CreatureGrid({
 }: CreatureGridProps) {
   const {spacing} = useMetrics();
   const [size, measureProps] = useMeasuredSize();
+  const hasPainted = useHasPainted();
   return (
     <View style={styles.area} {...measureProps}>
-      {size && (
+      {size && hasPainted && (
         <View
           role="radiogroup"
           style={[StyleSheet.absoluteFill, styles.grid, {gap: spacing}]}>

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {COLORS} from '../../../config/tokens';
+import {useHasPainted} from '../../../hooks/useHasPainted';
 import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
 import {useMetrics} from '../../../hooks/useMetrics';
 import type {BackdropId} from '../../../types/backdrop';
@@ -25,6 +26,7 @@ export function TapedPhoto({
 }: TapedPhotoProps) {
   const {scaleSize} = useMetrics();
   const [pictureSize, measureProps] = useMeasuredSize();
+  const hasPainted = useHasPainted();
   const borderSize = scaleSize(4, 12);
   const tapeStyle = {
     top: -borderSize,
@@ -37,7 +39,7 @@ export function TapedPhoto({
         <View style={[StyleSheet.absoluteFill, isFaded && styles.faded]}>
           <Backdrop backdropId={backdropId} />
         </View>
-        {pictureSize && (
+        {pictureSize && hasPainted && (
           <View style={[StyleSheet.absoluteFill, styles.subject]}>
             {renderSubject(pictureSize)}
           </View>

@@ -3,7 +3,6 @@ import {
   Fragment,
   memo,
   useCallback,
-  useDeferredValue,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -15,6 +14,7 @@ import {
   listCompletedRegions,
   REGION_IDS,
 } from '../../../engine/progress/rewards';
+import {useHasPainted} from '../../../hooks/useHasPainted';
 import {useMetrics} from '../../../hooks/useMetrics';
 import {useSafePadding} from '../../../hooks/useSafePadding';
 import type {ScreenProps} from '../../../types/navigation';
@@ -62,7 +62,7 @@ export const MapTrail = memo(function MapTrailView({journey}: MapTrailProps) {
   }, [contentOffset]);
 
   // The first frame draws only what is in view. The rest, and the figures, follow at once.
-  const isFullyDrawn = useDeferredValue(true, false);
+  const isFullyDrawn = useHasPainted();
   const isSpanDrawn = (centerX: number, spanWidth: number) =>
     isFullyDrawn || isSpanInView(layout, contentOffset.x, centerX, spanWidth);
 

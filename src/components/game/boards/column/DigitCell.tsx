@@ -1,10 +1,11 @@
 import {memo} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {PRESSED_SCALE} from '../../../../config/motion';
 import {BORDER_WIDTH, COLORS, MIN_TARGET_SIZE} from '../../../../config/tokens';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {GridCell} from '../../../../types/writtenMethod';
 import {clampNumber} from '../../../../utils/numbers';
+import {HighlightButton} from '../../../common/HighlightButton';
 import {Icon} from '../../../common/Icon';
 import {Typography} from '../../../common/Typography';
 import {CellBadge} from './CellBadge';
@@ -113,13 +114,13 @@ export const DigitCell = memo(function GridDigitCell({
   );
 
   return onSelect && Math.min(box.width, box.height) >= MIN_TARGET_SIZE ? (
-    <Pressable
-      role="button"
+    <HighlightButton
       {...sharedProps}
       onPress={() => onSelect(cell.id)}
-      style={({pressed}) => [style, pressed && styles.pressed]}>
+      style={style}
+      pressedStyle={styles.pressed}>
       {content}
-    </Pressable>
+    </HighlightButton>
   ) : (
     <View accessible role="img" {...sharedProps} style={[style, styles.inert]}>
       {content}

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
-import {Pressable, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {COLORS, MIN_TARGET_SIZE, RADII} from '../../../../config/tokens';
 import {useDragState} from '../../../../hooks/useDragState';
@@ -8,6 +8,7 @@ import {useMessages} from '../../../../hooks/useMessages';
 import type {Rectangle} from '../../../../types/geometry';
 import {createCenteredFrame, getFrameCenter} from '../../../../utils/zones';
 import {getFrameStyle} from '../../../common/frameStyle';
+import {HighlightButton} from '../../../common/HighlightButton';
 
 interface TapAreaProps {
   frame: Rectangle;
@@ -32,16 +33,13 @@ const TapButton = memo(function TransparentButton({
   });
 
   return (
-    <Pressable
-      role="button"
+    <HighlightButton
       testID={testID}
       aria-label={isSelected ? translate('drag.selected', {label}) : label}
       disabled={isLocked}
       onPress={onPress}
-      style={({pressed}) => [
-        getFrameStyle(targetFrame),
-        pressed && styles.pressed,
-      ]}
+      style={getFrameStyle(targetFrame)}
+      pressedStyle={styles.pressed}
     />
   );
 }, isEqual);

@@ -1,9 +1,10 @@
 import {memo} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {COLORS, RADII} from '../../../../config/tokens';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {Point} from '../../../../types/geometry';
 import type {MessageKey} from '../../../../types/message';
+import {HighlightButton} from '../../../common/HighlightButton';
 
 interface GridTargetProps extends Point {
   cellSize: number;
@@ -36,12 +37,12 @@ export const GridTarget = memo(function GridCellTarget({
     {left: x * cellSize, top: y * cellSize, width: cellSize, height: cellSize},
   ];
   return onPress ? (
-    <Pressable
-      role="button"
+    <HighlightButton
       testID={testID}
       aria-label={label}
       onPress={() => onPress({x, y})}
-      style={({pressed}) => [frameStyle, pressed && styles.pressed]}
+      style={frameStyle}
+      pressedStyle={styles.pressed}
     />
   ) : (
     <View
