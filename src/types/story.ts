@@ -103,5 +103,7 @@ export interface Scene {
 export interface Cue {
   shot: Shot;
   line: Line;
+  /** The camera cuts to the line's framing instead of moving there. */
+  isCut: boolean;
   addressee?: CharacterId;
 }

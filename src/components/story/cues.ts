@@ -23,7 +23,12 @@ const ACTING_BY_ACTION: Record<Action, Acting> = {
 
 export function listCues(scene: Scene): Cue[] {
   const cues = scene.shots.flatMap(shot =>
-    shot.lines.map(line => ({shot, line})),
+    shot.lines.map((line, index) => ({
+      shot,
+      line,
+      // The camera moves in from a wide framing, and cuts away from a close one.
+      isCut: index > 0 && shot.lines[index - 1].framing !== 'wide',
+    })),
   );
   return cues.map((cue, index) => ({
     ...cue,

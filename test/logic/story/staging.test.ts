@@ -116,3 +116,13 @@ test('listeners look where the speaker points', () => {
   const [cue] = GROUND_CUES.filter(({line}) => line.key === 'story.intro.12');
   expect(getFacing(cue, 'danae')).toBe('right');
 });
+
+test('the camera cuts only away from a close framing', () => {
+  const cues = listCues(SCENES.before1);
+  expect(cues.map(({line, isCut}) => [line.framing, isCut])).toEqual([
+    ['wide', false],
+    ['subject', false],
+    ['cast', true],
+    ['wide', true],
+  ]);
+});

@@ -7,6 +7,9 @@ import {PuppetBody} from './PuppetBody';
 const CANVAS_WIDTH = 300;
 const CANVAS_HEIGHT = 400;
 
+/** Keeps the off-centre shadow where it is when the puppet turns. */
+const MIRRORED_OFFSET = 8;
+
 const DEFAULT_EXPRESSIONS: Record<Pose, Expression> = {
   idle: 'neutral',
   walk: 'neutral',
@@ -47,7 +50,9 @@ export const Character = memo(function CharacterView({
       style={[
         styles.canvas,
         {height, width: CANVAS_WIDTH * scale},
-        facing === 'left' && styles.mirrored,
+        facing === 'left' && {
+          transform: [{translateX: MIRRORED_OFFSET * scale}, {scaleX: -1}],
+        },
       ]}>
       <Deferred>
         <PuppetBody
@@ -64,5 +69,4 @@ export const Character = memo(function CharacterView({
 
 const styles = StyleSheet.create({
   canvas: {pointerEvents: 'none'},
-  mirrored: {transform: [{scaleX: -1}]},
 });

@@ -73,7 +73,11 @@ export function FlightStage({
       ? WIDE_CAMERA
       : aimAtCockpit(viewport, shipFrame);
   return (
-    <ParallaxView backdropId={backdropId} viewport={viewport} camera={camera}>
+    <ParallaxView
+      backdropId={backdropId}
+      viewport={viewport}
+      camera={camera}
+      isCut={cue.isCut}>
       {isCruising && (
         <StarStreaks width={viewport.width} height={viewport.height} />
       )}

@@ -6,18 +6,28 @@ import type {Camera} from '../../../types/stage';
 
 const CAMERA_MOVE: CSSTransitionProperties = {
   transitionProperty: 'transform',
-  transitionDuration: 650,
+  transitionDuration: 600,
   transitionTimingFunction: 'ease-in-out',
 };
+
+// Without any transition, Reanimated would keep no start value for the next move.
+const CAMERA_CUT = {...CAMERA_MOVE, transitionDuration: 0};
 
 interface CameraLayerProps {
   camera: Camera;
   /** The share of the camera's move that the layer follows: 1 at the cast's distance, more when nearer. */
   parallax: number;
+  /** The next change of `camera` is instant. */
+  isCut: boolean;
   children: ReactNode;
 }
 
-export function CameraLayer({camera, parallax, children}: CameraLayerProps) {
+export function CameraLayer({
+  camera,
+  parallax,
+  isCut,
+  children,
+}: CameraLayerProps) {
   const isMotionEnabled = useIsMotionEnabled();
   const transform = [
     {translateX: camera.x * parallax},
@@ -29,7 +39,7 @@ export function CameraLayer({camera, parallax, children}: CameraLayerProps) {
       style={[
         StyleSheet.absoluteFill,
         {transform},
-        isMotionEnabled && CAMERA_MOVE,
+        isMotionEnabled && (isCut ? CAMERA_CUT : CAMERA_MOVE),
       ]}>
       {children}
     </Animated.View>

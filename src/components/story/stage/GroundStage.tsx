@@ -60,7 +60,8 @@ export function GroundStage({
     <ParallaxView
       backdropId={shot.backdropId}
       viewport={viewport}
-      camera={camera}>
+      camera={camera}
+      isCut={cue.isCut}>
       {shot.atmosphere && (
         <View
           style={[

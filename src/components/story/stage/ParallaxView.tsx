@@ -12,6 +12,7 @@ interface ParallaxViewProps {
   backdropId: BackdropId;
   viewport: Viewport;
   camera: Camera;
+  isCut: boolean;
   /** Moves with the land, so that feet never slide on it. */
   children: ReactNode;
 }
@@ -20,6 +21,7 @@ export function ParallaxView({
   backdropId,
   viewport,
   camera,
+  isCut,
   children,
 }: ParallaxViewProps) {
   const frame = computeBackdropFrame(viewport);
@@ -37,11 +39,11 @@ export function ParallaxView({
     <>
       {renderBackdrop('sky')}
       {isLandDistant && renderBackdrop('land')}
-      <CameraLayer camera={camera} parallax={1}>
+      <CameraLayer camera={camera} isCut={isCut} parallax={1}>
         {!isLandDistant && renderBackdrop('land')}
         {children}
       </CameraLayer>
-      <CameraLayer camera={camera} parallax={1.5}>
+      <CameraLayer camera={camera} isCut={isCut} parallax={1.5}>
         <Foreground backdropId={backdropId} frame={frame} />
       </CameraLayer>
     </>

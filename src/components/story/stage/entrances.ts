@@ -2,7 +2,7 @@ import type {CSSAnimationProperties} from 'react-native-reanimated';
 
 export const FADE_IN: CSSAnimationProperties = {
   animationName: {from: {opacity: 0}, to: {opacity: 1}},
-  animationDuration: 300,
+  animationDuration: 180,
 };
 
 export function createPopIn(delayMs: number): CSSAnimationProperties {
