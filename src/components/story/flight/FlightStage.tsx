@@ -11,7 +11,7 @@ import {createOffset} from './flightMotion';
 import {FlyingShip} from './FlyingShip';
 import {StarStreaks} from './StarStreaks';
 
-const COCKPIT_ZOOM = 1.4;
+const COCKPIT_ZOOM = 1.5;
 
 const ARRIVAL: CSSAnimationProperties = {
   animationName: {
@@ -22,10 +22,14 @@ const ARRIVAL: CSSAnimationProperties = {
   animationTimingFunction: 'ease-out',
 };
 
-function computeShipFrame(area: Rectangle, isInSpace: boolean): Rectangle {
+function computeShipFrame(
+  area: Rectangle,
+  isInSpace: boolean,
+  isCruising: boolean,
+): Rectangle {
   const aspectRatio = SHIP_BOUNDS.width / SHIP_BOUNDS.height;
   const height = Math.min(
-    area.height * (isInSpace ? 0.88 : 0.8),
+    area.height * (isCruising ? 0.8 : 0.68),
     area.width * 0.46,
   );
   const width = height * aspectRatio;
@@ -67,7 +71,11 @@ export function FlightStage({
   const {backdropId} = cue.shot;
   const isInSpace = backdropId === 'space';
   const isCruising = isInSpace && phase === 'cruise';
-  const shipFrame = computeShipFrame(viewport.actionArea, isInSpace);
+  const shipFrame = computeShipFrame(
+    viewport.actionArea,
+    isInSpace,
+    isCruising,
+  );
   const camera =
     cue.line.framing === 'wide'
       ? WIDE_CAMERA

@@ -20,7 +20,9 @@ interface FlyingShipProps {
 
 export function FlyingShip({cue, phase, width, isSpeaking}: FlyingShipProps) {
   const {animation, stillStyle} = FLIGHT_MOTIONS[phase];
-  const {key, speaker, thought} = cue.line;
+  const {key, speaker, thought, framing} = cue.line;
+  // In a close-up the camera travels with the ship.
+  const animationPlayState = framing === 'wide' ? 'running' : 'paused';
   const isIntact = phase === 'cruise' || phase === 'liftOff';
   const cockpitFrame = {
     x: width * (speaker === 'orestis' ? 0.4 : 0.6),
@@ -29,7 +31,9 @@ export function FlyingShip({cue, phase, width, isSpeaking}: FlyingShipProps) {
     height: width * 0.4,
   };
   return (
-    <KeyframeView animation={animation} style={stillStyle}>
+    <KeyframeView
+      animation={{...animation, animationPlayState}}
+      style={stillStyle}>
       {isIntact ? (
         <View
           style={[styles.exhaust, {left: -width * 0.25, top: width * 0.388}]}>

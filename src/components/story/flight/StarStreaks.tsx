@@ -11,8 +11,8 @@ const STREAKS = [
   {x: 0.1, y: 0.33, durationMs: 1400},
   {x: 0.85, y: 0.45, durationMs: 2100},
   {x: 0.05, y: 0.58, durationMs: 1000},
-  {x: 0.3, y: 0.72, durationMs: 1600},
-  {x: 0.55, y: 0.82, durationMs: 1200},
+  {x: 0.3, y: 0.67, durationMs: 1600},
+  {x: 0.55, y: 0.76, durationMs: 1200},
 ];
 
 /** The streak's length is the distance that it travels in this time. */
