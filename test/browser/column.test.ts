@@ -48,7 +48,7 @@ test('the worked answer plays beside what the child wrote', async () => {
 
 test('a tap reaches a carry cell that is too small to be a button', async () => {
   const page = await openUnit(20);
-  await tapCell(page, findVisible(page, 'cell-carry-partial0-2'));
+  await tapCell(findVisible(page, 'cell-carry-partial0-2'));
   await typeOnKeypad(page, '4');
   expect(await readLabel(page, 'cell-carry-partial0-2')).toBe(
     'Κρατούμενο, Εκατοντάδες, 4',

@@ -10,14 +10,15 @@ import {
   submitWrongAnswer,
   tapNext,
 } from '../driver/play';
-import {
-  dragPiece,
-  findSelected,
-  readLabels,
-  tapCenter,
-} from '../driver/solvers/dragBoard';
+import {dragPiece, findSelected, readLabels} from '../driver/solvers/dragBoard';
 import {readStacks} from '../driver/solvers/tilingReader';
-import {findVisible, getCenter, readLabel, tapElement} from '../driver/touch';
+import {
+  findVisible,
+  getCenter,
+  readLabel,
+  tapElement,
+  tapCenter,
+} from '../driver/touch';
 import {setUpBrowser} from './setUpBrowser';
 
 const MATCH_UNIT = 9;

@@ -40,10 +40,15 @@ export async function tapPoint(page: Page, point: Point) {
   ]);
 }
 
+/** Taps by position, without Playwright's actionability checks. */
+export async function tapCenter(locator: Locator) {
+  await tapPoint(locator.page(), await getCenter(locator));
+}
+
 export async function tapLocator(locator: Locator) {
   if (timingByPage.get(locator.page())) {
     await locator.scrollIntoViewIfNeeded();
-    await tapPoint(locator.page(), await getCenter(locator));
+    await tapCenter(locator);
   } else {
     await locator.tap();
   }

@@ -6,12 +6,11 @@ import {COLORS} from '../../config/tokens';
 import {editDigits} from '../../engine/digitEntry';
 import {generateGateFactors} from '../../engine/gate/generateGateFactors';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {useAppSelector} from '../../hooks/useAppSelector';
+import {useHandedRowStyle} from '../../hooks/useHandedRowStyle';
 import {useHardwareKeys} from '../../hooks/useHardwareKeys';
 import {useMessages} from '../../hooks/useMessages';
 import {useMetrics} from '../../hooks/useMetrics';
 import {useServices} from '../../hooks/useServices';
-import {selectSettings} from '../../store/selectors';
 import type {InputKey} from '../../types/keypad';
 import type {ScreenProps} from '../../types/navigation';
 import {formatInteger} from '../../utils/notation';
@@ -30,7 +29,7 @@ export function GateScreen({navigation}: ScreenProps<'Gate'>) {
   const {createSeed} = useServices();
   const {language, translate} = useMessages();
   const {isPortrait, scaleSize, spacing: gap} = useMetrics();
-  const {keypadHand} = useAppSelector(selectSettings);
+  const rowStyle = useHandedRowStyle();
   const [random] = useState(() => new Random(createSeed()));
   const [[left, right], setFactors] = useState(() =>
     generateGateFactors(random),
@@ -68,7 +67,7 @@ export function GateScreen({navigation}: ScreenProps<'Gate'>) {
   return (
     <Screen testID="screen-gate" backdropId="menu">
       <ScreenHeader title={translate('picker.adults')} />
-      <View style={[styles.body, !isPortrait && styles[keypadHand], {gap}]}>
+      <View style={[styles.body, !isPortrait && rowStyle, {gap}]}>
         <PaperSheet>
           <ScrollView
             tabIndex={0}
@@ -120,8 +119,6 @@ export function GateScreen({navigation}: ScreenProps<'Gate'>) {
 
 const styles = StyleSheet.create({
   body: {flex: 1},
-  right: {flexDirection: 'row'},
-  left: {flexDirection: 'row-reverse'},
   question: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
   equation: {flexDirection: 'row', alignItems: 'center'},
   controls: {alignSelf: 'center'},

@@ -1,10 +1,9 @@
 import type {Locator, Page} from 'playwright-core';
 import {
   findVisible,
-  getCenter,
   readLabel,
+  tapCenter,
   tapElement,
-  tapPoint,
   typeOnKeypad,
 } from '../touch';
 import {listWorkingRows, type WorkingRow} from './columnWorking';
@@ -25,9 +24,9 @@ async function readWorkingRows(page: Page): Promise<WorkingRow[]> {
 }
 
 /** Taps by position, because a cell under 44 pt is not a target of its own. */
-export async function tapCell(page: Page, cell: Locator) {
+export async function tapCell(cell: Locator) {
   await cell.scrollIntoViewIfNeeded();
-  await tapPoint(page, await getCenter(cell));
+  await tapCenter(cell);
 }
 
 /** Leaves the grid empty and the cursor on its first cell. */
@@ -35,7 +34,7 @@ async function clearGrid(page: Page) {
   const writtenCells = findVisible(page, INPUT_CELL_ID).filter({hasText: /\d/});
   while ((await writtenCells.count()) > 0) {
     const writtenCount = await writtenCells.count();
-    await tapCell(page, writtenCells.last());
+    await tapCell(writtenCells.last());
     for (let index = 0; index < writtenCount; index++) {
       await tapElement(page, 'key-erase');
     }

@@ -1,6 +1,6 @@
 import type {Locator, Page} from 'playwright-core';
 import type {Point} from '../../../src/types/geometry';
-import {dragThrough, getCenter, tapPoint} from '../touch';
+import {dragThrough} from '../touch';
 
 export async function readLabels(locator: Locator): Promise<string[]> {
   return locator.evaluateAll(elements =>
@@ -15,11 +15,6 @@ export function dragPiece(
   beforeRelease?: () => Promise<unknown>,
 ) {
   return dragThrough(page, [from, to], beforeRelease);
-}
-
-/** Skips the wait for a stable position, which tap areas always have. */
-export async function tapCenter(locator: Locator) {
-  await tapPoint(locator.page(), await getCenter(locator));
 }
 
 export function findSelected(page: Page): Locator {

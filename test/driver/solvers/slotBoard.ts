@@ -1,6 +1,6 @@
 import type {Locator, Page} from 'playwright-core';
-import {findVisible, getCenter, tapLocator} from '../touch';
-import {dragPiece, findSelected, readLabels, tapCenter} from './dragBoard';
+import {findVisible, getCenter, tapLocator, tapCenter} from '../touch';
+import {dragPiece, findSelected, readLabels} from './dragBoard';
 import type {Solver} from './solver';
 
 export function findSlots(page: Page): Locator {

@@ -1,6 +1,6 @@
 import type {Page} from 'playwright-core';
-import {findVisible, getCenter, tapPoint} from '../touch';
-import {dragPiece, findSelected, tapCenter} from './dragBoard';
+import {findVisible, getCenter, tapPoint, tapCenter} from '../touch';
+import {dragPiece, findSelected} from './dragBoard';
 import type {Solver} from './solver';
 import {
   readCells,

@@ -11,7 +11,6 @@ import {formatEntry} from '../../../../utils/notation';
 import type {BoxTerm, Term} from './terms';
 import {createUnitTerm, listCurrencyTerms} from './unitTerms';
 
-/** Integers are grouped as they are typed; decimals take the language's separator. */
 /** Returns the right side of a task's equation, with `entries` in its boxes. */
 export function createAnswerTerms(
   task: KeypadTask,
