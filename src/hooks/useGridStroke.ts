@@ -1,5 +1,8 @@
-import {useCallback, useLayoutEffect, useRef, useState} from 'react';
-import {usePanGesture} from 'react-native-gesture-handler';
+import {useCallback, useLayoutEffect, useMemo, useRef, useState} from 'react';
+import {
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
@@ -60,7 +63,7 @@ export function useGridStroke<Draft>({
     strokeRef.current = {recorder: startStroke(position), position};
   });
 
-  const extendStroke = (position: Point) => {
+  const extendStroke = useCallback((position: Point) => {
     hasPannedRef.current = true;
     const stroke = strokeRef.current;
     if (!stroke) {
@@ -76,7 +79,7 @@ export function useGridStroke<Draft>({
     }
     stroke.position = position;
     setPreviewDraft(stroke.recorder.getPreview());
-  };
+  }, []);
 
   const finishStroke = useLatestCallback((isCanceled: boolean) => {
     const stroke = strokeRef.current;
@@ -86,42 +89,54 @@ export function useGridStroke<Draft>({
     }
   });
 
-  const convertToGrid = ({x, y}: Point) => {
-    'worklet';
-    return {x: x / cellSize - 0.5, y: y / cellSize - 0.5};
-  };
-
-  const trackFinger = (event: Point & {numberOfPointers: number}) => {
-    'worklet';
-    if (event.numberOfPointers > 1) {
-      scheduleOnRN(cancelStroke);
-    }
-    const position = convertToGrid(event);
-    fingerPosition.set(position);
-    scheduleOnRN(extendStroke, position);
-  };
-
-  // maxPointers is not used: on iOS it ignores a second finger and does not cancel.
-  const gesture = usePanGesture({
-    enabled: !isLocked,
-    minDistance: ACTIVATION_DISTANCE,
-    onBegin: event => {
+  // A new configuration would be sent to the native gesture on every edit.
+  const config = useMemo<PanGestureConfig>(() => {
+    const convertToGrid = ({x, y}: Point) => {
       'worklet';
-      scheduleOnRN(beginStroke, convertToGrid(event));
-    },
-    onTouchesDown: event => {
+      return {x: x / cellSize - 0.5, y: y / cellSize - 0.5};
+    };
+
+    const trackFinger = (event: Point & {numberOfPointers: number}) => {
       'worklet';
-      if (event.numberOfTouches > 1) {
+      if (event.numberOfPointers > 1) {
         scheduleOnRN(cancelStroke);
       }
-    },
-    onActivate: trackFinger,
-    onUpdate: trackFinger,
-    onFinalize: event => {
-      'worklet';
-      scheduleOnRN(finishStroke, event.canceled);
-    },
-  });
+      const position = convertToGrid(event);
+      fingerPosition.set(position);
+      scheduleOnRN(extendStroke, position);
+    };
+
+    // maxPointers is not used: on iOS it ignores a second finger and does not cancel.
+    return {
+      enabled: !isLocked,
+      minDistance: ACTIVATION_DISTANCE,
+      onBegin: event => {
+        'worklet';
+        scheduleOnRN(beginStroke, convertToGrid(event));
+      },
+      onTouchesDown: event => {
+        'worklet';
+        if (event.numberOfTouches > 1) {
+          scheduleOnRN(cancelStroke);
+        }
+      },
+      onActivate: trackFinger,
+      onUpdate: trackFinger,
+      onFinalize: event => {
+        'worklet';
+        scheduleOnRN(finishStroke, event.canceled);
+      },
+    };
+  }, [
+    cellSize,
+    isLocked,
+    fingerPosition,
+    beginStroke,
+    extendStroke,
+    finishStroke,
+    cancelStroke,
+  ]);
+  const gesture = usePanGesture(config);
 
   // A short pan can end as a press on the cell where it began; it must count once.
   const handlePress = useLatestCallback((cell: Point) => {

@@ -11,8 +11,6 @@ export interface DragPiece {
   center: Point;
   /** Where a touch picks the piece up. Empty for a piece that cannot be dragged. */
   gripZones: Zone[];
-  /** A piece released with its center in a zone snaps to that zone's `center`. */
-  dropZones: Zone[];
 }
 
 export interface Drag {

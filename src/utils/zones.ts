@@ -35,3 +35,9 @@ export function findNearestIndex(distances: number[]): number | null {
   const minDistance = Math.min(...distances);
   return minDistance === Infinity ? null : distances.indexOf(minDistance);
 }
+
+/** Returns the index of the nearest zone that contains `point`, or null. */
+export function findZoneIndex(zones: Zone[], point: Point): number | null {
+  'worklet';
+  return findNearestIndex(zones.map(zone => measureZoneDistance(zone, point)));
+}

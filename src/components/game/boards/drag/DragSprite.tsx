@@ -20,6 +20,9 @@ const SETTLE_TIMING = {
   easing: Easing.bezier(...SPRING_CURVE),
 };
 
+// Not a plain value: Reanimated drops an animation that starts in the frame in which a plain value cancelled another.
+const INSTANT_TIMING = {duration: 0};
+
 interface DragSpriteProps {
   pieceIndex: number;
   size: Size;
@@ -48,11 +51,6 @@ export function DragSprite({
   );
 
   const transformStyle = useAnimatedStyle(() => {
-    function animateToValue<Value extends number | string>(
-      value: Value,
-    ): Value {
-      return isMotionEnabled ? withTiming(value, SETTLE_TIMING) : value;
-    }
     const phase = ownDrag.get()?.phase ?? 'idle';
     const center = ownDrag.get()?.center ?? {x, y};
     const scaleByPhase = {
@@ -61,16 +59,17 @@ export function DragSprite({
       moving: LIFT_SCALE,
       released: 1,
     };
+    const timing = phase === 'pressed' ? INSTANT_TIMING : SETTLE_TIMING;
+    function animateToValue<Value extends number | string>(
+      value: Value,
+    ): Value {
+      return isMotionEnabled ? withTiming(value, timing) : value;
+    }
     return {
       transform: [
         {translateX: phase === 'moving' ? center.x : animateToValue(center.x)},
         {translateY: phase === 'moving' ? center.y : animateToValue(center.y)},
-        {
-          scale:
-            phase === 'pressed'
-              ? scaleByPhase.pressed
-              : animateToValue(scaleByPhase[phase]),
-        },
+        {scale: animateToValue(scaleByPhase[phase])},
         {rotate: animateToValue(`${angleDegrees}deg`)},
       ],
     };

@@ -28,8 +28,14 @@ export function DragSurface({
   children,
   ...handlers
 }: DragSurfaceProps) {
-  const {gesture, drag, lastDraggedIndex, cancelDrag, isPressSuppressed} =
-    useDragGesture(handlers, !isLocked);
+  const {
+    gesture,
+    drag,
+    lastDraggedIndex,
+    previewIndex,
+    cancelDrag,
+    isPressSuppressed,
+  } = useDragGesture(handlers, !isLocked);
   const dragState = useMemo(
     () => ({drag, lastDraggedIndex, isLocked, isPressSuppressed}),
     [drag, lastDraggedIndex, isLocked, isPressSuppressed],
@@ -47,7 +53,7 @@ export function DragSurface({
             collapsable={false}
             style={[StyleSheet.absoluteFill, styles.artwork]}>
             {background}
-            {lastDraggedIndex !== null && renderPreview(lastDraggedIndex)}
+            {previewIndex !== null && renderPreview(previewIndex)}
             {sprites}
           </View>
           {children}

@@ -1,9 +1,14 @@
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {getCardHighlight} from '../../../../engine/slots';
 import {useCardMoves} from '../../../../hooks/useCardMoves';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {BoardProps} from '../../../../types/board';
-import type {SlotDraft, SlotLayout, Slots} from '../../../../types/drag';
+import type {
+  DragPiece,
+  SlotDraft,
+  SlotLayout,
+  Slots,
+} from '../../../../types/drag';
 import type {Point, Size} from '../../../../types/geometry';
 import {createCenteredFrame, createZone} from '../../../../utils/zones';
 import {GestureDemo} from '../../GestureDemo';
@@ -15,6 +20,16 @@ import {DragSurface} from './DragSurface';
 import {SnapPreview} from './SnapPreview';
 import {TapArea} from './TapArea';
 import {ToolButton} from './ToolButton';
+
+function listCardPieces(
+  {cardSize, trayCenters, slotZones}: SlotLayout,
+  slots: Slots,
+): DragPiece[] {
+  return trayCenters.map((trayCenter, cardIndex) => {
+    const center = slotZones[slots.indexOf(cardIndex)]?.center ?? trayCenter;
+    return {center, gripZones: [createZone(center, cardSize)]};
+  });
+}
 
 interface SlotBoardProps {
   board: BoardProps<unknown, SlotDraft>;
@@ -66,14 +81,7 @@ export function SlotBoard({
     ? solution.slice(0, solvedCount)
     : draft.slots;
   const isUntouched = !canUndo && selectedIndex === null;
-  const pieces = trayCenters.map((trayCenter, cardIndex) => {
-    const center = slotZones[slots.indexOf(cardIndex)]?.center ?? trayCenter;
-    return {
-      center,
-      gripZones: [createZone(center, cardSize)],
-      dropZones: slotZones,
-    };
-  });
+  const pieces = useMemo(() => listCardPieces(layout, slots), [layout, slots]);
 
   function getCardState(cardIndex: number): CardState {
     if (isExplaining || marking?.verdict === 'right') {
@@ -92,6 +100,7 @@ export function SlotBoard({
     <DragSurface
       board={board}
       pieces={pieces}
+      listDropZones={() => slotZones}
       onTapPiece={tapCard}
       onDropPiece={dropCard}
       background={

@@ -2,7 +2,10 @@ import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, RADII} from '../../../../config/tokens';
 import {getMosaic} from '../../../../engine/tiling/mosaic';
-import {listTrayTileIndices} from '../../../../engine/tiling/placements';
+import {
+  listPlacements,
+  listTrayTileIndices,
+} from '../../../../engine/tiling/placements';
 import {listCellQuarters} from '../../../../engine/tiling/quarters';
 import {listTilingSteps} from '../../../../engine/tiling/tilingSteps';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
@@ -28,7 +31,7 @@ import {FloorCells} from './FloorCells';
 import {FloorOverlay} from './FloorOverlay';
 import {FloorPicture} from './FloorPicture';
 import {getTilePictureSize, TilePicture} from './TilePicture';
-import {listTilePieces} from './tilePieces';
+import {createDropZone, listTilePieces} from './tilePieces';
 import {TileSprite} from './TileSprite';
 import {TileStack} from './TileStack';
 import {createTilingLayout} from './tilingLayout';
@@ -76,6 +79,16 @@ export function TilingBoard(board: BoardProps<TilingQuestion, TilingDraft>) {
     marking?.verdict === 'right' || explanationIndex === steps.length - 1;
   const isUntouched = !canUndo && selectedStackIndex === null;
 
+  function listTargets(tileIndex: number) {
+    return listPlacements(mosaic, draft, tileIndex, pieces[tileIndex].turns);
+  }
+
+  function listDropZones(tileIndex: number) {
+    return listTargets(tileIndex).map(placement =>
+      createDropZone(layout, pieces[tileIndex].shape, placement),
+    );
+  }
+
   function renderPreview(tileIndex: number) {
     const {shape, color, turns} = pieces[tileIndex];
     return (
@@ -91,11 +104,12 @@ export function TilingBoard(board: BoardProps<TilingQuestion, TilingDraft>) {
     <DragSurface
       board={board}
       pieces={pieces}
+      listDropZones={listDropZones}
       onTapPiece={moves.tapTile}
       onDropPiece={(tileIndex, zoneIndex) =>
         moves.dropTile(
           tileIndex,
-          zoneIndex === null ? null : pieces[tileIndex].placements[zoneIndex],
+          zoneIndex === null ? null : listTargets(tileIndex)[zoneIndex],
         )
       }
       background={

@@ -1,8 +1,5 @@
 import type {Mosaic} from '../../../../engine/tiling/mosaic';
-import {
-  listPlacements,
-  listTrayTileIndices,
-} from '../../../../engine/tiling/placements';
+import {listTrayTileIndices} from '../../../../engine/tiling/placements';
 import {
   getFootprint,
   listTileQuarters,
@@ -28,8 +25,6 @@ const TRAY_MARGIN = 0.45;
 interface TilePiece extends DragPiece, TileKind {
   turns: number;
   scale: number;
-  /** The placement of each drop zone. */
-  placements: Placement[];
 }
 
 function getPlacementCenter(
@@ -39,6 +34,18 @@ function getPlacementCenter(
 ) {
   const {width, height} = getFootprint(shape, turns);
   return toBoardPoint(layout, {x: x + width / 2, y: y + height / 2});
+}
+
+export function createDropZone(
+  layout: TilingLayout,
+  shape: TileShape,
+  placement: Placement,
+): Zone {
+  const side = DROP_ZONE_SIZE * layout.cellSize;
+  return createZone(getPlacementCenter(layout, shape, placement), {
+    width: side,
+    height: side,
+  });
 }
 
 /** Centered on the centroid, so that of two triangles in one cell the touched one is nearer. */
@@ -76,23 +83,10 @@ export function listTilePieces(
   draft: TilingDraft,
   stackTurns: number[],
 ): TilePiece[] {
-  const dropSide = DROP_ZONE_SIZE * layout.cellSize;
   return mosaic.tiles.map(({shape, color, stackIndex}, tileIndex) => {
     const placement = draft.placements[tileIndex];
     const turns = placement?.turns ?? stackTurns[stackIndex];
-    const isTopOfStack =
-      listTrayTileIndices(mosaic, draft, stackIndex)[0] === tileIndex;
-    const placements =
-      placement || isTopOfStack
-        ? listPlacements(mosaic, draft, tileIndex, turns)
-        : [];
-    const dropZones = placements.map(target =>
-      createZone(getPlacementCenter(layout, shape, target), {
-        width: dropSide,
-        height: dropSide,
-      }),
-    );
-    const piece = {shape, color, turns, placements, dropZones};
+    const piece = {shape, color, turns};
 
     if (placement) {
       return {
@@ -104,6 +98,8 @@ export function listTilePieces(
         ),
       };
     }
+    const isTopOfStack =
+      listTrayTileIndices(mosaic, draft, stackIndex)[0] === tileIndex;
     const frame = layout.stacks[stackIndex];
     const center = getFrameCenter(frame);
     return {
