@@ -10,7 +10,7 @@ import {
 import Animated from 'react-native-reanimated';
 import {PRESSED_SCALE} from '../../config/motion';
 import {MIN_TARGET_SIZE} from '../../config/tokens';
-import {useIsMotionEnabled} from '../../hooks/useIsMotionEnabled';
+import {useIsMotionReduced} from '../../hooks/useIsMotionReduced';
 import {useTapGuard} from '../../hooks/useTapGuard';
 import {createKeyHandlers} from './keyHandlers';
 import {SPRING_TRANSITION} from './springTransition';
@@ -40,7 +40,7 @@ export function SpringButton({
   onPress,
   ...pressableProps
 }: SpringButtonProps) {
-  const isMotionEnabled = useIsMotionEnabled();
+  const isMotionReduced = useIsMotionReduced();
   const acceptPress = useTapGuard(pressableProps.testID);
   const [pressState, setPressState] = useState<PressState>('untouched');
 
@@ -63,7 +63,7 @@ export function SpringButton({
         styles.target,
         style,
         pressState === 'pressed' && styles.pressed,
-        isMotionEnabled && pressState !== 'untouched' && SPRING_TRANSITION,
+        !isMotionReduced && pressState !== 'untouched' && SPRING_TRANSITION,
       ]}
     />
   );

@@ -2,7 +2,7 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useAppSelector} from '../../hooks/useAppSelector';
-import {MotionContext} from '../../hooks/useIsMotionEnabled';
+import {ReducedMotionContext} from '../../hooks/useIsMotionReduced';
 import {selectSettings} from '../../store/selectors';
 
 interface MotionProviderProps {
@@ -26,8 +26,8 @@ export function MotionProvider({children}: MotionProviderProps) {
   }, []);
 
   return (
-    <MotionContext value={!isReducedBySetting && !isReducedBySystem}>
+    <ReducedMotionContext value={isReducedBySetting || isReducedBySystem}>
       {children}
-    </MotionContext>
+    </ReducedMotionContext>
   );
 }

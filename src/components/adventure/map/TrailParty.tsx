@@ -5,7 +5,7 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {useIsMotionEnabled} from '../../../hooks/useIsMotionEnabled';
+import {useIsMotionReduced} from '../../../hooks/useIsMotionReduced';
 import type {Pose} from '../../../types/cast';
 import type {MapLayout} from './mapLayout';
 import {TrailFigure, type PartyMember} from './TrailFigure';
@@ -29,10 +29,10 @@ interface TrailPartyProps {
 }
 
 export function TrailParty({layout, startStopId, endStopId}: TrailPartyProps) {
-  const isMotionEnabled = useIsMotionEnabled();
+  const isMotionReduced = useIsMotionReduced();
   const endX = getStopPosition(endStopId).x;
   const [startX] = useState(
-    isMotionEnabled ? getStopPosition(startStopId).x : endX,
+    isMotionReduced ? endX : getStopPosition(startStopId).x,
   );
   const [pose, setPose] = useState<Pose>(startX === endX ? 'idle' : 'walk');
   const partyX = useSharedValue(startX);
@@ -47,7 +47,7 @@ export function TrailParty({layout, startStopId, endStopId}: TrailPartyProps) {
       withTiming(endX, {
         duration,
         easing: Easing.inOut(Easing.sin),
-        // Reanimated reads the system setting only at launch; isMotionEnabled is current.
+        // Reanimated reads the system setting only at launch; isMotionReduced is current.
         reduceMotion: ReduceMotion.Never,
       }),
     );
