@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAudio} from '../../hooks/useAudio';
@@ -18,8 +19,8 @@ const DIGIT_ROWS: DigitKey[][] = [
 ];
 
 interface KeypadProps {
-  /** Must keep its identity between renders, as must `onKey`: a key press should not re-render the keys. */
   optionalKeys?: OptionalKey[];
+  /** Must keep its identity between renders, or every key re-renders. */
   onKey(key: InputKey): void;
 }
 
@@ -129,7 +130,7 @@ export const Keypad = memo(function KeypadKeys({
       )}
     </View>
   );
-});
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},

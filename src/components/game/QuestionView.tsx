@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState, type ReactNode} from 'react';
+import {useCallback, useState, type ReactNode} from 'react';
 import {CHEER_KEYS, EXPLAIN_KEYS} from '../../config/coachLines';
 import {getRules} from '../../engine/gameRules';
 import {countCorrect} from '../../engine/round/scoring';
@@ -51,10 +51,7 @@ export function QuestionView({
   const question = getCurrentQuestion(round);
   const rules = getRules(question.gameType);
   const hasKeypad = rules.keypad !== undefined;
-  const optionalKeys = useMemo(
-    () => rules.keypad?.listOptionalKeys(question),
-    [rules, question],
-  );
+  const optionalKeys = rules.keypad?.listOptionalKeys(question);
   const explanation =
     explainedDraft && rules.explainAnswer(question, explainedDraft);
 

@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import {columnRules} from '../../engine/column/columnRules';
 import type {NotebookAction} from '../../engine/notebook/reduceNotebook';
 import {useMessages} from '../../hooks/useMessages';
@@ -20,10 +19,7 @@ export function ExerciseControls({
   dispatch,
 }: ExerciseControlsProps) {
   const {translate} = useMessages();
-  const optionalKeys = useMemo(
-    () => columnRules.keypad.listOptionalKeys(question),
-    [question],
-  );
+  const optionalKeys = columnRules.keypad.listOptionalKeys(question);
   const isSolved = marking?.verdict === 'right';
   const newPageButton = (
     <ActionButton

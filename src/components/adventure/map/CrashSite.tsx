@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {RegionId} from '../../../types/unit';
 import {Ship} from '../../art/ship/Ship';
@@ -12,7 +14,7 @@ interface CrashSiteProps {
   regionIds: RegionId[];
 }
 
-export function CrashSite({
+export const CrashSite = memo(function CrashedShip({
   layout: {scale, artTop},
   regionIds,
 }: CrashSiteProps) {
@@ -25,7 +27,7 @@ export function CrashSite({
       <Ship width={SHIP_FRAME.width * scale} regionIds={regionIds} />
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   ship: {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {COLORS} from '../../../config/tokens';
@@ -26,7 +27,10 @@ interface RegionBannerProps {
   regionId: RegionId;
 }
 
-export function RegionBanner({layout, regionId}: RegionBannerProps) {
+export const RegionBanner = memo(function RegionRibbon({
+  layout,
+  regionId,
+}: RegionBannerProps) {
   const {translate} = useMessages();
   const {scaleSize} = useMetrics();
   const {paddingTop} = useSafePadding();
@@ -63,7 +67,7 @@ export function RegionBanner({layout, regionId}: RegionBannerProps) {
       </Typography>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: {
