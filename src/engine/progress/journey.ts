@@ -1,3 +1,4 @@
+import {UNITS} from '../../config/units';
 import type {Attempt, ProfileRecords, UnitProgress} from '../../types/save';
 import type {UnitId} from '../../types/unit';
 
@@ -8,7 +9,7 @@ export interface Journey {
   currentStopId: UnitId | 'finale';
   /** What the view is centred on. */
   centeredStopId: UnitId | 'finale';
-  /** The unit that has just opened the current one, from which the friends walk. */
+  /** The unit from which the friends walk to a stop that has just opened. */
   departureUnitId: UnitId | null;
 }
 
@@ -49,6 +50,12 @@ export function advanceJourney(
   const attempt = findLastUnitAttempt(records);
   if (!attempt || attempt.id === findLastUnitAttempt(previous.records)?.id) {
     return journey;
+  }
+  if (
+    journey.currentStopId === 'finale' &&
+    previous.currentStopId !== 'finale'
+  ) {
+    return {...journey, departureUnitId: UNITS[UNITS.length - 1].id};
   }
   const wasCurrentLocked = previous.records.progress.units.some(
     unit => unit.unitId === journey.currentStopId && unit.state === 'locked',

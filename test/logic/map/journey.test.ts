@@ -16,7 +16,7 @@ function addRound(
   correctCount = 10,
   mode: RoundMode = 'unit',
 ): ProfileRecords {
-  const id = `attempt-${records.attempts.attempts.length}`;
+  const id = `attempt-${records.progress.appliedSequence}`;
   return endOpenAttempt(
     appendAttempt(records, {id, unitId, mode, startedAt: TIMESTAMP}),
     {
@@ -87,6 +87,25 @@ describe('advanceJourney', () => {
       currentStopId: 11,
       centeredStopId: 11,
     });
+  });
+
+  test('walks to the finale when the last unit is completed', () => {
+    expect(
+      advanceJourney(createJourney(completeUnits(22)), completeUnits(23)),
+    ).toMatchObject({
+      departureUnitId: 23,
+      currentStopId: 'finale',
+      centeredStopId: 'finale',
+    });
+  });
+
+  test('does not walk to the finale again after a replay', () => {
+    const completedRecords = completeUnits(23);
+    const replayedRecords = addRound(completedRecords, 23);
+    expect(
+      advanceJourney(createJourney(completedRecords), replayedRecords)
+        .departureUnitId,
+    ).toBeNull();
   });
 
   test('stays at the unit after a round under five correct', () => {
