@@ -6,6 +6,7 @@ import {COLORS, RADII} from '../../../config/tokens';
 import {getUnit} from '../../../config/units';
 import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
 import {useMessages} from '../../../hooks/useMessages';
+import {useMetrics} from '../../../hooks/useMetrics';
 import type {Pose} from '../../../types/cast';
 import type {Size} from '../../../types/geometry';
 import type {Marking} from '../../../types/marking';
@@ -18,15 +19,12 @@ import {Backdrop} from '../backdrops/Backdrop';
 import {Character} from '../cast/Character';
 import {KeyframeView} from '../props/KeyframeView';
 import {Sparkles} from '../props/Sparkles';
-import {OBSTACLE_HEIGHT, OBSTACLE_WIDTH} from './obstacle';
+import {OBSTACLE_WIDTH} from './obstacle';
 import {ObstacleArt} from './ObstacleArt';
+import {CAST_OVERLAP_RATIO, computeObstacleLayout} from './obstacleLayout';
 import {OBSTACLES} from './obstacles';
 
-const FRAME_INSET = 12;
-const CAPTION_HEIGHT = 40;
 const HORIZON_HEIGHT = 84;
-const MIN_CAST_HEIGHT = 56;
-const MAX_CAST_HEIGHT = 170;
 
 const GROUND_COLORS: Record<RegionId, string> = {
   valley: '#9B7FE6',
@@ -67,23 +65,13 @@ const ObstacleStage = memo(function Stage({
   height,
 }: ObstacleViewProps & Size) {
   const {translate} = useMessages();
-  const scale = Math.max(
-    0,
-    Math.min(
-      (width - FRAME_INSET) / OBSTACLE_WIDTH,
-      (height - FRAME_INSET) / OBSTACLE_HEIGHT,
-    ),
+  // On a phone the frame's height changes with each line of the coach, so a caption would come and go.
+  const {scale, castHeight, hasCaption} = computeObstacleLayout(
+    {width, height},
+    !useMetrics().isPhone,
   );
-  // The friends and the caption appear only where the obstacle leaves room for them.
-  const spareHeight = height - FRAME_INSET - OBSTACLE_HEIGHT * scale;
-  const hasCaption = spareHeight >= CAPTION_HEIGHT + MIN_CAST_HEIGHT;
-  const castHeight = Math.min(
-    MAX_CAST_HEIGHT,
-    (spareHeight - (hasCaption ? CAPTION_HEIGHT : 0)) * 1.2,
-  );
-  const hasCast = castHeight >= MIN_CAST_HEIGHT;
-  const groundHeight =
-    HORIZON_HEIGHT * scale + (hasCast ? (castHeight * 5) / 6 : 0);
+  const castOverlap = castHeight * CAST_OVERLAP_RATIO;
+  const groundHeight = HORIZON_HEIGHT * scale + castHeight - castOverlap;
   const latestStep =
     verdict === 'right' ? OBSTACLES[unitId].steps[correctCount - 1] : undefined;
   const pose = POSE_BY_VERDICT[verdict];
@@ -123,8 +111,8 @@ const ObstacleStage = memo(function Stage({
           />
         )}
       </KeyframeView>
-      {hasCast && (
-        <View style={[styles.cast, {marginTop: -castHeight / 6}]}>
+      {castHeight > 0 && (
+        <View style={[styles.cast, {marginTop: -castOverlap}]}>
           <Character characterId="danae" pose={pose} height={castHeight} />
           <Character
             characterId="orestis"
