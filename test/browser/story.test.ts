@@ -74,6 +74,22 @@ test('the subtitle names the speaker and mirrors the line', async () => {
   expect(await readSubtitle(page)).toBe(`Orestis\n${englishStory.before23[1]}`);
 });
 
+test("the subtitle's portrait changes together with its text", async () => {
+  const page = await openUnitScene();
+  const subtitle = findVisible(page, 'subtitle');
+  const pathsAtTextChange = await subtitle.evaluateHandle(element => {
+    const paths = [];
+    new MutationObserver(() =>
+      paths.push(element.querySelector('path').getAttribute('d')),
+    ).observe(element, {subtree: true, characterData: true});
+    return paths;
+  });
+  await tapOnce(page, 'scene-next');
+  expect(await pathsAtTextChange.jsonValue()).toEqual([
+    await subtitle.locator('path').first().getAttribute('d'),
+  ]);
+});
+
 test('a double tap on the picture moves on by one line', async () => {
   const page = await openUnitScene();
   await page.touchscreen.tap(200, 150);

@@ -9,6 +9,7 @@ import {useSpokenLine} from '../../hooks/useSpokenLine';
 import type {VoiceKey} from '../../types/message';
 import {CharacterPortrait} from '../art/cast/CharacterPortrait';
 import {KeyframeView} from '../art/props/KeyframeView';
+import {Deferred} from '../common/Deferred';
 import {Icon} from '../common/Icon';
 import {MathText} from '../common/MathText';
 import {SPRING_EASING} from '../common/springTransition';
@@ -97,6 +98,7 @@ export const CoachCard = memo(function CoachLineCard({
 
   const {entrance, tone, expression, icon, iconColor} =
     APPEARANCE_BY_KIND[kind];
+  const portraitSize = scaleSize(40, 84);
   const iconElement = (
     <Icon name={icon} color={iconColor} size={scaleSize(20, 36)} />
   );
@@ -121,12 +123,16 @@ export const CoachCard = memo(function CoachLineCard({
         ]}>
         {layout !== 'textOnly' && (
           <View style={[styles.row, styles.portraitRow]}>
-            <CharacterPortrait
-              characterId="lumi"
-              expression={expression}
-              isSpeaking={isSpeaking}
-              size={scaleSize(40, 84)}
-            />
+            <View style={{width: portraitSize, height: portraitSize}}>
+              <Deferred>
+                <CharacterPortrait
+                  characterId="lumi"
+                  expression={expression}
+                  isSpeaking={isSpeaking}
+                  size={portraitSize}
+                />
+              </Deferred>
+            </View>
             {layout === 'stacked' && iconElement}
           </View>
         )}

@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {CharacterId, Expression} from '../../../types/cast';
-import {Deferred} from '../../common/Deferred';
 import {MotionScope} from '../../common/MotionScope';
 import {PuppetHead} from './PuppetHead';
 import {PuppetPart} from './PuppetPart';
@@ -36,17 +35,15 @@ export const CharacterPortrait = memo(function CharacterPortraitView({
             top: size / 2 - center[1] * scale,
           },
         ]}>
-        <Deferred>
-          <PuppetPart drawing={getTorso(puppet)} scale={scale} />
-          <MotionScope isEnabled={isSpeaking}>
-            <PuppetHead
-              characterId={characterId}
-              expression={expression}
-              isSpeaking={isSpeaking}
-              scale={scale}
-            />
-          </MotionScope>
-        </Deferred>
+        <PuppetPart drawing={getTorso(puppet)} scale={scale} />
+        <MotionScope isEnabled={isSpeaking}>
+          <PuppetHead
+            characterId={characterId}
+            expression={expression}
+            isSpeaking={isSpeaking}
+            scale={scale}
+          />
+        </MotionScope>
       </View>
       <View
         style={[circle, {borderColor, borderWidth: Math.max(2, size / 32)}]}
