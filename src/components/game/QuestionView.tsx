@@ -1,4 +1,4 @@
-import {useCallback, useState, type ReactNode} from 'react';
+import {useCallback, type ReactNode} from 'react';
 import {CHEER_KEYS, EXPLAIN_KEYS} from '../../config/coachLines';
 import {getRules} from '../../engine/gameRules';
 import {countCorrect} from '../../engine/round/scoring';
@@ -30,6 +30,9 @@ interface QuestionViewProps {
   round: RoundProgress;
   toolbar: ReactNode;
   isCompact: boolean;
+  /** The step that the worked answer shows. */
+  stepIndex: number;
+  onSelectStep(stepIndex: number): void;
   onFinish(): void;
 }
 
@@ -37,6 +40,8 @@ export function QuestionView({
   round,
   toolbar,
   isCompact,
+  stepIndex,
+  onSelectStep,
   onFinish,
 }: QuestionViewProps) {
   const {unitId, questionIndex, phase, marking} = round;
@@ -46,7 +51,6 @@ export function QuestionView({
   const explainedDraft = useAppSelector(state =>
     state.round?.phase === 'explaining' ? state.round.draft : null,
   );
-  const [stepIndex, setStepIndex] = useState(0);
 
   const question = getCurrentQuestion(round);
   const rules = getRules(question.gameType);
@@ -65,7 +69,6 @@ export function QuestionView({
     if (isRoundFinished(round)) {
       onFinish();
     } else {
-      setStepIndex(0);
       dispatch(showNextQuestion());
     }
   }
@@ -126,7 +129,7 @@ export function QuestionView({
               voiceKey={EXPLAIN_KEYS[questionIndex % EXPLAIN_KEYS.length]}
               stepIndex={stepIndex}
               stepCount={explanation.captions.length}
-              onSelectStep={setStepIndex}
+              onSelectStep={onSelectStep}
             />
           )}
           {!explanation && hasKeypad && (

@@ -5,6 +5,7 @@ import {useIsWorkspaceCramped} from '../../hooks/useIsWorkspaceCramped';
 import {useMessages} from '../../hooks/useMessages';
 import {useMusic} from '../../hooks/useMusic';
 import {useRoundLifecycle} from '../../hooks/useRoundLifecycle';
+import {useWorkedStep} from '../../hooks/useWorkedStep';
 import type {GameType} from '../../types/games';
 import type {RoundProgress} from '../../types/round';
 import {ActionButton} from '../common/ActionButton';
@@ -30,6 +31,10 @@ export function RoundView({round, onFinish}: RoundViewProps) {
   );
   const [isMethodOpen, setIsMethodOpen] = useState(false);
   const openMethod = useCallback(() => setIsMethodOpen(true), []);
+  // Kept here, because an overlay unmounts the question.
+  const {stepIndex, selectStep} = useWorkedStep(
+    round.items[round.questionIndex],
+  );
   const isCompact =
     useIsWorkspaceCramped() &&
     DRAWING_GAME_TYPES.includes(gameType) &&
@@ -69,6 +74,8 @@ export function RoundView({round, onFinish}: RoundViewProps) {
           <QuestionView
             round={round}
             isCompact={isCompact}
+            stepIndex={stepIndex}
+            onSelectStep={selectStep}
             onFinish={onFinish}
             toolbar={
               <RoundToolbar
