@@ -1,6 +1,8 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {BoardView} from '../../src/components/game/BoardView';
+import {GestureDemo} from '../../src/components/game/GestureDemo';
 import {AppProviders} from '../../src/components/layout/AppProviders';
 import {getRules} from '../../src/engine/gameRules';
 import type {Question} from '../../src/types/games';
@@ -46,6 +48,13 @@ function queryDemo() {
   return screen.queryByTestId('gesture-demo', {includeHiddenElements: true});
 }
 
+function findIndexAt(testID: string, {x, y}) {
+  return screen.getAllByTestId(testID).findIndex(({props}) => {
+    const {left, top, width, height} = StyleSheet.flatten(props.style);
+    return x > left && x < left + width && y > top && y < top + height;
+  });
+}
+
 beforeEach(() => jest.useFakeTimers());
 
 describe.each([
@@ -73,4 +82,16 @@ describe.each([
     await pressElement(targetTestID);
     expect(readTargetLabel()).not.toMatch(/κενό$/);
   });
+});
+
+test('the gesture demo of unit 22 moves the right card to the first step', async () => {
+  const {numbers, direction} = generateQuestions(22, 1)[0];
+  const expectedNumber =
+    direction === 'ascending' ? Math.min(...numbers) : Math.max(...numbers);
+  await renderBoard(22);
+  const {from, to} = screen.UNSAFE_getByType(GestureDemo).props;
+  expect([
+    findIndexAt('tray-card', from),
+    findIndexAt('slot-step', to),
+  ]).toEqual([numbers.indexOf(expectedNumber), 0]);
 });

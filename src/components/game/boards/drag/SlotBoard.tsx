@@ -9,7 +9,7 @@ import type {
   SlotLayout,
   Slots,
 } from '../../../../types/drag';
-import type {Point, Size} from '../../../../types/geometry';
+import type {Size} from '../../../../types/geometry';
 import {createCenteredFrame, createZone} from '../../../../utils/zones';
 import {GestureDemo} from '../../GestureDemo';
 import {AttemptCards} from './AttemptCards';
@@ -42,8 +42,6 @@ interface SlotBoardProps {
   slotLabels: string[];
   slotTestIDs: string[];
   placeholders?: string[];
-  /** Where the first-use hand stops. It lies between slots, so that it suggests no answer. */
-  demoTarget: Point;
   background: ReactNode;
   /** Must keep its identity between renders, or every card re-renders. */
   renderCard(cardIndex: number, size: Size): ReactNode;
@@ -59,7 +57,6 @@ export function SlotBoard({
   slotLabels,
   slotTestIDs,
   placeholders,
-  demoTarget,
   background,
   renderCard,
 }: SlotBoardProps) {
@@ -179,7 +176,7 @@ export function SlotBoard({
         />
       )}
       {isFirstUse && !isLocked && isUntouched && (
-        <GestureDemo from={trayCenters[1]} to={demoTarget} />
+        <GestureDemo from={trayCenters[solution[0]]} to={slotZones[0].center} />
       )}
     </DragSurface>
   );

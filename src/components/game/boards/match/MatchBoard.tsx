@@ -73,7 +73,6 @@ export function MatchBoard(board: MatchBoardProps) {
       cardLabels={cardLabels}
       slotLabels={slotLabels}
       slotTestIDs={targets.map(({form}) => `slot-${form}`)}
-      demoTarget={{x: width / 2, y: layout.targetArea.height / 2}}
       background={
         arrangement === 'sharedLine' ? (
           <SharedLine targets={targets} states={states} layout={layout} />

@@ -61,7 +61,6 @@ export function OrderingBoard(
       }),
     [numbers, wordsIndex, language, translate],
   );
-  const [, {center: second}, {center: third}] = layout.slotZones;
 
   const renderCard = useCallback(
     (cardIndex: number, size: Size) => {
@@ -100,7 +99,6 @@ export function OrderingBoard(
       slotLabels={slotLabels}
       slotTestIDs={numbers.map(() => 'slot-step')}
       placeholders={slotLabels}
-      demoTarget={{x: (second.x + third.x) / 2, y: (second.y + third.y) / 2}}
       background={<StairPicture stair={layout.stair} />}
       renderCard={renderCard}
     />
