@@ -1,6 +1,10 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {
+  ReducedMotionConfig,
+  ReduceMotion,
+  useReducedMotion,
+} from 'react-native-reanimated';
 import {useAppSelector} from '../../hooks/useAppSelector';
 import {ReducedMotionContext} from '../../hooks/useIsMotionReduced';
 import {selectSettings} from '../../store/selectors';
@@ -13,9 +17,9 @@ export function MotionProvider({children}: MotionProviderProps) {
   const isReducedBySetting = useAppSelector(
     state => selectSettings(state).reduceMotion,
   );
-  // useReducedMotion reports the value at launch only.
+  const wasReducedAtLaunch = useReducedMotion();
   const [isReducedBySystem, setIsReducedBySystem] =
-    useState(useReducedMotion());
+    useState(wasReducedAtLaunch);
 
   useEffect(() => {
     const subscription = AccessibilityInfo.addEventListener(
@@ -27,6 +31,10 @@ export function MotionProvider({children}: MotionProviderProps) {
 
   return (
     <ReducedMotionContext value={isReducedBySetting || isReducedBySystem}>
+      {/* Reanimated reads the system setting only at launch, and would keep skipping its animations. */}
+      {wasReducedAtLaunch && !isReducedBySystem && (
+        <ReducedMotionConfig mode={ReduceMotion.Never} />
+      )}
       {children}
     </ReducedMotionContext>
   );

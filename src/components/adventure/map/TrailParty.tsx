@@ -1,10 +1,5 @@
 import {useEffect, useState} from 'react';
-import {
-  Easing,
-  ReduceMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import {Easing, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useIsMotionReduced} from '../../../hooks/useIsMotionReduced';
 import type {Pose} from '../../../types/cast';
 import type {MapLayout} from './mapLayout';
@@ -43,14 +38,7 @@ export function TrailParty({layout, startStopId, endStopId}: TrailPartyProps) {
     }
     const duration =
       (Math.abs(endX - startX) / STOP_SPACING) * WALK_PER_STOP_MS;
-    partyX.set(
-      withTiming(endX, {
-        duration,
-        easing: Easing.inOut(Easing.sin),
-        // Reanimated reads the system setting only at launch; isMotionReduced is current.
-        reduceMotion: ReduceMotion.Never,
-      }),
-    );
+    partyX.set(withTiming(endX, {duration, easing: Easing.inOut(Easing.sin)}));
     const timeouts = [
       setTimeout(() => setPose('cheer'), duration),
       setTimeout(() => setPose('idle'), duration + CHEER_DURATION_MS),
