@@ -11,7 +11,7 @@ import {LockedBox} from '../art/props/LockedBox';
 import {Card} from '../common/Card';
 import {Typography} from '../common/Typography';
 import {NextButton} from './NextButton';
-import {createPopIn} from './stage/entrances';
+import {createPopIn, FADE_IN} from './stage/entrances';
 
 const TITLE_POP_IN = createPopIn(200);
 
@@ -27,7 +27,10 @@ export function ToBeContinuedCard({onClose}: ToBeContinuedCardProps) {
   const castHeight = Math.min(height * 0.52, width * 0.35);
   useAnnouncement(title);
   return (
-    <View testID="to-be-continued" style={styles.screen}>
+    <KeyframeView
+      testID="to-be-continued"
+      animation={FADE_IN}
+      style={styles.screen}>
       <Backdrop backdropId="valley" />
       <View style={[styles.content, safePadding]}>
         <View style={styles.titleArea}>
@@ -82,7 +85,7 @@ export function ToBeContinuedCard({onClose}: ToBeContinuedCardProps) {
         ]}>
         <NextButton onPress={onClose} />
       </View>
-    </View>
+    </KeyframeView>
   );
 }
 
