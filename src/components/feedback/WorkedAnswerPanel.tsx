@@ -49,7 +49,7 @@ export function WorkedAnswerPanel({
           </View>
         </View>
       )}
-      <StepControls {...stepProps} />
+      {stepProps.stepCount > 1 && <StepControls {...stepProps} />}
     </Card>
   );
 }

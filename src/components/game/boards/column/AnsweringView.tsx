@@ -93,7 +93,7 @@ export function AnsweringView({
       {hasNextRowButton && (
         <MemoizedButton
           isSmall={isPhone}
-          activation="everyTap"
+          activation="touchStart"
           testID="next-row"
           icon={isPhone ? undefined : 'down'}
           tone={isRowEnding ? 'gold' : 'paper'}
