@@ -9,7 +9,7 @@ export interface Journey {
   currentStopId: UnitId | 'finale';
   /** What the view is centred on. */
   centeredStopId: UnitId | 'finale';
-  /** The unit from which the friends walk to a stop that has just opened. */
+  /** The unit from which the friends walk to the current stop. */
   departureUnitId: UnitId | null;
 }
 
@@ -57,10 +57,9 @@ export function advanceJourney(
   ) {
     return {...journey, departureUnitId: UNITS[UNITS.length - 1].id};
   }
-  const wasCurrentLocked = previous.records.progress.units.some(
-    unit => unit.unitId === journey.currentStopId && unit.state === 'locked',
-  );
-  return wasCurrentLocked
+  const wasCompleted =
+    previous.records.progress.units[attempt.unitId - 1].state === 'completed';
+  return !wasCompleted && journey.currentStopId === attempt.unitId + 1
     ? {...journey, departureUnitId: attempt.unitId}
     : {...journey, centeredStopId: attempt.unitId};
 }

@@ -89,6 +89,23 @@ describe('advanceJourney', () => {
     });
   });
 
+  test('walks to a next unit that an adult had already opened', () => {
+    const openedRecords = openUnit(openUnit(records, 14), 15);
+    expect(
+      advanceJourney(createJourney(openedRecords), addRound(openedRecords, 14)),
+    ).toMatchObject({
+      departureUnitId: 14,
+      currentStopId: 15,
+      centeredStopId: 15,
+    });
+  });
+
+  test('does not walk after a replay of the previous unit', () => {
+    expect(
+      advanceJourney(journey, addRound(records, 9)).departureUnitId,
+    ).toBeNull();
+  });
+
   test('walks to the finale when the last unit is completed', () => {
     expect(
       advanceJourney(createJourney(completeUnits(22)), completeUnits(23)),
