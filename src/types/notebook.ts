@@ -29,4 +29,6 @@ export interface NotebookState {
   errorId: EntryErrorId | null;
   /** Null while the calculation is being typed. */
   exercise: Exercise | null;
+  /** The unsolved exercise that Back left. Starting the same calculation restores its draft. */
+  suspendedExercise: Exercise | null;
 }

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type {ColumnDraft, ColumnOperator} from '../../types/games/column';
 import type {InputKey} from '../../types/keypad';
 import type {
@@ -21,6 +22,7 @@ export const INITIAL_NOTEBOOK: NotebookState = {
   entry: {left: '', right: '', operator: null, activeSide: 'left'},
   errorId: null,
   exercise: null,
+  suspendedExercise: null,
 };
 
 export type NotebookAction =
@@ -56,23 +58,27 @@ function applyEntryKey(
 }
 
 function startExercise(
-  entry: CalculationEntry,
+  state: NotebookState,
   mode: ExerciseMode,
   subtractionMethod: SubtractionMethod,
 ): NotebookState {
+  const {entry, suspendedExercise} = state;
   const result = parseEntry(entry);
   if ('errorId' in result) {
-    return {entry, errorId: result.errorId, exercise: null};
+    return {...state, errorId: result.errorId};
   }
   const question = createColumnQuestion({
     ...result.calculation,
     subtractionMethod,
   });
-  const draft = columnRules.createDraft(question);
+  const draft =
+    suspendedExercise && isEqual(suspendedExercise.question, question)
+      ? suspendedExercise.draft
+      : columnRules.createDraft(question);
   const stepIndex = mode === 'watch' ? 0 : null;
   return {
+    ...INITIAL_NOTEBOOK,
     entry,
-    errorId: null,
     exercise: {question, draft, marking: null, stepIndex},
   };
 }
@@ -84,18 +90,23 @@ function reduceEntry(
   const {entry} = state;
   switch (action.type) {
     case 'pressKey':
-      return {...INITIAL_NOTEBOOK, entry: applyEntryKey(entry, action.key)};
+      return {...state, errorId: null, entry: applyEntryKey(entry, action.key)};
     case 'selectSide':
-      return {...INITIAL_NOTEBOOK, entry: {...entry, activeSide: action.side}};
+      return {
+        ...state,
+        errorId: null,
+        entry: {...entry, activeSide: action.side},
+      };
     case 'selectOperator': {
       const activeSide = entry.left === '' ? 'left' : 'right';
       return {
-        ...INITIAL_NOTEBOOK,
+        ...state,
+        errorId: null,
         entry: {...entry, operator: action.operator, activeSide},
       };
     }
     case 'startExercise':
-      return startExercise(entry, action.mode, action.subtractionMethod);
+      return startExercise(state, action.mode, action.subtractionMethod);
     default:
       return state;
   }
@@ -148,7 +159,12 @@ export function reduceNotebook(
     return INITIAL_NOTEBOOK;
   }
   if (action.type === 'editEntry') {
-    return {...state, exercise: null};
+    const isSolved = state.exercise?.marking?.verdict === 'right';
+    return {
+      ...state,
+      exercise: null,
+      suspendedExercise: isSolved ? null : state.exercise,
+    };
   }
   return state.exercise
     ? {...state, exercise: reduceExercise(state.exercise, action)}

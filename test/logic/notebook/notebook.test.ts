@@ -17,11 +17,17 @@ function runActions(...actions: NotebookAction[]) {
 
 const CHECK: NotebookAction = {type: 'checkDraft'};
 const ERASE: NotebookAction = {type: 'pressKey', key: 'erase'};
+const BACK: NotebookAction = {type: 'editEntry'};
+const START: NotebookAction = {
+  type: 'startExercise',
+  mode: 'work',
+  subtractionMethod: 'regrouping',
+};
 const START_SUBTRACTION: NotebookAction[] = [
   ...typeDigits('532'),
   {type: 'selectOperator', operator: 'subtract'},
   ...typeDigits('178'),
-  {type: 'startExercise', mode: 'work', subtractionMethod: 'regrouping'},
+  START,
 ];
 
 test.each<[string, ColumnOperator | null, string, string]>([
@@ -116,4 +122,31 @@ test('watching the steps leaves the working as it was', () => {
     {type: 'selectStep', stepIndex: null},
   );
   expect(resumed).toEqual(runActions(...started));
+});
+
+test('going back and starting the same calculation restores the working', () => {
+  const started = [...START_SUBTRACTION, ...typeDigits('45')];
+  expect(runActions(...started, BACK, START)).toEqual(runActions(...started));
+});
+
+test('a changed calculation starts on an empty grid', () => {
+  const {exercise} = runActions(
+    ...START_SUBTRACTION,
+    ...typeDigits('45'),
+    BACK,
+    ERASE,
+    START,
+  );
+  expect(exercise?.draft.digits).toEqual({});
+});
+
+test('a solved calculation starts again on an empty grid', () => {
+  const {exercise} = runActions(
+    ...START_SUBTRACTION,
+    ...typeDigits('453'),
+    CHECK,
+    BACK,
+    START,
+  );
+  expect(exercise?.draft.digits).toEqual({});
 });
