@@ -55,6 +55,7 @@ interface ExplanationViewProps extends BoardProps<ColumnQuestion, ColumnDraft> {
 }
 
 export function ExplanationView({
+  marking,
   question,
   method,
   draft: {digits},
@@ -108,6 +109,7 @@ export function ExplanationView({
         <OwnWorking
           method={method}
           digits={digits}
+          isChecked={marking?.verdict === 'wrong'}
           isHorizontal={isStacked}
           {...size}
         />

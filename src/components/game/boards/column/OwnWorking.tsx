@@ -17,12 +17,15 @@ const TITLE_HEIGHT_EMS = 2.6;
 interface OwnWorkingProps extends Size {
   method: WrittenMethod;
   digits: CellDigits;
+  /** False for a working that the child has yet to finish. */
+  isChecked: boolean;
   isHorizontal: boolean;
 }
 
 export function OwnWorking({
   method,
   digits,
+  isChecked,
   width,
   height,
   isHorizontal,
@@ -50,7 +53,7 @@ export function OwnWorking({
       </Typography>
       <WorkingGrid
         method={method}
-        state={createReviewState(method, digits)}
+        state={createReviewState(method, digits, isChecked)}
         {...gridSize}
         minRowHeight={MIN_ROW_HEIGHT}
       />

@@ -173,12 +173,15 @@ export function createStepState(
   return createGridState(method, {digits, active, getHighlight, getInputTone});
 }
 
-/** The child's own working, with its first wrong digit marked. */
+/** The child's own working, with its first wrong digit marked. A missing digit counts only if `isChecked`. */
 export function createReviewState(
   method: WrittenMethod,
   digits: CellDigits,
+  isChecked: boolean,
 ): GridState {
-  const [firstWrong] = listWrongCells(method, digits);
+  const firstWrong = listWrongCells(method, digits).find(
+    ({id}) => isChecked || id in digits,
+  );
   function getInputTone(cell: GridCell) {
     if (cell === firstWrong) {
       return 'wrong';
