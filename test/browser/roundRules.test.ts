@@ -199,6 +199,14 @@ test.each([
   },
 );
 
+test('a weaker replay says that the best stars are kept', async () => {
+  const page = await openRound();
+  await playRound(page, 6);
+  expect(await readText(page, 'best-kept')).toBe(
+    'Το ρεκόρ σου μένει: 3 αστέρια.',
+  );
+});
+
 test('a review round ends without stars', async () => {
   const page = await openApp({save: 'all-open', hasReducedMotion: true});
   await openFirstProfile(page);

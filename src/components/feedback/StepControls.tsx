@@ -17,8 +17,9 @@ export function StepControls({
   onSelectStep,
 }: StepControlsProps) {
   const {translate} = useMessages();
-  const {scaleSize} = useMetrics();
+  const {isPhone, scaleSize} = useMetrics();
   const isLastStep = stepIndex === stepCount - 1;
+  const stepValues = {number: stepIndex + 1, total: stepCount};
   return (
     <View style={styles.row}>
       <IconButton
@@ -32,10 +33,10 @@ export function StepControls({
       />
       <Typography
         testID="step-index"
-        size={scaleSize(12, 20)}
+        size={scaleSize(13, 20)}
         align="center"
         style={styles.label}>
-        {translate('round.step', {number: stepIndex + 1, total: stepCount})}
+        {translate(isPhone ? 'round.shortStep' : 'round.step', stepValues)}
       </Typography>
       <IconButton
         activation="everyTap"

@@ -10,6 +10,9 @@ import {MathText} from '../common/MathText';
 import {Typography} from '../common/Typography';
 import {StepControls, type StepControlsProps} from './StepControls';
 
+/** The space before a final number, such as a remainder, which must not wrap alone. */
+const LAST_NUMBER_SPACE_PATTERN = / (?=\d+$)/;
+
 interface WorkedAnswerPanelProps extends StepControlsProps {
   answer?: Message;
   /** What Lumi says when the worked answer opens. */
@@ -41,7 +44,10 @@ export function WorkedAnswerPanel({
           />
           <View style={styles.answerText}>
             <MathText
-              text={translate(answer.key, answer.values)}
+              text={translate(answer.key, answer.values).replace(
+                LAST_NUMBER_SPACE_PATTERN,
+                '\u00A0',
+              )}
               variant="heading"
               align="center"
               color={COLORS.greenDark}

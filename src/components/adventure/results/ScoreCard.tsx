@@ -12,13 +12,17 @@ import {Typography} from '../../common/Typography';
 import {EarnedStars} from './EarnedStars';
 import {RESULT_KEY_BY_STARS} from '../../../config/coachLines';
 
+/** What the stars, the texts and the buttons take of a phone's height. The cast gets the rest. */
+const PHONE_RESERVED_HEIGHT = 258;
+const BEST_LINE_HEIGHT = 24;
+
 interface ScoreCardProps {
   round: Round;
 }
 
 export function ScoreCard({round}: ScoreCardProps) {
   const {translate} = useMessages();
-  const {scaleSize} = useMetrics();
+  const {height, scaleSize} = useMetrics();
   const correctCount = countCorrect(round.outcomes);
   const starCount = countStars(correctCount);
   const isReview = round.mode === 'review';
@@ -31,7 +35,13 @@ export function ScoreCard({round}: ScoreCardProps) {
     count: correctCount,
     total: QUESTIONS_PER_ROUND,
   });
-  const castHeight = scaleSize(isReview ? 130 : 84, 250);
+  const isBestKept = !isReview && starCount < round.previousStars;
+  const castHeight = isReview
+    ? scaleSize(130, 250)
+    : Math.min(
+        scaleSize(84, 250),
+        height - PHONE_RESERVED_HEIGHT - (isBestKept ? BEST_LINE_HEIGHT : 0),
+      );
 
   return (
     <Card style={styles.card}>
@@ -53,6 +63,17 @@ export function ScoreCard({round}: ScoreCardProps) {
         {scoreText}
       </Typography>
       <Typography align="center">{translate(voiceKey)}</Typography>
+      {isBestKept && (
+        <Typography
+          testID="best-kept"
+          isBold
+          align="center"
+          color={COLORS.primaryDark}>
+          {translate('results.bestKept', {
+            stars: translate('common.stars', {count: round.previousStars}),
+          })}
+        </Typography>
+      )}
       <View style={styles.cast}>
         <Character
           characterId="danae"
