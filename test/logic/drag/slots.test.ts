@@ -6,11 +6,7 @@ import {
   moveCard,
 } from '../../../src/engine/slots';
 import {slotDraftSchema} from '../../../src/storage/games/slotDraftSchema';
-import {
-  createZone,
-  findNearestIndex,
-  measureZoneDistance,
-} from '../../../src/utils/zones';
+import {createZone, findZoneIndex} from '../../../src/utils/zones';
 
 describe('moveCard', () => {
   test('a card from the tray sends the occupant back to the tray', () => {
@@ -55,14 +51,13 @@ describe('drop zones', () => {
   const zones = [0, 60].map(x =>
     createZone({x, y: 0}, {width: 100, height: 100}),
   );
-  const findZoneIndex = (x: number) =>
-    findNearestIndex(zones.map(zone => measureZoneDistance(zone, {x, y: 0})));
+  const findZoneAt = (x: number) => findZoneIndex(zones, {x, y: 0});
 
   test('of two overlapping zones the nearer one wins', () => {
-    expect([findZoneIndex(25), findZoneIndex(35)]).toEqual([0, 1]);
+    expect([findZoneAt(25), findZoneAt(35)]).toEqual([0, 1]);
   });
 
   test('a point outside every zone finds none', () => {
-    expect(findZoneIndex(111)).toBeNull();
+    expect(findZoneAt(111)).toBeNull();
   });
 });
