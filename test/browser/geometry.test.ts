@@ -17,7 +17,12 @@ import {
   tapCells,
 } from '../driver/solvers/gridCells';
 import {findRightRoute} from '../driver/solvers/tracingSolver';
-import {dragThrough, findVisible, tapElement} from '../driver/touch';
+import {
+  dragThrough,
+  findVisible,
+  resizeViewport,
+  tapElement,
+} from '../driver/touch';
 import {setUpBrowser} from './setUpBrowser';
 
 const openApp = setUpBrowser();
@@ -88,15 +93,8 @@ const INTERRUPTED_DRAGS: Record<string, (page: Page) => Promise<void>> = {
     await dragAlongEdge(page, () => findVisible(page, 'pause').press('Space'));
     await findVisible(page, 'resume').press('Space');
   },
-  resize: async page => {
-    const [before] = await readEdgeCells(page);
-    await dragAlongEdge(page, async () => {
-      await page.setViewportSize(VIEWPORTS.tablet);
-      await page.waitForFunction(
-        `document.querySelector('[data-testid=cell-${before.x}-${before.y}]').offsetWidth > 80`,
-      );
-    });
-  },
+  resize: page =>
+    dragAlongEdge(page, () => resizeViewport(page, VIEWPORTS.tablet)),
 };
 
 describe.each([

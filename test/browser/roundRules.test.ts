@@ -12,6 +12,7 @@ import {
   findVisible,
   getCenter,
   readLabel,
+  resizeViewport,
   tapElement,
   typeOnKeypad,
   waitForPaint,
@@ -127,7 +128,7 @@ test('the left-handed layout moves the keypad without mirroring it', async () =>
 test('turning the tablet upright keeps the draft', async () => {
   const page = await openRound();
   await typeOnKeypad(page, '97');
-  await page.setViewportSize(VIEWPORTS.portraitTablet);
+  await resizeViewport(page, VIEWPORTS.portraitTablet);
   expect(await readText(page, 'board-keypad')).toContain('97');
 });
 

@@ -1,6 +1,6 @@
 import {setTimeout as delay} from 'node:timers/promises';
 import type {CDPSession, Locator, Page} from 'playwright-core';
-import type {Point} from '../../src/types/geometry';
+import type {Point, Size} from '../../src/types/geometry';
 
 const MOVES_PER_SEGMENT = 6;
 
@@ -141,4 +141,11 @@ export async function waitForPaint(page: Page) {
       ),
     );
   });
+}
+
+/** Resizes the window and waits for the final layout. A board is measured a frame after the screen around it. */
+export async function resizeViewport(page: Page, viewport: Size) {
+  await page.setViewportSize(viewport);
+  await page.waitForFunction(width => innerWidth === width, viewport.width);
+  await waitForPaint(page);
 }
