@@ -8,7 +8,7 @@ import {
   submitWrongAnswer,
 } from '../driver/play';
 import {tapCell} from '../driver/solvers/columnSolver';
-import {findVisible, readLabel, typeOnKeypad} from '../driver/touch';
+import {findVisible, getCenter, readLabel, typeOnKeypad} from '../driver/touch';
 import {setUpBrowser} from './setUpBrowser';
 
 const openPage = setUpBrowser();
@@ -54,4 +54,19 @@ test('a tap reaches a carry cell that is too small to be a button', async () => 
     'Κρατούμενο, Εκατοντάδες, 4',
   );
   expect(await listLayoutDefects(page)).toEqual([]);
+});
+
+test('the pencil moves with the cursor to the next empty cell', async () => {
+  const page = await openUnit(3);
+  await typeOnKeypad(page, '4');
+  const pencil = await getCenter(findVisible(page, 'cursor-pencil'));
+  const cell = await getCenter(findVisible(page, 'cell-result-1'));
+  expect(Math.hypot(pencil.x - cell.x, pencil.y - cell.y)).toBeLessThan(1);
+});
+
+test('the pencil does not cover a written digit', async () => {
+  const page = await openUnit(3);
+  await typeOnKeypad(page, '4');
+  await tapCell(findVisible(page, 'cell-result-0'));
+  expect(await findVisible(page, 'cursor-pencil').count()).toBe(0);
 });

@@ -1,15 +1,14 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PRESSED_SCALE} from '../../../../config/motion';
-import {BORDER_WIDTH, COLORS, MIN_TARGET_SIZE} from '../../../../config/tokens';
+import {COLORS, MIN_TARGET_SIZE} from '../../../../config/tokens';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {GridCell} from '../../../../types/writtenMethod';
-import {clampNumber} from '../../../../utils/numbers';
 import {HighlightButton} from '../../../common/HighlightButton';
-import {Icon} from '../../../common/Icon';
 import {Typography} from '../../../common/Typography';
 import {CellBadge} from './CellBadge';
-import {getFrame, type GridGeometry} from './gridGeometry';
+import {getCellBox} from './cellBox';
+import type {GridGeometry} from './gridGeometry';
 import type {CellTone} from './gridState';
 import {formatCellLabel} from './cellLabels';
 
@@ -37,21 +36,6 @@ const APPEARANCE_BY_TONE: Record<
   right: {ink: COLORS.greenDark, fill: COLORS.greenTint, border: COLORS.green},
 };
 
-function getBoxStyle(geometry: GridGeometry, cell: GridCell) {
-  const {rowHeight} = geometry;
-  const borderWidth = clampNumber(Math.round(rowHeight / 17), 1, BORDER_WIDTH);
-  const isCarry = cell.name === 'carry';
-  const frame = getFrame(geometry, cell, rowHeight * (isCarry ? 0.02 : 0.06));
-  const width = Math.min(frame.width, frame.height);
-  return {
-    ...frame,
-    left: frame.left + (frame.width - width) / 2,
-    width,
-    borderRadius: isCarry ? width / 2 : rowHeight * 0.18,
-    borderWidth: isCarry ? Math.ceil(borderWidth / 2) : borderWidth,
-  };
-}
-
 interface DigitCellProps {
   cell: GridCell;
   geometry: GridGeometry;
@@ -74,7 +58,7 @@ export const DigitCell = memo(function GridDigitCell({
 }: DigitCellProps) {
   const {translate} = useMessages();
   const {ink, fill, border = 'transparent'} = APPEARANCE_BY_TONE[tone];
-  const box = getBoxStyle(geometry, cell);
+  const box = getCellBox(geometry, cell);
   const style = [
     styles.cell,
     box,
@@ -99,13 +83,6 @@ export const DigitCell = memo(function GridDigitCell({
           style={styles.digit}>
           {digit}
         </Typography>
-      )}
-      {digit === undefined && hasCursor && (
-        <Icon
-          name="pencil"
-          size={Math.min(box.width, box.height) * 0.55}
-          color={COLORS.primary}
-        />
       )}
       {(hasTick || tone === 'wrong') && (
         <CellBadge isRight={hasTick} rowHeight={geometry.rowHeight} />

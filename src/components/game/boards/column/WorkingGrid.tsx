@@ -4,6 +4,7 @@ import {useMessages} from '../../../../hooks/useMessages';
 import type {WrittenMethod} from '../../../../types/writtenMethod';
 import {clampNumber} from '../../../../utils/numbers';
 import {AutoScrollView} from './AutoScrollView';
+import {CursorPencil} from './CursorPencil';
 import {DigitCell} from './DigitCell';
 import {findNearestCell, fitGrid} from './gridGeometry';
 import type {GridState} from './gridState';
@@ -47,6 +48,9 @@ export function WorkingGrid({
     }
   }
 
+  const emptyCursorCell = state.cells.find(
+    ({cell, digit}) => cell.id === state.cursorId && digit === undefined,
+  )?.cell;
   const grid = (
     <View
       role="group"
@@ -74,6 +78,9 @@ export function WorkingGrid({
             {...symbol}
           />
         ))}
+        {emptyCursorCell && (
+          <CursorPencil cell={emptyCursorCell} geometry={geometry} />
+        )}
       </View>
     </View>
   );
