@@ -36,6 +36,22 @@ test('the cast cheers a right answer', async () => {
   await expect(waitForAnimation(page, 'obstacle')).resolves.toBeUndefined();
 });
 
+test('a tray tile animates its turn', async () => {
+  const page = await openMap();
+  await startUnit(page, 11);
+  await findVisible(page, 'rotate').waitFor();
+  const sprite = await findVisible(page, 'drag-sprite').first().elementHandle();
+  await sprite.evaluate(element =>
+    element.addEventListener('transitionend', () =>
+      element.setAttribute('data-turned', ''),
+    ),
+  );
+  await tapElement(page, 'rotate');
+  await expect(
+    page.locator('[data-turned]').waitFor(),
+  ).resolves.toBeUndefined();
+});
+
 test.each(['result-stars', 'confetti'])(
   'the results animate %s',
   async testID => {

@@ -1,9 +1,8 @@
 import {memo, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {Point, Size} from '../../../../types/geometry';
 import {CardFace, type CardState} from './CardFace';
 import {DragSprite} from './DragSprite';
-
-const SELECTED_SCALE = 1.07;
 
 interface CardSpriteProps {
   cardIndex: number;
@@ -21,14 +20,16 @@ export const CardSprite = memo(function DraggableCard({
   renderCard,
 }: CardSpriteProps) {
   return (
-    <DragSprite
-      pieceIndex={cardIndex}
-      size={size}
-      center={center}
-      scale={state === 'selected' ? SELECTED_SCALE : 1}>
-      <CardFace size={size} state={state}>
-        {renderCard(cardIndex, size)}
-      </CardFace>
+    <DragSprite pieceIndex={cardIndex} size={size} center={center}>
+      <View collapsable={false} style={state === 'selected' && styles.selected}>
+        <CardFace size={size} state={state}>
+          {renderCard(cardIndex, size)}
+        </CardFace>
+      </View>
     </DragSprite>
   );
+});
+
+const styles = StyleSheet.create({
+  selected: {transform: [{scale: 1.07}]},
 });

@@ -20,57 +20,50 @@ const SETTLE_TIMING = {
   easing: Easing.bezier(...SPRING_CURVE),
 };
 
-// Not a plain value: Reanimated drops an animation that starts in the frame in which a plain value cancelled another.
-const INSTANT_TIMING = {duration: 0};
-
 interface DragSpriteProps {
   pieceIndex: number;
   size: Size;
   /** The position and scale at rest. A dragged piece has its full size. */
   center: Point;
   scale?: number;
-  angleDegrees?: number;
   children: ReactNode;
 }
 
-/** The picture of a piece: it follows the finger, and springs to `center` otherwise. */
+/**
+ * The picture of a piece: it follows the finger, and springs to `center` otherwise.
+ * `children` show its rotation and selection, so that those run no animation worklet.
+ */
 export function DragSprite({
   pieceIndex,
   size,
   center: {x, y},
   scale = 1,
-  angleDegrees = 0,
   children,
 }: DragSpriteProps) {
   const {drag, lastDraggedIndex} = useDragState();
   const isMotionEnabled = useIsMotionEnabled();
 
-  // Stays null while another piece moves, so that this piece's style is not recomputed.
-  const ownDrag = useDerivedValue(() =>
-    drag.get()?.pieceIndex === pieceIndex ? drag.get() : null,
-  );
+  // Null unless this piece is dragged, because every run of `positionStyle` restarts its animations.
+  const ownDrag = useDerivedValue(() => {
+    const current = drag.get();
+    return current?.pieceIndex === pieceIndex && current.phase !== 'pressed'
+      ? current
+      : null;
+  });
 
-  const transformStyle = useAnimatedStyle(() => {
-    const phase = ownDrag.get()?.phase ?? 'idle';
-    const center = ownDrag.get()?.center ?? {x, y};
-    const scaleByPhase = {
-      idle: scale,
-      pressed: scale * LIFT_SCALE,
-      moving: LIFT_SCALE,
-      released: 1,
-    };
-    const timing = phase === 'pressed' ? INSTANT_TIMING : SETTLE_TIMING;
-    function animateToValue<Value extends number | string>(
-      value: Value,
-    ): Value {
-      return isMotionEnabled ? withTiming(value, timing) : value;
+  const positionStyle = useAnimatedStyle(() => {
+    const current = ownDrag.get();
+    const center = current?.center ?? {x, y};
+    const isMoving = current?.phase === 'moving';
+    const draggedScale = isMoving ? LIFT_SCALE : 1;
+    function animateToValue(value: number) {
+      return isMotionEnabled ? withTiming(value, SETTLE_TIMING) : value;
     }
     return {
       transform: [
-        {translateX: phase === 'moving' ? center.x : animateToValue(center.x)},
-        {translateY: phase === 'moving' ? center.y : animateToValue(center.y)},
-        {scale: animateToValue(scaleByPhase[phase])},
-        {rotate: animateToValue(`${angleDegrees}deg`)},
+        {translateX: isMoving ? center.x : animateToValue(center.x)},
+        {translateY: isMoving ? center.y : animateToValue(center.y)},
+        {scale: animateToValue(current ? draggedScale : scale)},
       ],
     };
   });
@@ -81,7 +74,7 @@ export function DragSprite({
       style={[
         getFrameStyle(createCenteredFrame({x: 0, y: 0}, size)),
         lastDraggedIndex === pieceIndex && styles.topmost,
-        transformStyle,
+        positionStyle,
       ]}>
       {children}
     </Animated.View>
