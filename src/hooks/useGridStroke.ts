@@ -27,8 +27,9 @@ interface GridStrokeOptions<Draft> {
 
 /**
  * Turns touches on a grid into taps and strokes, in grid coordinates (cell
- * centres are integers). A stroke is a preview until the finger lifts. A second
- * finger, or a change of the board's draft, marking, size or lock, discards it.
+ * centres are integers). A stroke is a preview from the finger's landing until
+ * it lifts. A second finger, or a change of the board's draft, marking, size or
+ * lock, discards it.
  */
 export function useGridStroke<Draft>({
   board: {draft, marking, width, height, isLocked},
@@ -43,7 +44,7 @@ export function useGridStroke<Draft>({
     recorder: StrokeRecorder<Draft>;
     position: Point;
   } | null>(null);
-  const hasPannedRef = useRef(false);
+  const isTouchConsumedRef = useRef(false);
 
   const cancelStroke = useCallback(() => {
     strokeRef.current = null;
@@ -59,12 +60,16 @@ export function useGridStroke<Draft>({
   ]);
 
   const beginStroke = useLatestCallback((position: Point) => {
-    hasPannedRef.current = false;
-    strokeRef.current = {recorder: startStroke(position), position};
+    const recorder = startStroke(position);
+    isTouchConsumedRef.current = false;
+    strokeRef.current = {recorder, position};
+    if (recorder.getPreview() !== draft) {
+      setPreviewDraft(recorder.getPreview());
+    }
   });
 
   const extendStroke = useCallback((position: Point) => {
-    hasPannedRef.current = true;
+    isTouchConsumedRef.current = true;
     const stroke = strokeRef.current;
     if (!stroke) {
       return;
@@ -81,10 +86,11 @@ export function useGridStroke<Draft>({
     setPreviewDraft(stroke.recorder.getPreview());
   }, []);
 
-  const finishStroke = useLatestCallback((isCanceled: boolean) => {
+  const finishStroke = useLatestCallback(() => {
     const stroke = strokeRef.current;
     cancelStroke();
-    if (stroke && !isCanceled) {
+    if (stroke) {
+      isTouchConsumedRef.current = true;
       onCommit(stroke.recorder.finishStroke());
     }
   });
@@ -122,9 +128,14 @@ export function useGridStroke<Draft>({
       },
       onActivate: trackFinger,
       onUpdate: trackFinger,
+      // A tap never activates the pan, so onFinalize reports it as canceled.
+      onTouchesUp: () => {
+        'worklet';
+        scheduleOnRN(finishStroke);
+      },
       onFinalize: event => {
         'worklet';
-        scheduleOnRN(finishStroke, event.canceled);
+        scheduleOnRN(event.canceled ? cancelStroke : finishStroke);
       },
     };
   }, [
@@ -138,12 +149,13 @@ export function useGridStroke<Draft>({
   ]);
   const gesture = usePanGesture(config);
 
-  // A short pan can end as a press on the cell where it began; it must count once.
+  // A touch can end as both a stroke and a press, in either order; only the first counts.
   const handlePress = useLatestCallback((cell: Point) => {
-    if (!hasPannedRef.current && !isLocked) {
+    if (!isTouchConsumedRef.current && !isLocked) {
+      cancelStroke();
       onCommit(applyTap(cell));
     }
-    hasPannedRef.current = false;
+    isTouchConsumedRef.current = false;
   });
 
   return {gesture, previewDraft, fingerPosition, handlePress};

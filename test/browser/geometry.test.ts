@@ -156,6 +156,36 @@ describe.each([
   });
 });
 
+describe('a mirror cell', () => {
+  test('is painted before the finger lifts', async () => {
+    const page = await openUnit(12);
+    const [{center, content: emptyContent}] = await readEdgeCells(page);
+    const session = await page.context().newCDPSession(page);
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [center],
+    });
+    expect((await readEdgeContents(page))[0]).not.toBe(emptyContent);
+  });
+
+  test.each([
+    ['finger', cell => cell.tap()],
+    ['mouse', cell => cell.click()],
+    ['keyboard', cell => cell.press('Space')],
+  ])(
+    'is painted and then erased by two presses of a %s',
+    async (_, pressCell) => {
+      const page = await openUnit(12);
+      const [{x, y, content: emptyContent}] = await readEdgeCells(page);
+      const cell = findVisible(page, `cell-${x}-${y}`);
+      await pressCell(cell);
+      expect((await readEdgeContents(page))[0]).not.toBe(emptyContent);
+      await pressCell(cell);
+      expect((await readEdgeContents(page))[0]).toBe(emptyContent);
+    },
+  );
+});
+
 test('a shape traced in one stroke is right', async () => {
   const page = await openUnit(14);
   const route = (await findRightRoute(page)).map(star => star.center);

@@ -64,6 +64,8 @@ export function startPaintStroke(
     },
     getPreview: () => preview,
     finishStroke: () =>
-      isTap && isPaintable(startCell) ? toggleCell(draft, startCell) : preview,
+      isTap && includesCell(draft.cells, startCell)
+        ? eraseCell(draft, startCell)
+        : preview,
   };
 }

@@ -12,6 +12,8 @@ import {analyzeOutline} from './outline';
 const CLOSING_RADIUS = 0.35;
 /** In cells. A stroke released this near a star of the drawing ends there, even if another star is nearer. */
 const JOINING_RADIUS = 0.7;
+/** In cells: from a star to the corners of its cell. A tap farther from every star does nothing. */
+const TAP_RADIUS = Math.SQRT1_2;
 
 export const EMPTY_TRACING_DRAFT: TracingDraft = {lines: []};
 
@@ -117,7 +119,9 @@ export function startTraceStroke(
 
   function finishStroke() {
     if (isTap) {
-      return tapStar(task, draft, firstStar);
+      return getDistance(start, firstStar) <= TAP_RADIUS
+        ? tapStar(task, draft, firstStar)
+        : draft;
     }
     const joinedStar = findNearestStar(joinedStars, fingerPosition);
     const isJoining =

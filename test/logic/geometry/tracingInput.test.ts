@@ -115,6 +115,13 @@ describe('strokes', () => {
     ]);
   });
 
+  test('a tap away from every star of a figure draws nothing', () => {
+    const {task} = TRACING_PUZZLES.find(({key}) => key === 'plane');
+    const start = {x: 0, y: 1};
+    expect(listStars(task)).not.toContainEqual(start);
+    expect(traceRoute(task, [start, start]).lines).toEqual([]);
+  });
+
   test('overshooting the first star adds no extra segment', () => {
     expect(traceRoute(OPEN_TASK, parsePoints('2,2 5,2 5,5 1,1')).lines).toEqual(
       [parsePoints('2,2 5,2 5,5 2,2')],
