@@ -1,12 +1,21 @@
-import type {ColumnDraft, ColumnQuestion} from '../../types/games/column';
+import type {
+  CellDigits,
+  ColumnDraft,
+  ColumnQuestion,
+} from '../../types/games/column';
 import type {Marking} from '../../types/marking';
 import type {VoiceKey} from '../../types/message';
-import type {Field} from '../../types/writtenMethod';
 import {createWrongMarking} from '../diagnosis';
 import {createWrittenMethod} from './createWrittenMethod';
-import {findCursor} from './cursor';
+import {findCursor, type Cursor} from './cursor';
 import {diagnoseWorking} from './mistakes/diagnoseWorking';
-import {isFieldStarted, listWrongCells, readFinalAnswer} from './readWorking';
+import {
+  hasOpenDivisionCycle,
+  isFieldStarted,
+  listWrongCells,
+  readFinalAnswer,
+} from './readWorking';
+import {traceField} from './traceField';
 
 /** The highlight of a wrong cell names its digit, so that it ends when the digit is replaced. */
 export function formatWrongHighlight(
@@ -16,8 +25,26 @@ export function formatWrongHighlight(
   return `${cellId}=${digit ?? ''}`;
 }
 
-function getStepHintKey({task}: Field): VoiceKey {
-  return `hints.column.firstWrong.${task?.operator ?? 'copy'}`;
+function isCarryOmitted({field, cell}: Cursor, digits: CellDigits): boolean {
+  const column = traceField(field).at(field.cells.indexOf(cell));
+  return column !== undefined && column.digitWithoutCarry === digits[cell.id];
+}
+
+/** One omitted carry may be a slip, so it gets advice and names no mistake. */
+function getDefaultHintKey(
+  {operator}: ColumnQuestion,
+  firstWrong: Cursor,
+  digits: CellDigits,
+): VoiceKey {
+  if (!(firstWrong.cell.id in digits)) {
+    return 'hints.column.missingDigit';
+  }
+  if (operator !== 'divide' && isCarryOmitted(firstWrong, digits)) {
+    return operator === 'subtract'
+      ? 'hints.column.repay'
+      : 'hints.column.carry';
+  }
+  return `hints.column.firstWrong.${firstWrong.field.task?.operator ?? 'copy'}`;
 }
 
 export function markDraft(
@@ -41,7 +68,7 @@ export function markDraft(
     reasonKey: `column.unfinished.${isRowMissing ? 'working' : 'digits'}`,
   };
   const answer = readFinalAnswer(question, method, digits);
-  if (!answer) {
+  if (!answer || hasOpenDivisionCycle(method, digits)) {
     return unfinishedMarking;
   }
 
@@ -55,7 +82,6 @@ export function markDraft(
     formatWrongHighlight(cell.id, digits[cell.id]),
     ...cell.operandIds.flat(),
   ];
-  const hintKey =
-    cell.id in digits ? getStepHintKey(field) : 'hints.column.missingDigit';
+  const hintKey = getDefaultHintKey(question, firstWrong, digits);
   return {...createWrongMarking(matches, {hintKey, highlights}), highlights};
 }

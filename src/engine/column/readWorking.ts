@@ -50,6 +50,20 @@ function readDivisionAnswer(
   return value === null || remainder === null ? null : {value, remainder};
 }
 
+/** True if no remainder follows the last quotient digit. A 0 needs none, since it subtracts nothing. */
+export function hasOpenDivisionCycle(
+  method: WrittenMethod,
+  digits: CellDigits,
+): boolean {
+  const lastCell = listInputCells(method)
+    .filter(
+      ({id, name}) =>
+        id in digits && (name === 'quotient' || name === 'remainder'),
+    )
+    .at(-1);
+  return lastCell?.name === 'quotient' && digits[lastCell.id] !== 0;
+}
+
 /** Returns the answer that the working ends with, or null if it has none yet. */
 export function readFinalAnswer(
   calculation: Calculation,

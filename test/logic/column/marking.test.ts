@@ -44,6 +44,12 @@ test.each([
   ['partial products without their sum', '46 × 23', '831 29', 'working'],
   ['the right quotient and remainder alone', '47 : 6', '7 >> 5', 'working'],
   ['a division after its first cycle', '824 : 4', '2 8 0', 'working'],
+  [
+    'a wrong quotient digit with no remainder after it',
+    '2824 : 4',
+    '7 28 0 2  4',
+    'digits',
+  ],
 ])('%s is unfinished', (_, text, keys, reason) => {
   expect(markKeys(text, keys)).toEqual({
     verdict: 'unfinished',
@@ -68,6 +74,20 @@ test('an answer that no rule explains points at the first wrong digit and names 
     highlights: ['result-1=9', 'top-1', 'bottom-1'],
   });
 });
+
+test.each([
+  // 8633, without the carry into the tens.
+  ['2138 + 6495', '3268', 'hints.column.carry'],
+  // 3556, without the borrow that the hundreds repay.
+  ['5234 − 1678', '6563', 'hints.column.repay'],
+  // 2082, without the carry into the tens.
+  ['347 × 6', '2402', 'hints.column.carry'],
+])(
+  'one omitted carry in %s gets advice and names no mistake',
+  (text, keys, hintKey) => {
+    expect(markKeys(text, keys)).toMatchObject({mistakeIds: [], hintKey});
+  },
+);
 
 test('mistakes that give the same answer get the advice that they share', () => {
   expect(markKeys('740 − 326', '624')).toMatchObject({

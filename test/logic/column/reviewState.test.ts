@@ -1,4 +1,7 @@
-import {createReviewState} from '../../../src/components/game/boards/column/gridState';
+import {
+  createReviewState,
+  createStepState,
+} from '../../../src/components/game/boards/column/gridState';
 import {createColumnQuestion} from '../../../src/engine/column/createColumnQuestion';
 import {createWrittenMethod} from '../../../src/engine/column/createWrittenMethod';
 import {parseEntry} from '../../../src/engine/notebook/parseEntry';
@@ -34,4 +37,10 @@ test('an unfinished working marks a wrong digit', () => {
   expect(listWrongIds({'result-0': 2, 'result-1': 4}, false)).toEqual([
     'result-1',
   ]);
+});
+
+test('the first step of a worked answer shows no cell that looks writable', () => {
+  expect(
+    createStepState(method, 0).cells.filter(({isInput}) => isInput),
+  ).toEqual([]);
 });

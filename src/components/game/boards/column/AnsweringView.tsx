@@ -59,6 +59,7 @@ export function AnsweringView({
     ? createSolvedState(method, draft.digits)
     : createAnsweringState(method, draft, highlights);
   const cursor = findCursor(method, draft.cursorId);
+  const hasWrongCell = state.cells.some(({tone}) => tone === 'wrong');
   const hasNextRowButton = !isSolved && method.fields.length > 1;
   const isRowEnding =
     cursor.nextField !== undefined && isOnSpareCell(cursor, draft.digits);
@@ -81,7 +82,7 @@ export function AnsweringView({
         <SolvedCard {...panelSize} isHorizontal={isStacked} />
       ) : (
         <StepGuide
-          {...describeCursor(method, draft, translate)}
+          {...describeCursor(method, draft, hasWrongCell, translate)}
           width={panelSize.width}
           height={
             panelSize.height -

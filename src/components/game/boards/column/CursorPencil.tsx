@@ -27,5 +27,11 @@ export function CursorPencil({cell, geometry}: CursorPencilProps) {
 }
 
 const styles = StyleSheet.create({
-  box: {position: 'absolute', alignItems: 'center', justifyContent: 'center'},
+  box: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    zIndex: 2,
+    pointerEvents: 'none',
+  },
 });

@@ -59,11 +59,13 @@ export const DigitCell = memo(function GridDigitCell({
   const {translate} = useMessages();
   const {ink, fill, border = 'transparent'} = APPEARANCE_BY_TONE[tone];
   const box = getCellBox(geometry, cell);
+  const hasBadge = hasTick || tone === 'wrong';
   const style = [
     styles.cell,
     box,
     {backgroundColor: fill, borderColor: border},
     tone === 'empty' && styles.dashed,
+    hasBadge && styles.aboveLines,
   ];
   const label = [
     formatCellLabel(cell, digit, translate),
@@ -84,7 +86,7 @@ export const DigitCell = memo(function GridDigitCell({
           {digit}
         </Typography>
       )}
-      {(hasTick || tone === 'wrong') && (
+      {hasBadge && (
         <CellBadge isRight={hasTick} rowHeight={geometry.rowHeight} />
       )}
     </>
@@ -109,6 +111,7 @@ const styles = StyleSheet.create({
   cell: {position: 'absolute', alignItems: 'center', justifyContent: 'center'},
   // The line box is taller than the cell; out of the flow, it is not cut to fit.
   digit: {position: 'absolute'},
+  aboveLines: {zIndex: 1},
   dashed: {borderStyle: 'dashed'},
   pressed: {transform: [{scale: PRESSED_SCALE}]},
   inert: {pointerEvents: 'none'},

@@ -78,10 +78,10 @@ export function WorkingGrid({
             {...symbol}
           />
         ))}
-        {emptyCursorCell && (
-          <CursorPencil cell={emptyCursorCell} geometry={geometry} />
-        )}
       </View>
+      {emptyCursorCell && (
+        <CursorPencil cell={emptyCursorCell} geometry={geometry} />
+      )}
     </View>
   );
   if (geometry.height <= height) {

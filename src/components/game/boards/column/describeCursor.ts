@@ -4,9 +4,11 @@ import {
   type Cursor,
 } from '../../../../engine/column/cursor';
 import {readNumber} from '../../../../engine/column/readWorking';
+import {traceField} from '../../../../engine/column/traceField';
 import type {CellDigits, ColumnDraft} from '../../../../types/games/column';
 import type {MessageKey, Translate} from '../../../../types/message';
 import type {
+  GridCell,
   GridSymbol,
   PrintedCell,
   WrittenMethod,
@@ -58,10 +60,35 @@ function formatTask(
   ].join(' + ');
 }
 
+function getBorrowNoteKey({field, cell}: Cursor): MessageKey {
+  const hasEarlierBorrow = traceField(field)
+    .slice(0, field.cells.indexOf(cell))
+    .some(({carryOut}) => carryOut > 0);
+  return hasEarlierBorrow
+    ? 'column.guide.repayNote'
+    : 'column.guide.borrowNote';
+}
+
+/** The note on the first cell of a row. The zeros that shift a partial product are printed to its right. */
+function getRowStartNoteKey({columnIndex}: GridCell): MessageKey {
+  if (columnIndex >= 0) {
+    return 'column.guide.unitsFirst';
+  }
+  return columnIndex === -1
+    ? 'column.guide.zeroPrinted'
+    : 'column.guide.zerosPrinted';
+}
+
+interface NoteContext {
+  hasBorrowMarks: boolean;
+  /** A cell is still marked wrong, so no note may suggest Check. */
+  hasWrongCell: boolean;
+}
+
 function getNoteKey(
   cursor: Cursor,
   digits: CellDigits,
-  hasBorrowMarks: boolean,
+  {hasBorrowMarks, hasWrongCell}: NoteContext,
 ): MessageKey | null {
   const {field, cell, nextField, isOnCarry} = cursor;
   const cellIndex = field.cells.indexOf(cell);
@@ -69,15 +96,13 @@ function getNoteKey(
   if (isOnCarry) {
     return 'column.guide.carry';
   }
-  if (isLastCell && cell.id in digits) {
+  if (isLastCell && cell.id in digits && !hasWrongCell) {
     return 'column.guide.done';
   }
   if (field.cells.some(({borrowId}) => borrowId)) {
-    const noteKey =
-      cellIndex === 0 ? 'column.guide.borrowNote' : 'column.guide.repayNote';
-    return hasBorrowMarks ? null : noteKey;
+    return hasBorrowMarks ? null : getBorrowNoteKey(cursor);
   }
-  if (isOnSpareCell(cursor, digits)) {
+  if (isOnSpareCell(cursor, digits) && !hasWrongCell) {
     return isLastCell ? 'column.guide.lastRowEnd' : 'column.guide.rowEnd';
   }
   if (cell.carryCell) {
@@ -86,7 +111,7 @@ function getNoteKey(
   const isWrittenLeftwards =
     cellIndex === 0 && field.cells[1]?.columnIndex < cell.columnIndex;
   return isWrittenLeftwards && !(cell.id in digits)
-    ? 'column.guide.unitsFirst'
+    ? getRowStartNoteKey(cell)
     : null;
 }
 
@@ -94,6 +119,7 @@ function getNoteKey(
 export function describeCursor(
   method: WrittenMethod,
   {digits, cursorId}: ColumnDraft,
+  hasWrongCell: boolean,
   translate: Translate,
 ) {
   const cursor = findCursor(method, cursorId);
@@ -107,7 +133,10 @@ export function describeCursor(
       applyBorrowMarks(printedCell, columnMarks),
     ]),
   );
-  const noteKey = getNoteKey(cursor, digits, columnMarks.length > 0);
+  const noteKey = getNoteKey(cursor, digits, {
+    hasBorrowMarks: columnMarks.length > 0,
+    hasWrongCell,
+  });
   return {
     cellLabel: formatCellLabel(cell, digits[cell.id], translate),
     location: translate(

@@ -164,10 +164,7 @@ export function createStepState(
     if (cell.id in writes) {
       return 'right';
     }
-    if (cell.id in digits) {
-      return getHighlight(cell) ?? 'worked';
-    }
-    return stepIndex === 0 ? 'empty' : undefined;
+    return cell.id in digits ? (getHighlight(cell) ?? 'worked') : undefined;
   }
   const active = cellId ? findCursor(method, cellId) : undefined;
   return createGridState(method, {digits, active, getHighlight, getInputTone});
