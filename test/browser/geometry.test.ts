@@ -2,6 +2,7 @@ import type {Page} from 'playwright-core';
 import type {Point} from '../../src/types/geometry';
 import {VIEWPORTS, type AppOptions} from '../driver/browser';
 import {listLayoutDefects} from '../driver/layoutAudit';
+import {showLastStep} from '../driver/notebook';
 import {
   getSolver,
   openFirstProfile,
@@ -213,6 +214,17 @@ test.each([12, 14, 15])(
     expect(defects).toEqual([]);
   },
 );
+
+test("a chart's worked answer ends with the right number in the answer box", async () => {
+  const page = await openUnit(15);
+  await submitWrongAnswer(page);
+  await submitWrongAnswer(page);
+  await showLastStep(page);
+  const answer = await findVisible(page, 'box-answer').innerText();
+  expect(await findVisible(page, 'worked-answer').innerText()).toMatch(
+    new RegExp(`^${answer}$`, 'm'),
+  );
+});
 
 test('both kinds of chart can be solved from their English screen-reader labels', async () => {
   const page = await openUnit(15, {language: 'en'});

@@ -44,6 +44,8 @@ export function JumpsPicture({
   const strokeWidth = textSize / 8;
   const landings = createRange(jumpCount + 1).map(index => index * jumpSize);
   const takeoffs = landings.slice(0, -1);
+  // Before the first jump, its label stands by the chick.
+  const firstJumpSize = Math.min(jumpSize, reached);
   const hasRemainder = isRemainderShown && reached < target;
 
   const ticksPath = createRange(maxValue + 1)
@@ -121,10 +123,13 @@ export function JumpsPicture({
         size={textSize}
       />
       <PictureLabel
-        x={Math.max(getX(jumpSize / 2), left + labelSize)}
+        x={Math.max(getX(firstJumpSize / 2), left + labelSize)}
         y={
           axisY -
-          Math.max(arcHeight, jumpCount <= 1 ? chickSize : 0) -
+          Math.max(
+            jumpCount > 0 ? arcHeight : 0,
+            jumpCount <= 1 ? chickSize : 0,
+          ) -
           labelSize * 0.65
         }
         text={`+${jumpSize}`}

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {COLORS} from '../../../../config/tokens';
+import {COLORS, RADII} from '../../../../config/tokens';
 import {listChartSteps} from '../../../../engine/chart/chartSteps';
 import {
   computeAnswer,
@@ -27,24 +27,21 @@ function getAnswerContent({
   draft,
   marking,
   explanationIndex,
-  isExample,
 }: ChartBoardProps): {text: string; state: AnswerBoxState} {
-  if (isExample) {
+  if (explanationIndex !== null) {
     return explanationIndex === listChartSteps(question).length - 1
       ? {text: String(computeAnswer(question)), state: 'right'}
       : {text: '', state: 'idle'};
   }
-  if (marking?.verdict === 'right') {
-    return {text: draft.digits, state: 'right'};
-  }
   return {
     text: draft.digits,
-    state: explanationIndex === null ? 'active' : 'retry',
+    state: marking?.verdict === 'right' ? 'right' : 'active',
   };
 }
 
 export function ChartBoard(board: ChartBoardProps) {
-  const {question, marking, explanationIndex, width, height} = board;
+  const {question, draft, marking, explanationIndex, width, height, isExample} =
+    board;
   const {translate} = useMessages();
   const annotations = useMemo(
     () => getChartAnnotations(question, marking, explanationIndex),
@@ -89,6 +86,14 @@ export function ChartBoard(board: ChartBoardProps) {
             fontSize={fontSize * 2.6}
             {...getAnswerContent(board)}
           />
+          {explanationIndex !== null && !isExample && (
+            <Typography
+              size={fontSize * 0.9}
+              color={COLORS.primaryDark}
+              style={styles.attempt}>
+              {translate('chart.attempt', {digits: draft.digits})}
+            </Typography>
+          )}
         </View>
       </View>
     </View>
@@ -97,5 +102,13 @@ export function ChartBoard(board: ChartBoardProps) {
 
 const styles = StyleSheet.create({
   board: {flexDirection: 'row'},
+  attempt: {
+    marginTop: 6,
+    paddingHorizontal: 6,
+    backgroundColor: COLORS.goldTint,
+    borderColor: COLORS.gold,
+    borderWidth: 1.5,
+    borderRadius: RADII.small,
+  },
   side: {alignItems: 'center', justifyContent: 'space-evenly'},
 });

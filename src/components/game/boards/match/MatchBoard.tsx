@@ -2,10 +2,12 @@ import {useCallback, useMemo} from 'react';
 import {COLORS} from '../../../../config/tokens';
 import {getTargetHighlight} from '../../../../engine/match/matchMistakes';
 import {solveMatch} from '../../../../engine/match/quantities';
+import {getCardHighlight} from '../../../../engine/slots';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {BoardProps} from '../../../../types/board';
 import type {MatchDraft, MatchQuestion} from '../../../../types/games/match';
 import type {Size} from '../../../../types/geometry';
+import type {Marking} from '../../../../types/marking';
 import {SlotBoard} from '../drag/SlotBoard';
 import {describeQuantity} from './describeQuantity';
 import {createMatchLayout} from './matchLayout';
@@ -35,7 +37,24 @@ function getTargetState(
   };
 }
 
-export function MatchBoard(board: MatchBoardProps) {
+/** A hint highlights a target and the card on it, until that card moves. */
+function removeStaleHighlights({
+  draft,
+  marking,
+}: MatchBoardProps): Marking | null {
+  if (marking?.verdict !== 'wrong') {
+    return marking;
+  }
+  const isPairIntact = draft.slots.some(
+    (cardIndex, targetIndex) =>
+      marking.highlights.includes(getTargetHighlight(targetIndex)) &&
+      marking.highlights.includes(getCardHighlight(cardIndex)),
+  );
+  return isPairIntact ? marking : {...marking, highlights: []};
+}
+
+export function MatchBoard(props: MatchBoardProps) {
+  const board = {...props, marking: removeStaleHighlights(props)};
   const {question, explanationIndex, width, height, isExample} = board;
   const {arrangement, targets, cards} = question;
   const messages = useMessages();
