@@ -40,13 +40,10 @@ interface ProfileRowProps {
 function ProfileRow({profile, isSelected, onPress}: ProfileRowProps) {
   const {translate} = useMessages();
   const {scaleSize} = useMetrics();
-  const {units} = useAppSelector(
-    state => selectRecords(state, profile.id).progress,
-  );
-  const {kind, unit} = recommendNextStep(units);
-  const status = translate(`adult.nextStep.${kind}.status`, {
-    unitId: unit.unitId,
-  });
+  const records = useAppSelector(state => selectRecords(state, profile.id));
+  const {units} = records.progress;
+  const {kind, unitId} = recommendNextStep(records);
+  const status = translate(`adult.nextStep.${kind}.status`, {unitId});
   return (
     <Pressable
       role="radio"

@@ -18,7 +18,9 @@ function findLastUnitAttempt({attempts}: ProfileRecords): Attempt | undefined {
 }
 
 /** An adult can open any unit, so the search starts from the one played last. */
-function findCurrentUnit(records: ProfileRecords): UnitProgress | undefined {
+export function findCurrentUnit(
+  records: ProfileRecords,
+): UnitProgress | undefined {
   const lastUnitId = findLastUnitAttempt(records)?.unitId ?? 1;
   const availableUnits = records.progress.units.filter(
     unit => unit.state === 'available',

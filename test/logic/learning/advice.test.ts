@@ -64,6 +64,13 @@ test('at most three mistakes are listed', () => {
   ).toHaveLength(3);
 });
 
+function createOutcomes(correctCount, result = 'firstTry') {
+  return Array.from({length: 10}, (_, index) => ({
+    level: 3,
+    result: index < correctCount ? result : 'wrong',
+  }));
+}
+
 test.each([
   ['start', 1, []],
   ['stuck', 2, [10, 4]],
@@ -71,15 +78,38 @@ test.each([
   ['continue', 3, [10, 8]],
   ['finished', 1, Array(23).fill(9)],
 ])('the next step is "%s" at unit %i', (kind, unitId, scores) => {
-  const {progress} = scores.reduce((records, correctCount, unitIndex) => {
-    const outcomes = Array.from({length: 10}, (_, index) => ({
-      level: 3,
-      result: index < correctCount ? 'firstTry' : 'wrong',
-    }));
-    return addFinishedRound(records, unitIndex + 1, outcomes);
-  }, EMPTY_RECORDS);
-  expect(recommendNextStep(progress.units)).toMatchObject({
-    kind,
-    unit: {unitId},
+  const records = scores.reduce(
+    (previous, correctCount, unitIndex) =>
+      addFinishedRound(previous, unitIndex + 1, createOutcomes(correctCount)),
+    EMPTY_RECORDS,
+  );
+  expect(recommendNextStep(records)).toMatchObject({kind, unitId});
+});
+
+test('a weak replay is reported although the stars are kept', () => {
+  const passed = addFinishedRound(EMPTY_RECORDS, 1, createOutcomes(10));
+  expect(
+    recommendNextStep(addFinishedRound(passed, 1, createOutcomes(2))),
+  ).toEqual({kind: 'weakRound', unitId: 1, score: 2});
+});
+
+test('three stars from second tries are reported as a weak round', () => {
+  const records = addFinishedRound(
+    EMPTY_RECORDS,
+    1,
+    createOutcomes(10, 'secondTry'),
+  );
+  expect(recommendNextStep(records)).toEqual({
+    kind: 'weakRound',
+    unitId: 1,
+    score: 0,
+  });
+});
+
+test('a child who starts at unit 14 continues with unit 15', () => {
+  const records = addFinishedRound(EMPTY_RECORDS, 14, createOutcomes(10));
+  expect(recommendNextStep(records)).toMatchObject({
+    kind: 'continue',
+    unitId: 15,
   });
 });

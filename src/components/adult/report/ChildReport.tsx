@@ -34,9 +34,8 @@ export function ChildReport({
 }: ChildReportProps) {
   const {translate} = useMessages();
   const {spacing: gap} = useMetrics();
-  const {attempts, progress, learning} = useAppSelector(state =>
-    selectRecords(state, profile.id),
-  );
+  const records = useAppSelector(state => selectRecords(state, profile.id));
+  const {attempts, progress, learning} = records;
   const [tab, setTab] = useState<(typeof TABS)[number]>('summary');
 
   return (
@@ -85,7 +84,7 @@ export function ChildReport({
       {tab === 'summary' && (
         <>
           <Columns>
-            <NextStep units={progress.units} />
+            <NextStep records={records} />
             <Deferred>
               <AccuracyChart learning={learning} />
             </Deferred>
