@@ -217,6 +217,14 @@ test('a review round ends without stars', async () => {
   expect(await findVisible(page, 'result-stars').count()).toBe(0);
 });
 
+test('a failed review is encouraged instead of praised', async () => {
+  const page = await openApp({save: 'all-open', hasReducedMotion: true});
+  await openFirstProfile(page);
+  await tapElement(page, 'review-open');
+  await playRound(page, 4);
+  expect(await readText(page, 'screen-results')).toContain('Καλή προσπάθεια!');
+});
+
 test('the cast holds still while the child works, and cheers a right answer', async () => {
   const page = await openRound({hasReducedMotion: false});
   async function countAnimations() {

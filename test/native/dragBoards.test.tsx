@@ -1,10 +1,12 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {StatusBadge} from '../../src/components/game/boards/drag/StatusBadge';
 import {BoardView} from '../../src/components/game/BoardView';
 import {GestureDemo} from '../../src/components/game/GestureDemo';
 import {AppProviders} from '../../src/components/layout/AppProviders';
 import {getRules} from '../../src/engine/gameRules';
+import {solveMatch} from '../../src/engine/match/quantities';
 import type {Question} from '../../src/types/games';
 import type {UnitId} from '../../src/types/unit';
 import {createTestServices} from '../fakes/testServices';
@@ -33,15 +35,17 @@ function FirstUseBoard({question}: FirstUseBoardProps) {
   );
 }
 
-async function renderBoard(unitId: UnitId) {
-  render(
-    <AppProviders services={createTestServices()}>
-      <FirstUseBoard question={generateQuestions(unitId, 1)[0]} />
-    </AppProviders>,
-  );
+async function renderWithLayout(board) {
+  render(<AppProviders services={createTestServices()}>{board}</AppProviders>);
   fireEvent(await screen.findByTestId(/^board-/), 'layout', {
     nativeEvent: {layout: {width: 385, height: 320}},
   });
+}
+
+function renderBoard(unitId: UnitId) {
+  return renderWithLayout(
+    <FirstUseBoard question={generateQuestions(unitId, 1)[0]} />,
+  );
 }
 
 function queryDemo() {
@@ -94,4 +98,31 @@ test('the gesture demo of unit 22 moves the right card to the first step', async
     findIndexAt('tray-card', from),
     findIndexAt('slot-step', to),
   ]).toEqual([numbers.indexOf(expectedNumber), 0]);
+});
+
+describe('the hint of unit 9', () => {
+  const [question] = generateQuestions(9, 1);
+  const solution = solveMatch(question);
+  const wrongSlots = [solution[1], solution[0], ...solution.slice(2)];
+
+  test.each([
+    ['marks the wrong card', wrongSlots, 1],
+    ['marks no card once that card has moved', solution, 0],
+  ])('%s', async (_, slots, expectedCount) => {
+    await renderWithLayout(
+      <BoardView
+        question={question}
+        draft={{slots}}
+        marking={getRules('match').markDraft(question, {slots: wrongSlots})}
+        explanationIndex={null}
+        isLocked={false}
+        isExample={false}
+        isFirstUse={false}
+        onChangeDraft={jest.fn()}
+      />,
+    );
+    expect(screen.UNSAFE_queryAllByType(StatusBadge)).toHaveLength(
+      expectedCount,
+    );
+  });
 });

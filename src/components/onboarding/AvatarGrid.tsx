@@ -32,6 +32,7 @@ const AvatarOption = memo(function AvatarButton({
       testID={`avatar-${avatarId}`}
       aria-label={translate(`avatars.${avatarId}`)}
       aria-checked={isSelected}
+      disabled={isTaken}
       onPress={() => onSelect(avatarId)}
       style={[
         styles.option,

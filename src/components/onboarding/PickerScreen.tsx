@@ -50,7 +50,7 @@ export function PickerScreen({navigation}: ScreenProps<'Picker'>) {
       <View style={styles.header}>
         <LanguageControl />
         {!isPortrait && logo}
-        <View style={[styles.adultCorner, {flexBasis: scaleSize(160, 220)}]}>
+        <View style={[styles.adultCorner, {maxWidth: scaleSize(160, 220)}]}>
           <IconButton
             testID="adult-open"
             icon="adult"
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     justifyContent: 'space-between',
   },
-  adultCorner: {flexShrink: 1, alignItems: 'flex-end'},
+  adultCorner: {flexGrow: 1, alignItems: 'flex-end'},
   body: {flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly'},
   row: {flexDirection: 'row'},
   cards: {

@@ -14,6 +14,7 @@ import {RESULT_KEY_BY_STARS} from '../../../config/coachLines';
 
 /** What the stars, the texts and the buttons take of a phone's height. The cast gets the rest. */
 const PHONE_RESERVED_HEIGHT = 258;
+const STARS_HEIGHT = 48;
 const BEST_LINE_HEIGHT = 24;
 
 interface ScoreCardProps {
@@ -26,18 +27,23 @@ export function ScoreCard({round}: ScoreCardProps) {
   const correctCount = countCorrect(round.outcomes);
   const starCount = countStars(correctCount);
   const isReview = round.mode === 'review';
-  const voiceKey = isReview
-    ? 'coach.results.review'
-    : RESULT_KEY_BY_STARS[starCount];
+  const isSuccess = starCount > 0;
+  const voiceKey =
+    isReview && isSuccess
+      ? 'coach.results.review'
+      : RESULT_KEY_BY_STARS[starCount];
   const {isSpeaking} = useSpokenLine(voiceKey);
-  const isSuccess = isReview || starCount > 0;
+  const unitTitle = translate(`units.${round.unitId}`);
   const scoreText = translate('results.correct', {
     count: correctCount,
     total: QUESTIONS_PER_ROUND,
   });
   const isBestKept = !isReview && starCount < round.previousStars;
   const castHeight = isReview
-    ? scaleSize(130, 250)
+    ? Math.min(
+        scaleSize(130, 250),
+        height - PHONE_RESERVED_HEIGHT + STARS_HEIGHT,
+      )
     : Math.min(
         scaleSize(84, 250),
         height - PHONE_RESERVED_HEIGHT - (isBestKept ? BEST_LINE_HEIGHT : 0),
@@ -51,7 +57,7 @@ export function ScoreCard({round}: ScoreCardProps) {
         isBold
         align="center"
         color={COLORS.inkMuted}>
-        {translate(`units.${round.unitId}`)}
+        {isReview ? translate('round.reviewTitle', {unitTitle}) : unitTitle}
       </Typography>
       {!isReview && <EarnedStars starCount={starCount} />}
       <Typography
