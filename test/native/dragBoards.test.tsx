@@ -1,6 +1,7 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {DragSurface} from '../../src/components/game/boards/drag/DragSurface';
 import {StatusBadge} from '../../src/components/game/boards/drag/StatusBadge';
 import {BoardView} from '../../src/components/game/BoardView';
 import {GestureDemo} from '../../src/components/game/GestureDemo';
@@ -36,7 +37,12 @@ function FirstUseBoard({question}: FirstUseBoardProps) {
 }
 
 async function renderWithLayout(board) {
-  render(<AppProviders services={createTestServices()}>{board}</AppProviders>);
+  const services = createTestServices();
+  render(board, {
+    wrapper: ({children}) => (
+      <AppProviders services={services}>{children}</AppProviders>
+    ),
+  });
   fireEvent(await screen.findByTestId(/^board-/), 'layout', {
     nativeEvent: {layout: {width: 385, height: 320}},
   });
@@ -104,25 +110,40 @@ describe('the hint of unit 9', () => {
   const [question] = generateQuestions(9, 1);
   const solution = solveMatch(question);
   const wrongSlots = [solution[1], solution[0], ...solution.slice(2)];
+  const marking = getRules('match').markDraft(question, {slots: wrongSlots});
 
-  test.each([
-    ['marks the wrong card', wrongSlots, 1],
-    ['marks no card once that card has moved', solution, 0],
-  ])('%s', async (_, slots, expectedCount) => {
-    await renderWithLayout(
+  function createBoard(draft) {
+    return (
       <BoardView
         question={question}
-        draft={{slots}}
-        marking={getRules('match').markDraft(question, {slots: wrongSlots})}
+        draft={draft}
+        marking={marking}
         explanationIndex={null}
         isLocked={false}
         isExample={false}
         isFirstUse={false}
         onChangeDraft={jest.fn()}
-      />,
+      />
     );
+  }
+
+  test.each([
+    ['marks the wrong card', wrongSlots, 1],
+    ['marks no card once that card has moved', solution, 0],
+  ])('%s', async (_, slots, expectedCount) => {
+    await renderWithLayout(createBoard({slots}));
     expect(screen.UNSAFE_queryAllByType(StatusBadge)).toHaveLength(
       expectedCount,
     );
+  });
+
+  test('keeps its identity through a render, which would otherwise cancel a drag', async () => {
+    const draft = {slots: solution};
+    const readMarking = () =>
+      screen.UNSAFE_getByType(DragSurface).props.board.marking;
+    await renderWithLayout(createBoard(draft));
+    const expected = readMarking();
+    screen.rerender(createBoard(draft));
+    expect(readMarking()).toBe(expected);
   });
 });

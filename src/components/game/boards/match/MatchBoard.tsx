@@ -38,10 +38,10 @@ function getTargetState(
 }
 
 /** A hint highlights a target and the card on it, until that card moves. */
-function removeStaleHighlights({
-  draft,
-  marking,
-}: MatchBoardProps): Marking | null {
+function removeStaleHighlights(
+  marking: Marking | null,
+  draft: MatchDraft,
+): Marking | null {
   if (marking?.verdict !== 'wrong') {
     return marking;
   }
@@ -54,7 +54,12 @@ function removeStaleHighlights({
 }
 
 export function MatchBoard(props: MatchBoardProps) {
-  const board = {...props, marking: removeStaleHighlights(props)};
+  // A new marking cancels a drag, so it must keep its identity between renders.
+  const marking = useMemo(
+    () => removeStaleHighlights(props.marking, props.draft),
+    [props.marking, props.draft],
+  );
+  const board = {...props, marking};
   const {question, explanationIndex, width, height, isExample} = board;
   const {arrangement, targets, cards} = question;
   const messages = useMessages();
