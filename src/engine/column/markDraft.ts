@@ -15,7 +15,7 @@ import {
   listWrongCells,
   readFinalAnswer,
 } from './readWorking';
-import {traceField} from './traceField';
+import {traceTask} from './traceTask';
 
 /** The highlight of a wrong cell names its digit, so that it ends when the digit is replaced. */
 export function formatWrongHighlight(
@@ -26,7 +26,7 @@ export function formatWrongHighlight(
 }
 
 function isCarryOmitted({field, cell}: Cursor, digits: CellDigits): boolean {
-  const column = traceField(field).at(field.cells.indexOf(cell));
+  const column = traceTask(field.task).at(field.cells.indexOf(cell));
   return column !== undefined && column.digitWithoutCarry === digits[cell.id];
 }
 

@@ -12,8 +12,8 @@ import {Typography} from '../../common/Typography';
 import {EarnedStars} from './EarnedStars';
 import {RESULT_KEY_BY_STARS} from '../../../config/coachLines';
 
-/** What the stars, the texts and the buttons take of a phone's height. The cast gets the rest. */
-const PHONE_RESERVED_HEIGHT = 258;
+/** What the texts and the buttons take of a phone's height. */
+const PHONE_RESERVED_HEIGHT = 210;
 const STARS_HEIGHT = 48;
 const BEST_LINE_HEIGHT = 24;
 
@@ -39,15 +39,14 @@ export function ScoreCard({round}: ScoreCardProps) {
     total: QUESTIONS_PER_ROUND,
   });
   const isBestKept = !isReview && starCount < round.previousStars;
-  const castHeight = isReview
-    ? Math.min(
-        scaleSize(130, 250),
-        height - PHONE_RESERVED_HEIGHT + STARS_HEIGHT,
-      )
-    : Math.min(
-        scaleSize(84, 250),
-        height - PHONE_RESERVED_HEIGHT - (isBestKept ? BEST_LINE_HEIGHT : 0),
-      );
+  const reservedHeight =
+    PHONE_RESERVED_HEIGHT +
+    (isReview ? 0 : STARS_HEIGHT) +
+    (isBestKept ? BEST_LINE_HEIGHT : 0);
+  const castHeight = Math.min(
+    scaleSize(isReview ? 130 : 84, 250),
+    height - reservedHeight,
+  );
 
   return (
     <Card style={styles.card}>

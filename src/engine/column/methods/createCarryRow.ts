@@ -1,14 +1,9 @@
 import type {CellDigits} from '../../../types/games/column';
 import type {Message} from '../../../types/message';
 import type {Field, InputCell, MethodStep} from '../../../types/writtenMethod';
-import {
-  addColumn,
-  createMultiplyRule,
-  joinDigitsWithCarry,
-  traceColumns,
-  type ColumnTrace,
-} from '../arithmetic';
+import {joinDigitsWithCarry, type ColumnTrace} from '../arithmetic';
 import {countDigits} from '../digits';
+import {traceTask} from '../traceTask';
 import {countRowDecimals, createCells, type RowSpec} from './cells';
 
 interface CarryRowSpec extends RowSpec {
@@ -73,11 +68,7 @@ export function createCarryRow(row: CarryRowSpec): {
 } {
   const {name, task} = row;
   const decimalCount = countRowDecimals(row);
-  const [multiplicand, factor] = task.operands;
-  const traces =
-    task.operator === 'add'
-      ? traceColumns(task.operands, addColumn, decimalCount + 1)
-      : traceColumns([multiplicand], createMultiplyRule(factor));
+  const traces = traceTask(task, decimalCount + 1);
   const value = joinDigitsWithCarry(traces);
   const isOptionalRow = value === 0 && name !== 'result';
   const requiredCount = isOptionalRow

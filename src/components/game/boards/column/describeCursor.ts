@@ -4,7 +4,7 @@ import {
   type Cursor,
 } from '../../../../engine/column/cursor';
 import {readNumber} from '../../../../engine/column/readWorking';
-import {traceField} from '../../../../engine/column/traceField';
+import {traceTask} from '../../../../engine/column/traceTask';
 import type {CellDigits, ColumnDraft} from '../../../../types/games/column';
 import type {MessageKey, Translate} from '../../../../types/message';
 import type {
@@ -61,7 +61,7 @@ function formatTask(
 }
 
 function getBorrowNoteKey({field, cell}: Cursor): MessageKey {
-  const hasEarlierBorrow = traceField(field)
+  const hasEarlierBorrow = traceTask(field.task)
     .slice(0, field.cells.indexOf(cell))
     .some(({carryOut}) => carryOut > 0);
   return hasEarlierBorrow

@@ -7,15 +7,15 @@ import {
   type ColumnRule,
 } from './arithmetic';
 
-function traceWithRule(operands: number[], rule: ColumnRule) {
-  return traceColumns(operands, rule).map(trace => ({
-    ...trace,
-    digitWithoutCarry: rule({...trace, carryIn: 0}).digit,
-  }));
-}
+/** Lists the columns of `task` from the right, which is the order of a field's cells except in a division. */
+export function traceTask(task: Field['task'], minColumnCount = 1) {
+  function traceWithRule(operands: number[], rule: ColumnRule) {
+    return traceColumns(operands, rule, minColumnCount).map(trace => ({
+      ...trace,
+      digitWithoutCarry: rule({...trace, carryIn: 0}).digit,
+    }));
+  }
 
-/** Lists the columns of a field's task from the right, which is the order of its cells except in a division. */
-export function traceField({task}: Field) {
   switch (task?.operator) {
     case 'add':
       return traceWithRule(task.operands, addColumn);
