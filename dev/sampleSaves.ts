@@ -2,14 +2,9 @@ import {UNITS} from '../src/config/units';
 import {EMPTY_RECORDS} from '../src/storage/defaults';
 import {getRecordKey, PROFILES_KEY, RECORD_GROUPS} from '../src/storage/keys';
 import {encodeRecord} from '../src/storage/recordCodec';
-import type {
-  AvatarId,
-  Profile,
-  ProfileRecords,
-  QuestionOutcome,
-} from '../src/types/save';
-import {createRange} from '../src/utils/numbers';
+import type {AvatarId, Profile, ProfileRecords} from '../src/types/save';
 import {addFinishedRound} from '../test/simulation/addFinishedRound';
+import {createOutcomes} from '../test/simulation/createOutcomes';
 import {simulateChild} from '../test/simulation/simulateChild';
 
 const CHILDREN: [name: string, avatarId: AvatarId][] = [
@@ -54,10 +49,7 @@ export function encodeSave(
 function completeUnits(correctCounts: number[]): ProfileRecords {
   return UNITS.slice(0, -1).reduce((records, {id}) => {
     const correctCount = correctCounts[id % correctCounts.length];
-    const outcomes = createRange(10).map((index): QuestionOutcome => ({
-      level: 5,
-      result: index < correctCount ? 'firstTry' : 'wrong',
-    }));
+    const outcomes = createOutcomes(correctCount, {level: 5});
     return addFinishedRound(records, id, outcomes);
   }, EMPTY_RECORDS);
 }

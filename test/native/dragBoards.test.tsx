@@ -1,57 +1,20 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
-import {useState} from 'react';
+import {screen} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {DragSurface} from '../../src/components/game/boards/drag/DragSurface';
 import {StatusBadge} from '../../src/components/game/boards/drag/StatusBadge';
-import {BoardView} from '../../src/components/game/BoardView';
 import {GestureDemo} from '../../src/components/game/GestureDemo';
-import {AppProviders} from '../../src/components/layout/AppProviders';
 import {getRules} from '../../src/engine/gameRules';
 import {solveMatch} from '../../src/engine/match/quantities';
-import type {Question} from '../../src/types/games';
 import type {UnitId} from '../../src/types/unit';
-import {createTestServices} from '../fakes/testServices';
 import {generateQuestions} from '../logic/support/rounds';
 import {pressElement} from './renderApp';
+import {PlayableBoard, renderBoard} from './renderBoard';
 
-interface FirstUseBoardProps {
-  question: Question;
-}
-
-function FirstUseBoard({question}: FirstUseBoardProps) {
-  const [draft, setDraft] = useState(
-    getRules(question.gameType).createDraft(question),
-  );
-  return (
-    <BoardView
-      question={question}
-      draft={draft}
-      marking={null}
-      explanationIndex={null}
-      isLocked={false}
-      isExample={false}
-      isFirstUse
-      onChangeDraft={setDraft}
-    />
-  );
-}
-
-async function renderWithLayout(board) {
-  const services = createTestServices();
-  render(board, {
-    wrapper: ({children}) => (
-      <AppProviders services={services}>{children}</AppProviders>
-    ),
+function renderFirstUse(unitId: UnitId) {
+  return renderBoard({
+    question: generateQuestions(unitId, 1)[0],
+    isFirstUse: true,
   });
-  fireEvent(await screen.findByTestId(/^board-/), 'layout', {
-    nativeEvent: {layout: {width: 385, height: 320}},
-  });
-}
-
-function renderBoard(unitId: UnitId) {
-  return renderWithLayout(
-    <FirstUseBoard question={generateQuestions(unitId, 1)[0]} />,
-  );
 }
 
 function queryDemo() {
@@ -73,18 +36,18 @@ describe.each([
   [22, 'tray-card', 'slot-step'],
 ] as const)('unit %d', (unitId, pieceTestID, targetTestID) => {
   test('an untouched board shows its gesture on first use', async () => {
-    await renderBoard(unitId);
+    await renderFirstUse(unitId);
     expect(queryDemo()).not.toBeNull();
   });
 
   test('the gesture demo leaves when a piece is selected', async () => {
-    await renderBoard(unitId);
+    await renderFirstUse(unitId);
     await pressElement(pieceTestID);
     expect(queryDemo()).toBeNull();
   });
 
   test('two presses without touches place a piece, as a screen reader does', async () => {
-    await renderBoard(unitId);
+    await renderFirstUse(unitId);
     const readTargetLabel = () =>
       screen.getAllByTestId(targetTestID)[0].props.accessibilityLabel;
     expect(readTargetLabel()).toMatch(/κενό$/);
@@ -98,7 +61,7 @@ test('the gesture demo of unit 22 moves the right card to the first step', async
   const {numbers, direction} = generateQuestions(22, 1)[0];
   const expectedNumber =
     direction === 'ascending' ? Math.min(...numbers) : Math.max(...numbers);
-  await renderBoard(22);
+  await renderFirstUse(22);
   const {from, to} = screen.UNSAFE_getByType(GestureDemo).props;
   expect([
     findIndexAt('tray-card', from),
@@ -112,38 +75,23 @@ describe('the hint of unit 9', () => {
   const wrongSlots = [solution[1], solution[0], ...solution.slice(2)];
   const marking = getRules('match').markDraft(question, {slots: wrongSlots});
 
-  function createBoard(draft) {
-    return (
-      <BoardView
-        question={question}
-        draft={draft}
-        marking={marking}
-        explanationIndex={null}
-        isLocked={false}
-        isExample={false}
-        isFirstUse={false}
-        onChangeDraft={jest.fn()}
-      />
-    );
-  }
-
   test.each([
     ['marks the wrong card', wrongSlots, 1],
     ['marks no card once that card has moved', solution, 0],
   ])('%s', async (_, slots, expectedCount) => {
-    await renderWithLayout(createBoard({slots}));
+    await renderBoard({question, marking, draft: {slots}});
     expect(screen.UNSAFE_queryAllByType(StatusBadge)).toHaveLength(
       expectedCount,
     );
   });
 
   test('keeps its identity through a render, which would otherwise cancel a drag', async () => {
-    const draft = {slots: solution};
+    const props = {question, marking, draft: {slots: solution}};
     const readMarking = () =>
       screen.UNSAFE_getByType(DragSurface).props.board.marking;
-    await renderWithLayout(createBoard(draft));
+    await renderBoard(props);
     const expected = readMarking();
-    screen.rerender(createBoard(draft));
+    screen.rerender(<PlayableBoard {...props} />);
     expect(readMarking()).toBe(expected);
   });
 });

@@ -3,6 +3,7 @@ import {recommendNextStep} from '../../../src/engine/learning/recommendNextStep'
 import {EMPTY_RECORDS} from '../../../src/storage/defaults';
 import {showNextQuestion, startRound} from '../../../src/store/roundThunks';
 import {addFinishedRound} from '../../simulation/addFinishedRound';
+import {createOutcomes} from '../../simulation/createOutcomes';
 import {
   flushWrites,
   getCurrentFact,
@@ -64,13 +65,6 @@ test('at most three mistakes are listed', () => {
   ).toHaveLength(3);
 });
 
-function createOutcomes(correctCount, result = 'firstTry') {
-  return Array.from({length: 10}, (_, index) => ({
-    level: 3,
-    result: index < correctCount ? result : 'wrong',
-  }));
-}
-
 test.each([
   ['start', 1, []],
   ['stuck', 2, [10, 4]],
@@ -97,7 +91,7 @@ test('three stars from second tries are reported as a weak round', () => {
   const records = addFinishedRound(
     EMPTY_RECORDS,
     1,
-    createOutcomes(10, 'secondTry'),
+    createOutcomes(10, {result: 'secondTry'}),
   );
   expect(recommendNextStep(records)).toEqual({
     kind: 'weakRound',

@@ -7,6 +7,7 @@ import {appendAttempt, endOpenAttempt} from '../../../src/store/profileRecords';
 import type {ProfileRecords, RoundMode} from '../../../src/types/save';
 import type {UnitId} from '../../../src/types/unit';
 import {createRange} from '../../../src/utils/numbers';
+import {createOutcomes} from '../../simulation/createOutcomes';
 
 const TIMESTAMP = '2027-01-04T09:00:00.000Z';
 
@@ -22,10 +23,7 @@ function addRound(
     {
       status: 'finished',
       finishedAt: TIMESTAMP,
-      outcomes: createRange(10).map(index => ({
-        level: 3,
-        result: index < correctCount ? 'firstTry' : 'wrong',
-      })),
+      outcomes: createOutcomes(correctCount),
     },
   );
 }
