@@ -73,7 +73,9 @@ export const StepGuide = memo(function CursorGuide({
           size={textSize}
           align="center"
           isBold={false}
-          style={isHorizontal && styles.shrinkable}>
+          style={
+            isHorizontal ? styles.shrinkable : {paddingHorizontal: textSize / 4}
+          }>
           {note}
         </Typography>
       )}

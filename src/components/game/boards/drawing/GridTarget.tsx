@@ -57,5 +57,10 @@ export const GridTarget = memo(function GridCellTarget({
 
 const styles = StyleSheet.create({
   target: {position: 'absolute'},
-  pressed: {backgroundColor: COLORS.panelBorder, borderRadius: RADII.small},
+  // An outline, because a fill would change the colour of the paint under it.
+  pressed: {
+    borderColor: COLORS.primary,
+    borderWidth: 3,
+    borderRadius: RADII.small,
+  },
 });
