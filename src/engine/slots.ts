@@ -23,14 +23,6 @@ export function moveCard(
   });
 }
 
-/** Replaces the last entry that is not null with null. */
-export function clearLastEntry<Entry>(
-  entries: (Entry | null)[],
-): (Entry | null)[] {
-  const lastIndex = entries.map(entry => entry !== null).lastIndexOf(true);
-  return entries.map((entry, index) => (index === lastIndex ? null : entry));
-}
-
 export function getSlotsKey(slots: Slots): string {
   return slots.join();
 }

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import useLatestCallback from 'use-latest-callback';
-import {clearLastEntry, createSlotDraft, moveCard} from '../engine/slots';
+import {moveCard} from '../engine/slots';
 import type {BoardProps} from '../types/board';
 import type {SlotDraft} from '../types/drag';
 import {useAudio} from './useAudio';
@@ -10,11 +10,7 @@ import {useDraftHistory} from './useDraftHistory';
 export function useCardMoves(board: BoardProps<unknown, SlotDraft>) {
   const {slots} = board.draft;
   const audio = useAudio();
-  const {canUndo, commitDraft, undoChange} = useDraftHistory({
-    ...board,
-    emptyDraft: createSlotDraft(slots.length),
-    removeLastPart: draft => ({slots: clearLastEntry(draft.slots)}),
-  });
+  const {canUndo, commitDraft, undoChange} = useDraftHistory(board);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   function dropCard(cardIndex: number, slotIndex: number | null) {

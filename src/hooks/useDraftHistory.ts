@@ -1,35 +1,31 @@
 import isEqual from 'fast-deep-equal';
 import useLatestCallback from 'use-latest-callback';
-import {useUndoableDraft} from './useUndoableDraft';
+import type {BoardProps} from '../types/board';
+import {useAudio} from './useAudio';
 
-interface DraftHistoryOptions<Draft> {
-  draft: Draft;
-  emptyDraft: Draft;
-  /** The undo step for a draft whose history was lost, as it is on pause. */
-  removeLastPart(draft: Draft): Draft;
-  onChangeDraft(draft: Draft): void;
-}
-
-/** The undo and clear tools of a drawing board. Clearing can be undone too. */
+/** Commits and undoes the changes of a board's draft, each with its sound effect. */
 export function useDraftHistory<Draft>({
   draft,
-  emptyDraft,
-  removeLastPart,
   onChangeDraft,
-}: DraftHistoryOptions<Draft>) {
-  const {
-    canUndo: hasHistory,
-    changeDraft,
-    undoChange,
-  } = useUndoableDraft({draft, onChangeDraft});
-  const canClear = !isEqual(draft, emptyDraft);
+  onUndo,
+}: BoardProps<unknown, Draft>) {
+  const audio = useAudio();
+
+  function commitDraft(nextDraft: Draft) {
+    if (!isEqual(nextDraft, draft)) {
+      audio.playEffect('snap');
+      onChangeDraft(nextDraft);
+    }
+  }
+
+  function undoChange() {
+    audio.playEffect('key');
+    onUndo?.();
+  }
+
   return {
-    canClear,
-    canUndo: canClear || hasHistory,
-    commitDraft: changeDraft,
-    undoChange: useLatestCallback(
-      hasHistory ? undoChange : () => onChangeDraft(removeLastPart(draft)),
-    ),
-    clearDraft: useLatestCallback(() => changeDraft(emptyDraft)),
+    canUndo: onUndo !== undefined,
+    commitDraft: useLatestCallback(commitDraft),
+    undoChange: useLatestCallback(undoChange),
   };
 }

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import useLatestCallback from 'use-latest-callback';
-import {clearLastEntry} from '../engine/slots';
-import {createEmptyDraft, type Mosaic} from '../engine/tiling/mosaic';
+import type {Mosaic} from '../engine/tiling/mosaic';
 import {
   findPlacementAtCell,
   listTileIndicesInCell,
@@ -21,13 +20,7 @@ export function useTileMoves(
 ) {
   const {draft, isLocked} = board;
   const audio = useAudio();
-  const {canUndo, commitDraft, undoChange} = useDraftHistory({
-    ...board,
-    emptyDraft: createEmptyDraft(mosaic),
-    removeLastPart: ({placements}) => ({
-      placements: clearLastEntry(placements),
-    }),
-  });
+  const {canUndo, commitDraft, undoChange} = useDraftHistory(board);
   const [selectedStackIndex, setSelectedStackIndex] = useState<number | null>(
     null,
   );

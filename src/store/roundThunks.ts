@@ -10,6 +10,7 @@ import {
   createRound,
   markCurrentDraft,
   replaceDraft,
+  restorePreviousDraft,
 } from '../engine/round/transitions';
 import type {Draft} from '../types/games';
 import type {InputKey} from '../types/keypad';
@@ -24,6 +25,8 @@ import {selectActiveRecords, selectActiveTables} from './selectors';
 
 export const changeDraft = (draft: Draft) =>
   updateRound(round => replaceDraft(round, draft));
+
+export const undoDraftChange = () => updateRound(restorePreviousDraft);
 
 export const pressKey = (key: InputKey) =>
   updateRound(round => applyInputKey(round, key));

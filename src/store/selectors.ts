@@ -13,7 +13,7 @@ export const selectRound = (state: RootState) => state.round;
 
 /** Returns a new object on every call: compare it with shallowEqual. */
 export function selectRoundProgress({round}: RootState) {
-  return round && {...round, draft: undefined};
+  return round && {...round, draft: undefined, previousDrafts: undefined};
 }
 
 export function selectActiveProfile(state: RootState) {

@@ -17,4 +17,6 @@ export interface BoardProps<Question, Draft> {
   /** The child has not used this board yet, so it demonstrates its gesture. */
   isFirstUse: boolean;
   onChangeDraft(draft: Draft): void;
+  /** Reverts the last `onChangeDraft`. Absent when there is no change to revert. */
+  onUndo?(): void;
 }

@@ -22,10 +22,12 @@ export interface Round {
   questionIndex: number;
   phase: QuestionPhase;
   draft: Draft;
+  /** The draft before each change made on the board, oldest first. */
+  previousDrafts: Draft[];
   marking: Marking | null;
   triesLeft: number;
   /** One entry for each question that has been checked at least once. */
   outcomes: QuestionOutcome[];
 }
 
-export type RoundProgress = Omit<Round, 'draft'>;
+export type RoundProgress = Omit<Round, 'draft' | 'previousDrafts'>;

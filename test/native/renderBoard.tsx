@@ -7,19 +7,22 @@ import {createTestServices} from '../fakes/testServices';
 
 /** A board that holds its own draft. `props` override the defaults. */
 export function PlayableBoard({question, ...props}) {
-  const [draft, setDraft] = useState(
+  const [drafts, setDrafts] = useState([
     getRules(question.gameType).createDraft(question),
-  );
+  ]);
   return (
     <BoardView
       question={question}
-      draft={draft}
+      draft={drafts.at(-1)}
       marking={null}
       explanationIndex={null}
       isLocked={false}
       isExample={false}
       isFirstUse={false}
-      onChangeDraft={setDraft}
+      onChangeDraft={draft => setDrafts([...drafts, draft])}
+      onUndo={
+        drafts.length > 1 ? () => setDrafts(drafts.slice(0, -1)) : undefined
+      }
       {...props}
     />
   );

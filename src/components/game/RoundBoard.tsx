@@ -2,7 +2,7 @@ import {useCallback, useDeferredValue} from 'react';
 import {getCurrentQuestion} from '../../engine/round/roundProgress';
 import {useAppDispatch} from '../../hooks/useAppDispatch';
 import {useAppSelector} from '../../hooks/useAppSelector';
-import {changeDraft} from '../../store/roundThunks';
+import {changeDraft, undoDraftChange} from '../../store/roundThunks';
 import {selectActiveUnits, selectRound} from '../../store/selectors';
 import type {Draft} from '../../types/games';
 import {BoardView} from './BoardView';
@@ -40,6 +40,11 @@ export function RoundBoard({stepIndex}: RoundBoardProps) {
           round.questionIndex === 0 && units[round.unitId - 1].attempts === 0
         }
         onChangeDraft={handleChangeDraft}
+        onUndo={
+          round.previousDrafts.length > 0
+            ? () => dispatch(undoDraftChange())
+            : undefined
+        }
       />
     )
   );

@@ -27,10 +27,6 @@ export function toggleCell(draft: MirrorDraft, cell: PaintedCell): MirrorDraft {
     : {cells: [...erased.cells, cell]};
 }
 
-export function removeLastCell(draft: MirrorDraft): MirrorDraft {
-  return {cells: draft.cells.slice(0, -1)};
-}
-
 export function startPaintStroke(
   question: MirrorPicture,
   draft: MirrorDraft,

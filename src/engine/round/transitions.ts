@@ -19,6 +19,7 @@ function createQuestionState(items: RoundItem[], questionIndex: number) {
     questionIndex,
     phase: 'answering' as const,
     draft: getRules(question.gameType).createDraft(question),
+    previousDrafts: [],
     marking: null,
     triesLeft: TRIES_PER_QUESTION,
   };
@@ -62,14 +63,27 @@ export function createRound(setup: RoundSetup): Round {
 }
 
 export function replaceDraft(round: Round, draft: Draft): Round {
-  return acceptsInput(round) ? editDraft(round, draft) : round;
+  if (!acceptsInput(round)) {
+    return round;
+  }
+  const previousDrafts = [...round.previousDrafts, round.draft];
+  return editDraft({...round, previousDrafts}, draft);
+}
+
+export function restorePreviousDraft(round: Round): Round {
+  const draft = round.previousDrafts.at(-1);
+  if (!acceptsInput(round) || draft === undefined) {
+    return round;
+  }
+  const previousDrafts = round.previousDrafts.slice(0, -1);
+  return editDraft({...round, previousDrafts}, draft);
 }
 
 export function applyInputKey(round: Round, key: InputKey): Round {
   const question = getCurrentQuestion(round);
   const {keypad} = getRules(question.gameType);
-  return keypad
-    ? replaceDraft(round, keypad.applyKey(question, round.draft, key))
+  return keypad && acceptsInput(round)
+    ? editDraft(round, keypad.applyKey(question, round.draft, key))
     : round;
 }
 

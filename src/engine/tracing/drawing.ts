@@ -59,15 +59,6 @@ export function tapStar(
   return {lines: [...draft.lines.slice(0, -1), [...lastLine, star]]};
 }
 
-export function removeLastSide({lines}: TracingDraft): TracingDraft {
-  const shortenedLine = lines[lines.length - 1].slice(0, -1);
-  return {
-    lines: [...lines.slice(0, -1), shortenedLine].filter(
-      line => line.length > 1,
-    ),
-  };
-}
-
 export function startTraceStroke(
   task: TracingTask,
   draft: TracingDraft,

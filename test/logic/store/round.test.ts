@@ -5,10 +5,12 @@ import {
   resumeRound,
 } from '../../../src/store/roundStatusThunks';
 import {
+  changeDraft,
   pressKey,
   showNextQuestion,
   startRound,
   submitDraft,
+  undoDraftChange,
 } from '../../../src/store/roundThunks';
 import {
   answerQuestions,
@@ -37,6 +39,40 @@ test('an unfinished answer costs no try', async () => {
   expect(store.getState().round).toMatchObject({
     triesLeft: 2,
     marking: {verdict: 'unfinished'},
+  });
+});
+
+describe('undo', () => {
+  const DRAFTS = [{slots: [null, null, 0]}, {slots: [1, null, 0]}];
+
+  async function launchWithTwoMoves() {
+    const {store} = await launchWithChild();
+    store.dispatch(startRound(22));
+    DRAFTS.forEach(draft => store.dispatch(changeDraft(draft)));
+    return store;
+  }
+
+  test('reverts the last move after a pause', async () => {
+    const store = await launchWithTwoMoves();
+    store.dispatch(pauseRound());
+    store.dispatch(resumeRound());
+    store.dispatch(undoDraftChange());
+    expect(store.getState().round.draft).toEqual(DRAFTS[0]);
+  });
+
+  test('is ignored in a paused round', async () => {
+    const store = await launchWithTwoMoves();
+    store.dispatch(pauseRound());
+    store.dispatch(undoDraftChange());
+    expect(store.getState().round.draft).toEqual(DRAFTS[1]);
+  });
+
+  test('does not reach the previous question', async () => {
+    const {store} = await launchInRound();
+    store.dispatch(changeDraft(store.getState().round.draft));
+    submitProduct(store, true);
+    store.dispatch(showNextQuestion());
+    expect(store.getState().round.previousDrafts).toEqual([]);
   });
 });
 

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, type PanGesture} from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import {useMessages} from '../../../../hooks/useMessages';
 import {Icon} from '../../../common/Icon';
 import {IconButton} from '../../../common/IconButton';
@@ -10,31 +11,33 @@ import type {GridLayout} from './gridLayout';
 interface DrawingFrameProps {
   layout: GridLayout;
   gesture: PanGesture;
-  history: {
-    canUndo: boolean;
-    canClear: boolean;
-    undoChange(): void;
-    clearDraft(): void;
-  };
+  canUndo: boolean;
+  canClear: boolean;
   isLocked: boolean;
   isSolved: boolean;
   /** The board's own tools, which precede undo and clear. */
   tools?: ReactNode;
   /** The layers of the grid. */
   children: ReactNode;
+  onUndo(): void;
+  onClear(): void;
 }
 
 /** A grid that takes strokes, with its tools. */
 export function DrawingFrame({
   layout: {gridSize, cellSize, toolSize, toolPosition, gap},
   gesture,
-  history,
+  canUndo,
+  canClear,
   isLocked,
   isSolved,
   tools,
   children,
+  onUndo,
+  onClear,
 }: DrawingFrameProps) {
   const {translate} = useMessages();
+  const handleClear = useLatestCallback(onClear);
   const gridStyle = {
     width: gridSize.width * cellSize,
     height: gridSize.height * cellSize,
@@ -63,8 +66,8 @@ export function DrawingFrame({
             tone="lilac"
             size={toolSize}
             label={translate('common.undo')}
-            disabled={isLocked || !history.canUndo}
-            onPress={history.undoChange}
+            disabled={isLocked || !canUndo}
+            onPress={onUndo}
           />
           {isSolved ? (
             <View style={[styles.centered, getToneStyle('green'), tickStyle]}>
@@ -78,8 +81,8 @@ export function DrawingFrame({
               tone="lilac"
               size={toolSize}
               label={translate('keys.erase')}
-              disabled={isLocked || !history.canClear}
-              onPress={history.clearDraft}
+              disabled={isLocked || !canClear}
+              onPress={handleClear}
             />
           )}
         </View>

@@ -2,7 +2,6 @@ import {useMemo, useState} from 'react';
 import {COLORS} from '../../../../config/tokens';
 import {
   EMPTY_MIRROR_DRAFT,
-  removeLastCell,
   startPaintStroke,
   toggleCell,
 } from '../../../../engine/mirror/painting';
@@ -67,12 +66,7 @@ export function MirrorBoard(board: BoardProps<MirrorQuestion, MirrorDraft>) {
   const layout = computeGridLayout(gridSize, board, toolCount, useMetrics());
   const {cellSize} = layout;
 
-  const history = useDraftHistory({
-    draft,
-    emptyDraft: EMPTY_MIRROR_DRAFT,
-    removeLastPart: removeLastCell,
-    onChangeDraft: board.onChangeDraft,
-  });
+  const history = useDraftHistory(board);
   const {gesture, previewDraft, handlePress} = useGridStroke({
     board,
     cellSize,
@@ -95,7 +89,10 @@ export function MirrorBoard(board: BoardProps<MirrorQuestion, MirrorDraft>) {
     <DrawingFrame
       layout={layout}
       gesture={gesture}
-      history={history}
+      canUndo={history.canUndo}
+      canClear={draft.cells.length > 0}
+      onUndo={history.undoChange}
+      onClear={() => history.commitDraft(EMPTY_MIRROR_DRAFT)}
       isLocked={isLocked}
       isSolved={isSolved}
       tools={paints.map(option => (

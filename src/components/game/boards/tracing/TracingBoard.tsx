@@ -4,7 +4,6 @@ import {
   analyzeDraft,
   EMPTY_TRACING_DRAFT,
   getPenStar,
-  removeLastSide,
   startTraceStroke,
   tapStar,
 } from '../../../../engine/tracing/drawing';
@@ -63,12 +62,7 @@ export function TracingBoard(board: BoardProps<TracingQuestion, TracingDraft>) {
   );
   const {cellSize} = layout;
 
-  const history = useDraftHistory({
-    draft,
-    emptyDraft: EMPTY_TRACING_DRAFT,
-    removeLastPart: removeLastSide,
-    onChangeDraft: board.onChangeDraft,
-  });
+  const history = useDraftHistory(board);
   const {gesture, previewDraft, fingerPosition, handlePress} = useGridStroke({
     board,
     cellSize,
@@ -118,7 +112,10 @@ export function TracingBoard(board: BoardProps<TracingQuestion, TracingDraft>) {
     <DrawingFrame
       layout={layout}
       gesture={gesture}
-      history={history}
+      canUndo={history.canUndo}
+      canClear={draft.lines.length > 0}
+      onUndo={history.undoChange}
+      onClear={() => history.commitDraft(EMPTY_TRACING_DRAFT)}
       isLocked={isLocked}
       isSolved={isSolved}>
       <NightSky figureId={question.figureId} />
