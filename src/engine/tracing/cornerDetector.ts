@@ -1,10 +1,12 @@
 import type {Point} from '../../types/geometry';
 import {getDistance, getDistanceToSegment} from '../../utils/vectors';
+import {createCoverageCheck} from './outline';
 
 /** In cells. Even spacing makes the fit independent of the finger's speed. */
 const SAMPLE_SPACING = 0.2;
-/** A corner must reduce the summed squared error by this much to be kept. */
-const CORNER_COST = 0.55;
+/** A further side must reduce the summed squared error by its cost. A side along a printed line is likelier, so it costs less. */
+const PRINTED_SIDE_COST = 0.3;
+const FREE_SIDE_COST = 0.9;
 /** In cells. A side that misses a sample by more than this is rejected. */
 const MAX_DEVIATION = 1.5;
 /** A side across the whole board spans fewer samples than this. */
@@ -50,7 +52,12 @@ function computeSquaredError(
  * that it merely passes do not count, so a slanted side or input jitter adds
  * no false corner.
  */
-export function createCornerDetector(stars: Point[], start: Point) {
+export function createCornerDetector(
+  stars: Point[],
+  printedLines: Point[][],
+  start: Point,
+) {
+  const isPrinted = createCoverageCheck(printedLines);
   const samples = [start];
   /** One fit for each star that the stroke has passed, at its closest approach. */
   const fits: Fit[] = [
@@ -59,12 +66,16 @@ export function createCornerDetector(stars: Point[], start: Point) {
 
   /** The fit that is cheapest when one more side joins it to `end`. */
   function findBestFit(end: Point) {
+    const endStar = findNearestStar(stars, end);
     let best = {fit: fits[fits.length - 1], cost: Infinity};
     for (const fit of fits.filter(
       ({sampleIndex}) => samples.length - sampleIndex <= MAX_SIDE_SAMPLE_COUNT,
     )) {
       const cost =
         fit.cost +
+        (isPrinted(getLastCorner(fit), endStar)
+          ? PRINTED_SIDE_COST
+          : FREE_SIDE_COST) +
         computeSquaredError(
           samples.slice(fit.sampleIndex + 1),
           getLastCorner(fit),
@@ -77,7 +88,9 @@ export function createCornerDetector(stars: Point[], start: Point) {
     // Far from every star no side fits, and the stroke continues from the last one.
     return {
       corners: best.fit.corners,
-      cost: Number.isFinite(best.cost) ? best.cost : best.fit.cost,
+      cost: Number.isFinite(best.cost)
+        ? best.cost
+        : best.fit.cost + FREE_SIDE_COST,
     };
   }
 
@@ -100,7 +113,7 @@ export function createCornerDetector(stars: Point[], start: Point) {
     const {corners, cost} = findBestFit(star);
     fits.push({
       corners: [...corners, star],
-      cost: cost + CORNER_COST,
+      cost,
       sampleIndex: samples.length - 1,
     });
   }

@@ -5,7 +5,7 @@ import type {Point} from '../../types/geometry';
 import type {StrokeRecorder} from '../../types/stroke';
 import {getDistance, isSamePoint} from '../../utils/vectors';
 import {createCornerDetector, findNearestStar} from './cornerDetector';
-import {listStars} from './figures';
+import {listFigureLines, listStars} from './figures';
 import {analyzeOutline} from './outline';
 
 /** In cells. A stroke that returns this near its first star closes the shape. */
@@ -33,12 +33,20 @@ function getLastStar(
   return [task.givenLine, ...draft.lines].flat().pop();
 }
 
-/** The star from which the next tap draws a line, if there is one. */
-export function getPenStar(task: TracingTask, draft: TracingDraft) {
-  return isLoop(task, draft) ? undefined : getLastStar(task, draft);
+/** Omits a line of one star, which only marks where the next side starts. */
+function listDrawnLines({lines}: TracingDraft): Point[][] {
+  return lines.filter(line => line.length > 1);
 }
 
-/** Draws a line to `star`. After a closed shape it starts a new drawing instead. */
+/** The star from which the next tap draws a line, if there is one. */
+export function getPenStar(task: TracingTask, draft: TracingDraft) {
+  const hasStartStar = draft.lines.at(-1)?.length === 1;
+  return isLoop(task, draft) && !hasStartStar
+    ? undefined
+    : getLastStar(task, draft);
+}
+
+/** Draws a line to `star`. A closed shape stays until the first side of a new drawing replaces it. */
 export function tapStar(
   task: TracingTask,
   draft: TracingDraft,
@@ -53,7 +61,8 @@ export function tapStar(
     return draft;
   }
   if (isLoop(task, draft)) {
-    return {lines: [[star]]};
+    const penStar = getPenStar(task, draft);
+    return {lines: penStar ? [[penStar, star]] : [...draft.lines, [star]]};
   }
   const lastLine = draft.lines[draft.lines.length - 1] ?? [lastStar];
   return {lines: [...draft.lines.slice(0, -1), [...lastLine, star]]};
@@ -65,10 +74,12 @@ export function startTraceStroke(
   start: Point,
 ): StrokeRecorder<TracingDraft> {
   const stars = listStars(task);
-  const detector = createCornerDetector(stars, start);
-  const keptLines = isLoop(task, draft)
-    ? []
-    : draft.lines.filter(line => line.length > 1);
+  const printedLines = task.figureId
+    ? listFigureLines(task.figureId)
+    : [task.givenLine];
+  const detector = createCornerDetector(stars, printedLines, start);
+  const drawnLines = listDrawnLines(draft);
+  const keptLines = isLoop(task, draft) ? [] : drawnLines;
   const firstStar = findNearestStar(stars, start);
   const joinedStars = [firstStar, ...task.givenLine, ...keptLines.flat()];
   let fingerPosition = start;
@@ -101,7 +112,9 @@ export function startTraceStroke(
       endStar && !isSamePoint(corners[corners.length - 1], endStar)
         ? [...corners, endStar]
         : corners;
-    const nextPreview = {lines: [...keptLines, line]};
+    const nextPreview = {
+      lines: [...(line.length > 1 ? keptLines : drawnLines), line],
+    };
     if (!isTap && !isEqual(nextPreview, preview)) {
       preview = nextPreview;
     }

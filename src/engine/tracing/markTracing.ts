@@ -11,7 +11,7 @@ import {getPointKey} from '../../utils/vectors';
 import {createWrongMarking} from '../diagnosis';
 import {analyzeDraft} from './drawing';
 import {listFigureLines} from './figures';
-import {listUncoveredEdges} from './outline';
+import {createCoverageCheck} from './outline';
 import {
   findFailedRequirement,
   getSquaredLength,
@@ -57,10 +57,9 @@ function listFailingCorners(
 
 function markPolygon(task: TracingTask, corners: Point[]): Marking {
   if (task.figureId) {
-    const figureLines = listFigureLines(task.figureId);
+    const isOnFigure = createCoverageCheck(listFigureLines(task.figureId));
     const uncoveredSide = listSides(corners).find(
-      ({start, end}) =>
-        listUncoveredEdges([[start, end]], figureLines).length > 0,
+      ({start, end}) => !isOnFigure(start, end),
     );
     if (uncoveredSide) {
       return createWrongMarking([], {

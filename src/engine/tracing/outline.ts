@@ -59,6 +59,13 @@ export function listUncoveredEdges(
     .map(([, edge]) => edge);
 }
 
+/** Returns a predicate for whether `lines` cover the whole side from `start` to `end`. */
+export function createCoverageCheck(lines: Point[][]) {
+  const edges = collectEdges(lines);
+  return (start: Point, end: Point) =>
+    [...collectEdges([[start, end]]).keys()].every(key => edges.has(key));
+}
+
 function buildGraph(lines: Point[][]): GraphNode[] {
   const nodeByKey = new Map<string, GraphNode>();
   function getNode(point: Point): GraphNode {

@@ -90,9 +90,16 @@ describe('taps', () => {
     expect(tapStars(GIVEN_TASK, '2,0 0,2')).toEqual([parsePoints('2,0 0,2')]);
   });
 
-  test('a tap after a closed shape starts a new drawing', () => {
+  test('one tap after a closed shape keeps the shape', () => {
     expect(tapStars(OPEN_TASK, '0,0 2,0 2,2 0,0 5,5')).toEqual([
+      parsePoints('0,0 2,0 2,2 0,0'),
       parsePoints('5,5'),
+    ]);
+  });
+
+  test('two taps after a closed shape start a new drawing', () => {
+    expect(tapStars(OPEN_TASK, '0,0 2,0 2,2 0,0 5,5 6,5')).toEqual([
+      parsePoints('5,5 6,5'),
     ]);
   });
 });
@@ -126,6 +133,39 @@ describe('strokes', () => {
     expect(
       traceRoute(OPEN_TASK, parsePoints('2,2 5,2 2,5 2,2.6')).lines,
     ).toEqual([parsePoints('2,2 5,2 2,5 2,2')]);
+  });
+
+  test('a stroke that draws no side keeps a closed shape', () => {
+    const triangle = parsePoints('0,0 2,0 2,2 0,0');
+    const {lines} = playStroke(
+      start => startTraceStroke(OPEN_TASK, {lines: [triangle]}, start),
+      parsePoints('4.6,4.6 5.3,5.3'),
+    );
+    expect(lines).toEqual([triangle, parsePoints('5,5')]);
+  });
+
+  test('a stroke that draws a side replaces a closed shape', () => {
+    const triangle = parsePoints('0,0 2,0 2,2 0,0');
+    const side = parsePoints('4,4 6,4');
+    const {lines} = playStroke(
+      start => startTraceStroke(OPEN_TASK, {lines: [triangle]}, start),
+      side,
+    );
+    expect(lines).toEqual([side]);
+  });
+
+  test("a stroke that passes inside a figure's short side keeps both of its corners", () => {
+    const {task} = TRACING_PUZZLES.find(({key}) => key === 'balloon');
+    expect(
+      traceRoute(task, parsePoints('2,0 5,0 6,2 4,3.8 3,3.8 1,2 2,0')).lines,
+    ).toEqual([parsePoints('2,0 5,0 6,2 4,4 3,4 1,2 2,0')]);
+  });
+
+  test('a side bowed by 0.3 cells gains no corner', () => {
+    expect(
+      traceRoute(OPEN_TASK, parsePoints('6,3 4.9,3.3 3.87,3.73 2.9,4.3 2,5'))
+        .lines,
+    ).toEqual([parsePoints('6,3 2,5')]);
   });
 
   test.each(TRACING_PUZZLES)('one stroke solves $key', ({task}) => {
