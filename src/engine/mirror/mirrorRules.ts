@@ -13,9 +13,10 @@ import {
   countCellsFromAxis,
   findUnmatchedSource,
   listMirrorSteps,
+  listWrongCells,
 } from './mirrorSteps';
 import {EMPTY_MIRROR_DRAFT} from './painting';
-import {createReflection, hasSlantedAxis, includesCell} from './reflection';
+import {createReflection, hasSlantedAxis} from './reflection';
 
 function markDraft(question: MirrorQuestion, {cells}: MirrorDraft): Marking {
   if (cells.length === 0) {
@@ -24,7 +25,7 @@ function markDraft(question: MirrorQuestion, {cells}: MirrorDraft): Marking {
   const {expectedCells} = createReflection(question);
   const unmatchedSource = findUnmatchedSource(question, cells);
   const highlightedCell =
-    unmatchedSource ?? cells.find(cell => !includesCell(expectedCells, cell));
+    unmatchedSource ?? listWrongCells(question, cells).at(0);
   if (!highlightedCell) {
     return {verdict: 'right'};
   }
@@ -57,7 +58,7 @@ function createCaption(
     case 'complete':
       return {
         key:
-          draft.cells.length > 0
+          listWrongCells(question, draft.cells).length > 0
             ? 'mirror.steps.compare'
             : 'mirror.steps.complete',
       };

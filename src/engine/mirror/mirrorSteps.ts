@@ -8,6 +8,7 @@ import type {Point} from '../../types/geometry';
 import {createRange} from '../../utils/numbers';
 import {interpolatePoint} from '../../utils/vectors';
 import {
+  createReflection,
   getAxisOffset,
   includesCell,
   listSourceCells,
@@ -35,6 +36,12 @@ export function findUnmatchedSource(
   return listSourcesByDistance(question).find(
     source => !includesCell(cells, reflectCell(question, source)),
   );
+}
+
+/** The cells of `cells` that are not in the mirror image, or have another paint there. */
+export function listWrongCells(question: MirrorPicture, cells: PaintedCell[]) {
+  const {expectedCells} = createReflection(question);
+  return cells.filter(cell => !includesCell(expectedCells, cell));
 }
 
 /** The path from `source` to the axis and on to its image. It turns at a slanted axis. */

@@ -9,6 +9,7 @@ import {
   countCellsFromAxis,
   getCountingRoute,
   listMirrorSteps,
+  listWrongCells,
 } from '../../../src/engine/mirror/mirrorSteps';
 import {
   startPaintStroke,
@@ -278,6 +279,17 @@ describe('worked answer', () => {
   test('the first count is for a cell that the child missed', () => {
     const steps = listMirrorSteps(CORNER, {cells: parseCells('5,1 6,1 4,3')});
     expect(steps[1]).toEqual({kind: 'count', source: {x: 1, y: 0, paint: 'p'}});
+  });
+
+  test('an extra cell is listed as wrong', () => {
+    expect(listWrongCells(CORNER, parseCells('5,1 6,0 6,1 4,3'))).toEqual(
+      parseCells('4,3'),
+    );
+  });
+
+  test('a cell of the right hue with a wrong spot is listed as wrong', () => {
+    const cells = [{x: 5, y: 1, paint: 'P' as const}];
+    expect(listWrongCells(CORNER, cells)).toEqual(cells);
   });
 
   test('counting turns at a slanted axis', () => {

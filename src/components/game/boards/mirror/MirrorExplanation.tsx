@@ -5,6 +5,7 @@ import {COLORS} from '../../../../config/tokens';
 import {
   getCountingRoute,
   listMirrorSteps,
+  listWrongCells,
 } from '../../../../engine/mirror/mirrorSteps';
 import {
   getGridSize,
@@ -58,7 +59,7 @@ interface MirrorExplanationProps {
   cellSize: number;
 }
 
-/** One step of the worked answer. The child's own cells stay on show as small beads. */
+/** One step of the worked answer. The child's own cells stay on show as small beads, and the last step frames the wrong ones. */
 export function MirrorExplanation({
   question,
   draft,
@@ -88,6 +89,9 @@ export function MirrorExplanation({
       )}
       <AxisLine question={question} />
       <GridLayer gridSize={getGridSize(question)}>
+        {step.kind === 'complete' && (
+          <CellRings cells={listWrongCells(question, draft.cells)} />
+        )}
         {draft.cells.map(cell => (
           <Circle
             key={getPointKey(cell)}
