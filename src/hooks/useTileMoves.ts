@@ -1,12 +1,14 @@
 import {useState} from 'react';
 import useLatestCallback from 'use-latest-callback';
+import {findHintedTileIndex} from '../engine/tiling/defects';
 import type {Mosaic} from '../engine/tiling/mosaic';
 import {
   findPlacementAtCell,
-  listTileIndicesInCell,
+  listTileIndicesInQuarters,
   listTrayTileIndices,
   placeTiles,
 } from '../engine/tiling/placements';
+import {listCellQuarters} from '../engine/tiling/quarters';
 import type {BoardProps} from '../types/board';
 import type {Placement, TilingDraft} from '../types/games/tiling';
 import type {Point} from '../types/geometry';
@@ -18,7 +20,7 @@ export function useTileMoves(
   board: BoardProps<unknown, TilingDraft>,
   mosaic: Mosaic,
 ) {
-  const {draft, isLocked} = board;
+  const {draft, marking, isLocked} = board;
   const audio = useAudio();
   const {canUndo, commitDraft, undoChange} = useDraftHistory(board);
   const [selectedStackIndex, setSelectedStackIndex] = useState<number | null>(
@@ -28,6 +30,7 @@ export function useTileMoves(
   const [stackTurns, setStackTurns] = useState(
     mosaic.puzzle.stacks.map(() => 0),
   );
+  const hintedTileIndex = findHintedTileIndex(mosaic, draft, marking);
 
   function selectStack(stackIndex: number | null) {
     setSelectedStackIndex(stackIndex);
@@ -35,7 +38,7 @@ export function useTileMoves(
   }
 
   /** Turns the selected stack, or all of them when none is selected. */
-  function turnTiles() {
+  function turnStacks() {
     audio.playEffect('key');
     setRejectedCell(null);
     setStackTurns(
@@ -48,16 +51,27 @@ export function useTileMoves(
   }
 
   /** Returns laid tiles to the tray and selects the first, so that the next tap can lay it elsewhere. */
-  function liftTiles(tileIndices: number[]) {
+  function liftTiles(tileIndices: number[], addedTurns = 0) {
     const {stackIndex} = mosaic.tiles[tileIndices[0]];
     const placement = draft.placements[tileIndices[0]];
     setStackTurns(
       stackTurns.map((turns, index) =>
-        placement && index === stackIndex ? placement.turns : turns,
+        placement && index === stackIndex
+          ? (placement.turns + addedTurns) % 4
+          : turns,
       ),
     );
     selectStack(stackIndex);
     commitDraft(placeTiles(draft, tileIndices, null));
+  }
+
+  /** A hint asks the child to turn the highlighted tile, so that tile has priority over unselected stacks. */
+  function turnTiles() {
+    if (selectedStackIndex === null && hintedTileIndex !== undefined) {
+      liftTiles([hintedTileIndex], 1);
+    } else {
+      turnStacks();
+    }
   }
 
   function dropTile(tileIndex: number, placement: Placement | null) {
@@ -67,7 +81,7 @@ export function useTileMoves(
 
   function tapStack(stackIndex: number) {
     if (stackIndex === selectedStackIndex) {
-      turnTiles();
+      turnStacks();
     } else if (listTrayTileIndices(mosaic, draft, stackIndex).length > 0) {
       audio.playEffect('key');
       selectStack(stackIndex);
@@ -96,7 +110,11 @@ export function useTileMoves(
 
   function tapCell(cell: Point) {
     const move = findSelectedMove(cell);
-    const tileIndices = listTileIndicesInCell(mosaic, draft, cell);
+    const tileIndices = listTileIndicesInQuarters(
+      mosaic,
+      draft,
+      listCellQuarters(cell),
+    );
     if (move) {
       dropTile(move.tileIndex, move.placement);
     } else if (tileIndices.length > 0) {
@@ -116,6 +134,7 @@ export function useTileMoves(
     /** The tapped cell that the selected tile does not fit. */
     rejectedCell: isLocked ? null : rejectedCell,
     stackTurns,
+    canTurn: hintedTileIndex !== undefined || draft.placements.includes(null),
     canUndo,
     dropTile,
     tapCell: useLatestCallback(tapCell),

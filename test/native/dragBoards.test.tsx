@@ -5,6 +5,10 @@ import {StatusBadge} from '../../src/components/game/boards/drag/StatusBadge';
 import {GestureDemo} from '../../src/components/game/GestureDemo';
 import {getRules} from '../../src/engine/gameRules';
 import {solveMatch} from '../../src/engine/match/quantities';
+import {getMosaic} from '../../src/engine/tiling/mosaic';
+import {placeTiles} from '../../src/engine/tiling/placements';
+import {createTilingQuestion} from '../../src/engine/tiling/tilingGenerators';
+import {listTilingSteps} from '../../src/engine/tiling/tilingSteps';
 import type {UnitId} from '../../src/types/unit';
 import {generateQuestions} from '../logic/support/rounds';
 import {pressElement} from './renderApp';
@@ -67,6 +71,26 @@ test('the gesture demo of unit 22 moves the right card to the first step', async
     findIndexAt('tray-card', from),
     findIndexAt('slot-step', to),
   ]).toEqual([numbers.indexOf(expectedNumber), 0]);
+});
+
+describe('the turn button of unit 11, with an empty tray', () => {
+  const mosaic = getMosaic('house');
+  const question = createTilingQuestion(mosaic.puzzle);
+  const solvedDraft = listTilingSteps(mosaic).at(-1).draft;
+  const draft = placeTiles(solvedDraft, [0], {x: 0, y: 0, turns: 2});
+
+  test('is disabled when no hint refers to a tile', async () => {
+    await renderBoard({question, draft});
+    expect(screen.getByTestId('rotate')).toBeDisabled();
+  });
+
+  test('lifts the tile that the hint refers to', async () => {
+    const onChangeDraft = jest.fn();
+    const marking = getRules('tiling').markDraft(question, draft);
+    await renderBoard({question, draft, marking, onChangeDraft});
+    await pressElement('rotate');
+    expect(onChangeDraft).toHaveBeenCalledWith(placeTiles(draft, [0], null));
+  });
 });
 
 describe('the hint of unit 9', () => {

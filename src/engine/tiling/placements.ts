@@ -1,5 +1,4 @@
-import type {Placement, TilingDraft} from '../../types/games/tiling';
-import type {Point} from '../../types/geometry';
+import type {Placement, Quarter, TilingDraft} from '../../types/games/tiling';
 import {createRange} from '../../utils/numbers';
 import {listGridPoints} from '../../utils/vectors';
 import {listPlacedTiles, type Mosaic} from './mosaic';
@@ -30,18 +29,17 @@ export function listTrayTileIndices(
   );
 }
 
-export function listTileIndicesInCell(
+export function listTileIndicesInQuarters(
   {tiles}: Mosaic,
   {placements}: TilingDraft,
-  cell: Point,
+  quarters: Quarter[],
 ): number[] {
-  const cellQuarters = listCellQuarters(cell);
   return createRange(tiles.length).filter(tileIndex => {
     const placement = placements[tileIndex];
     return (
       placement &&
       listTileQuarters({...tiles[tileIndex], ...placement}).some(quarter =>
-        cellQuarters.includes(quarter),
+        quarters.includes(quarter),
       )
     );
   });
@@ -102,7 +100,8 @@ export function findPlacementAtCell(
     )
     .reverse();
   // A tap on a covered cell is more likely meant to remove its tile than to cross the edge.
-  const isCellEmpty = listTileIndicesInCell(mosaic, draft, cell).length === 0;
+  const isCellEmpty =
+    listTileIndicesInQuarters(mosaic, draft, cellQuarters).length === 0;
   return (
     candidates.find(placement =>
       listQuarters(placement).every(quarter => mosaic.floor.includes(quarter)),

@@ -1,25 +1,18 @@
 import {TILE_SHAPES} from '../../config/puzzles/tileShapes';
-import type {
-  PlacedTile,
-  Quarter,
-  TilingDraft,
-  TilingQuestion,
-} from '../../types/games/tiling';
+import type {TilingDraft, TilingQuestion} from '../../types/games/tiling';
 import type {Marking} from '../../types/marking';
-import type {VoiceKey} from '../../types/message';
 import type {GameRules} from '../../types/rules';
 import {createRange} from '../../utils/numbers';
 import {createWrongMarking} from '../diagnosis';
 import {filterByAnswerKey} from '../predictions';
+import {findDefect, listGapQuarters} from './defects';
 import {
   createEmptyDraft,
   getMosaic,
-  getTileKey,
   listPlacedTiles,
   type Mosaic,
 } from './mosaic';
 import {listPlacements, listTrayTileIndices} from './placements';
-import {listTileQuarters} from './quarters';
 import {getTilingAnswerKey, predictTilingMistakes} from './tilingMistakes';
 import {listTilingSteps} from './tilingSteps';
 
@@ -35,39 +28,18 @@ function canPlaceAnotherTile(mosaic: Mosaic, draft: TilingDraft): boolean {
   });
 }
 
-/** Returns the quarters of the first tile that does not continue the pattern. */
-function findPatternBreak(
-  {period, missingTiles}: Mosaic,
-  tiles: PlacedTile[],
-): Quarter[] {
-  const expectedKeys = missingTiles.map(getTileKey);
-  const wrongTile =
-    period && tiles.find(tile => !expectedKeys.includes(getTileKey(tile)));
-  return wrongTile ? listTileQuarters(wrongTile) : [];
-}
-
 /** An answer is finished once the floor is covered or no further tile can be laid. */
 function markDraft({key}: TilingQuestion, draft: TilingDraft): Marking {
   const mosaic = getMosaic(key);
   const tiles = listPlacedTiles(mosaic, draft);
-  const covered = tiles.flatMap(listTileQuarters);
-  const gap = mosaic.floor.filter(quarter => !covered.includes(quarter));
-  if (gap.length > 0 && canPlaceAnotherTile(mosaic, draft)) {
+  if (
+    listGapQuarters(mosaic, tiles).length > 0 &&
+    canPlaceAnotherTile(mosaic, draft)
+  ) {
     return {verdict: 'unfinished', reasonKey: 'tiling.unfinished'};
   }
 
-  const checks: {hintKey: VoiceKey; quarters: Quarter[]}[] = [
-    {
-      hintKey: 'hints.tiling.overhang',
-      quarters: covered.filter(quarter => !mosaic.floor.includes(quarter)),
-    },
-    {
-      hintKey: 'hints.tiling.pattern',
-      quarters: findPatternBreak(mosaic, tiles),
-    },
-    {hintKey: 'hints.tiling.gap', quarters: gap},
-  ];
-  const defect = checks.find(({quarters}) => quarters.length > 0);
+  const defect = findDefect(mosaic, tiles);
   if (!defect) {
     return {verdict: 'right'};
   }

@@ -15,7 +15,10 @@ interface TilingStep {
 }
 
 function getFloorCaptionKey(solution: PlacedTile[], index: number): MessageKey {
-  if (index === 0) {
+  const [firstArea, ...otherAreas] = solution.map(
+    tile => listTileQuarters(tile).length,
+  );
+  if (index === 0 && otherAreas.some(area => area < firstArea)) {
     return 'tiling.steps.first';
   }
   if (index === solution.length - 1) {

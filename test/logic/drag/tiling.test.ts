@@ -3,6 +3,10 @@ import {TILE_SHAPES} from '../../../src/config/puzzles/tileShapes';
 import {TILING_FLOORS} from '../../../src/config/puzzles/tilingFloors';
 import {TILING_PATTERNS} from '../../../src/config/puzzles/tilingPatterns';
 import {
+  findHintedTileIndex,
+  listHintQuarters,
+} from '../../../src/engine/tiling/defects';
+import {
   createEmptyDraft,
   getMosaic,
   listPlacedTiles,
@@ -237,6 +241,39 @@ describe('marking', () => {
     });
   });
 });
+
+describe('the hint for an overhang', () => {
+  const mosaic = getMosaic('house');
+  const solvedDraft = getSolvedDraft('house');
+  const draft = placeTiles(solvedDraft, [0], {x: 0, y: 0, turns: 2});
+  const marking = markDraft('house', draft);
+
+  test('refers to the tile across the edge', () => {
+    expect(findHintedTileIndex(mosaic, draft, marking)).toBe(0);
+  });
+
+  test('refers to no tile once that tile is corrected', () => {
+    expect(findHintedTileIndex(mosaic, solvedDraft, marking)).toBeUndefined();
+  });
+
+  test('highlights nothing once that tile is lifted', () => {
+    expect(listHintQuarters(mosaic, draft, marking)).not.toEqual([]);
+    expect(
+      listHintQuarters(mosaic, placeTiles(draft, [0], null), marking),
+    ).toEqual([]);
+  });
+});
+
+test.each([
+  ['house', true],
+  ['star', false],
+] as const)(
+  'the worked answer of %s mentions tile size: %s',
+  (key, expected) => {
+    const [{caption}] = listTilingSteps(getMosaic(key));
+    expect(caption.key === 'tiling.steps.first').toBe(expected);
+  },
+);
 
 describe('diagnosis', () => {
   test.each([

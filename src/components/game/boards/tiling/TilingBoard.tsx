@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, RADII} from '../../../../config/tokens';
+import {listHintQuarters} from '../../../../engine/tiling/defects';
 import {getMosaic} from '../../../../engine/tiling/mosaic';
 import {
   listPlacements,
@@ -12,13 +13,7 @@ import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useMessages} from '../../../../hooks/useMessages';
 import {useTileMoves} from '../../../../hooks/useTileMoves';
 import type {BoardProps} from '../../../../types/board';
-import type {
-  Quarter,
-  TilingDraft,
-  TilingQuestion,
-} from '../../../../types/games/tiling';
-import type {Point} from '../../../../types/geometry';
-import type {Marking} from '../../../../types/marking';
+import type {TilingDraft, TilingQuestion} from '../../../../types/games/tiling';
 import {getFrameCenter} from '../../../../utils/zones';
 import {getFrameStyle} from '../../../common/frameStyle';
 import {GestureDemo} from '../../GestureDemo';
@@ -35,16 +30,6 @@ import {createDropZone, listTilePieces} from './tilePieces';
 import {TileSprite} from './TileSprite';
 import {TileStack} from './TileStack';
 import {createTilingLayout} from './tilingLayout';
-
-function listHintRegions(
-  marking: Marking | null,
-  rejectedCell: Point | null,
-): Quarter[][] {
-  if (rejectedCell) {
-    return [listCellQuarters(rejectedCell)];
-  }
-  return marking?.verdict === 'wrong' ? [marking.highlights.map(Number)] : [];
-}
 
 export function TilingBoard(board: BoardProps<TilingQuestion, TilingDraft>) {
   const {
@@ -74,7 +59,11 @@ export function TilingBoard(board: BoardProps<TilingQuestion, TilingDraft>) {
     () => listTilePieces(mosaic, layout, draft, stackTurns),
     [mosaic, layout, draft, stackTurns],
   );
-  const regions = step?.regions ?? listHintRegions(marking, rejectedCell);
+  const hintQuarters = rejectedCell
+    ? listCellQuarters(rejectedCell)
+    : listHintQuarters(mosaic, draft, marking);
+  const regions =
+    step?.regions ?? (hintQuarters.length > 0 ? [hintQuarters] : []);
   const isComplete =
     marking?.verdict === 'right' || explanationIndex === steps.length - 1;
   const isUntouched = !canUndo && selectedStackIndex === null;
@@ -173,7 +162,7 @@ export function TilingBoard(board: BoardProps<TilingQuestion, TilingDraft>) {
             icon="rotate"
             label={translate('tiling.labels.turn')}
             frame={layout.turnButton}
-            isDisabled={isLocked}
+            isDisabled={isLocked || !moves.canTurn}
             onPress={moves.turnTiles}
           />
           <ToolButton
