@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {
   GestureStateManager,
   usePanGesture,
+  type GestureTouchEvent,
   type PanGestureConfig,
 } from 'react-native-gesture-handler';
 import type {SharedValue} from 'react-native-reanimated';
@@ -27,22 +28,25 @@ function findPieceIndex(pieces: DragPiece[], point: Point) {
   );
 }
 
-// A pan's own translation omits the activation distance, so window positions are used.
-function trackTouch(
-  piece: DragPiece,
-  dropZones: Zone[],
-  touchOrigin: Point,
-  touch: Point,
-) {
+/** Returns how far the touch that holds the piece has moved, or null if that touch is not in `event`. */
+function getTouchOffset(
+  {touchId, touchOrigin, phase}: Drag,
+  event: GestureTouchEvent,
+): Point | null {
   'worklet';
-  const offsetX = touch.x - touchOrigin.x;
-  const offsetY = touch.y - touchOrigin.y;
-  const center = {x: piece.center.x + offsetX, y: piece.center.y + offsetY};
+  const touch = event.changedTouches.find(({id}) => id === touchId);
+  return touch && phase !== 'released'
+    ? {x: touch.absoluteX - touchOrigin.x, y: touch.absoluteY - touchOrigin.y}
+    : null;
+}
+
+function movePiece(piece: DragPiece, dropZones: Zone[], offset: Point) {
+  'worklet';
+  const center = {x: piece.center.x + offset.x, y: piece.center.y + offset.y};
   const zoneIndex = findZoneIndex(dropZones, center);
   return {
     center,
     snapCenter: zoneIndex === null ? null : dropZones[zoneIndex].center,
-    isTap: Math.hypot(offsetX, offsetY) < MAX_TAP_DISTANCE,
   };
 }
 
@@ -50,7 +54,7 @@ function trackTouch(
 interface DragPanOptions {
   isEnabled: boolean;
   pieces: SharedValue<DragPiece[]>;
-  /** Emptied when a touch begins. `onDragStart` is expected to fill it. */
+  /** Emptied when a touch picks a piece up. `onDragStart` is expected to fill it. */
   dropZones: SharedValue<Zone[]>;
   drag: SharedValue<Drag | null>;
   /** When the last pan ended, or 0 once a new touch has begun. */
@@ -60,7 +64,10 @@ interface DragPanOptions {
   onDrop(pieceIndex: number, center: Point): void;
 }
 
-/** The UI thread's side of a drag: it writes `drag`, and calls back on the JS thread. */
+/**
+ * The UI thread's side of a drag: it writes `drag`, and calls back on the JS thread.
+ * It follows only the touch that holds the piece, so a resting palm has no effect.
+ */
 export function useDragPan({
   isEnabled,
   pieces,
@@ -74,71 +81,66 @@ export function useDragPan({
   const config = useMemo<PanGestureConfig>(
     () => ({
       enabled: isEnabled,
-      minDistance: ACTIVATION_DISTANCE,
-      onBegin: ({x, y, absoluteX, absoluteY, numberOfPointers}) => {
+      // An active pan cancels the press under it, so it activates only for a moving piece.
+      manualActivation: true,
+      onTouchesDown: ({changedTouches}) => {
         'worklet';
         releaseTime.set(0);
-        dropZones.set([]);
-        const pieceIndex = findPieceIndex(pieces.get(), {x, y});
-        if (pieceIndex !== null && numberOfPointers <= 1) {
-          drag.set({
-            pieceIndex,
-            phase: 'pressed',
-            touchOrigin: {x: absoluteX, y: absoluteY},
-            center: pieces.get()[pieceIndex].center,
-            snapCenter: null,
-          });
+        for (const touch of changedTouches) {
+          const pieceIndex = findPieceIndex(pieces.get(), touch);
+          if (pieceIndex !== null && drag.get()?.phase !== 'moving') {
+            dropZones.set([]);
+            drag.set({
+              pieceIndex,
+              phase: 'pressed',
+              touchId: touch.id,
+              touchOrigin: {x: touch.absoluteX, y: touch.absoluteY},
+              center: pieces.get()[pieceIndex].center,
+              snapCenter: null,
+            });
+          }
         }
       },
-      // maxPointers would not do: on iOS it ignores a second finger and keeps the pan.
-      onTouchesDown: ({numberOfTouches}) => {
-        'worklet';
-        if (numberOfTouches > 1) {
-          drag.set(null);
-        }
-      },
-      // A pan that holds no piece must not activate, or it cancels the press under it.
-      onTouchesMove: ({handlerTag}) => {
-        'worklet';
-        if (drag.get() === null) {
-          GestureStateManager.fail(handlerTag);
-        }
-      },
-      onUpdate: ({absoluteX: x, absoluteY: y}) => {
+      onTouchesMove: event => {
         'worklet';
         const current = drag.get();
-        if (current === null || current.phase === 'released') {
+        const offset = current && getTouchOffset(current, event);
+        if (!current || !offset) {
           return;
         }
-        const {pieceIndex, touchOrigin, phase} = current;
+        if (current.phase === 'pressed') {
+          if (Math.hypot(offset.x, offset.y) < ACTIVATION_DISTANCE) {
+            return;
+          }
+          GestureStateManager.activate(event.handlerTag);
+          scheduleOnRN(onDragStart, current.pieceIndex);
+        }
+        const piece = pieces.get()[current.pieceIndex];
+        drag.set({
+          ...current,
+          ...movePiece(piece, dropZones.get(), offset),
+          phase: 'moving',
+        });
+      },
+      onTouchesUp: event => {
+        'worklet';
+        const current = drag.get();
+        const offset = current && getTouchOffset(current, event);
+        if (!current || !offset) {
+          return;
+        }
+        const {pieceIndex, phase} = current;
         if (phase === 'pressed') {
-          scheduleOnRN(onDragStart, pieceIndex);
-        }
-        const {center, snapCenter} = trackTouch(
-          pieces.get()[pieceIndex],
-          dropZones.get(),
-          touchOrigin,
-          {x, y},
-        );
-        drag.set({...current, phase: 'moving', center, snapCenter});
-      },
-      onDeactivate: ({absoluteX: x, absoluteY: y, canceled}) => {
-        'worklet';
-        releaseTime.set(Date.now());
-        const current = drag.get();
-        if (current === null || current.phase === 'released' || canceled) {
-          return;
-        }
-        const {pieceIndex, touchOrigin} = current;
-        const {center, snapCenter, isTap} = trackTouch(
-          pieces.get()[pieceIndex],
-          dropZones.get(),
-          touchOrigin,
-          {x, y},
-        );
-        if (isTap) {
+          drag.set(null);
+        } else if (Math.hypot(offset.x, offset.y) < MAX_TAP_DISTANCE) {
+          drag.set(null);
           scheduleOnRN(onTap, pieceIndex);
         } else {
+          const {center, snapCenter} = movePiece(
+            pieces.get()[pieceIndex],
+            dropZones.get(),
+            offset,
+          );
           drag.set({
             ...current,
             phase: 'released',
@@ -146,6 +148,10 @@ export function useDragPan({
           });
           scheduleOnRN(onDrop, pieceIndex, center);
         }
+      },
+      onDeactivate: () => {
+        'worklet';
+        releaseTime.set(Date.now());
       },
       onFinalize: () => {
         'worklet';

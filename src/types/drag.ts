@@ -16,7 +16,9 @@ export interface DragPiece {
 export interface Drag {
   pieceIndex: number;
   phase: 'pressed' | 'moving' | 'released';
-  /** The window position at which the touch began. */
+  /** The touch that holds the piece. */
+  touchId: number;
+  /** The window position at which that touch began. */
   touchOrigin: Point;
   center: Point;
   snapCenter: Point | null;

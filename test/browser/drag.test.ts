@@ -68,6 +68,28 @@ async function dragFirstPiece(
   );
 }
 
+/** Returns the board after a one-finger drag of the first piece, and undoes that drag. */
+async function readBoardAfterFirstDrag(page: Page) {
+  await dragFirstPiece(page);
+  const board = await readBoard(page);
+  await tapElement(page, 'undo');
+  await waitForReturnToTray(page);
+  return board;
+}
+
+/** The ends of the first piece's drag, as touch 0, and a function that sends raw touch events. */
+async function prepareTouches(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  return {
+    from: {...(await getCenter(findPiece(page))), id: 0},
+    to: {...(await getCenter(findTarget(page))), id: 0},
+    sendTouch: (
+      type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+      touchPoints: (Point & {id: number})[],
+    ) => session.send('Input.dispatchTouchEvent', {type, touchPoints}),
+  };
+}
+
 /** Waits until the picture of the first piece is centered on `target`, which may still be moving. */
 async function waitForFirstSprite(target: Locator) {
   const page = target.page();
@@ -135,28 +157,52 @@ describe('dragging', () => {
     },
   );
 
-  test('a second finger cancels a drag', async () => {
+  test('a second finger on another piece does not disturb a drag', async () => {
     const page = await openUnit(TILING_UNIT);
-    const expected = await readBoard(page);
-    const from = await getCenter(findPiece(page));
-    const to = await getCenter(findTarget(page));
+    const expected = await readBoardAfterFirstDrag(page);
+    const {from, to, sendTouch} = await prepareTouches(page);
     const secondFinger = {
       ...(await getCenter(findVisible(page, 'tile-stack').last())),
       id: 1,
     };
-    const session = await page.context().newCDPSession(page);
-    const sendTouch = (
-      type: 'touchStart' | 'touchMove' | 'touchEnd',
-      touchPoints: (Point & {id: number})[],
-    ) => session.send('Input.dispatchTouchEvent', {type, touchPoints});
-
-    await sendTouch('touchStart', [{...from, id: 0}]);
-    await sendTouch('touchMove', [{x: to.x + 5, y: to.y, id: 0}]);
-    await sendTouch('touchMove', [{...to, id: 0}]);
-    await waitForFirstSprite(findTarget(page));
-    await sendTouch('touchStart', [{...to, id: 0}, secondFinger]);
-    await waitForReturnToTray(page);
+    await sendTouch('touchStart', [from]);
+    await sendTouch('touchMove', [to]);
+    await sendTouch('touchStart', [to, secondFinger]);
+    await sendTouch('touchMove', [
+      to,
+      {...secondFinger, x: secondFinger.x - 60},
+    ]);
     await sendTouch('touchEnd', []);
+    expect(await readBoard(page)).toEqual(expected);
+  });
+
+  test('a piece is dragged and dropped while a palm rests on the board', async () => {
+    const page = await openUnit(ORDERING_UNIT);
+    const expected = await readBoardAfterFirstDrag(page);
+    const {from, to, sendTouch} = await prepareTouches(page);
+    const palm = {
+      ...(await getCenter(findVisible(page, 'slot-step').last())),
+      id: 1,
+    };
+    const movedPalm = {...palm, x: palm.x + 20};
+    await sendTouch('touchStart', [palm]);
+    await sendTouch('touchMove', [movedPalm]);
+    await sendTouch('touchStart', [movedPalm, from]);
+    await sendTouch('touchMove', [movedPalm, to]);
+    await waitForFirstSprite(findTarget(page));
+    await sendTouch('touchEnd', [to]);
+    expect(await readBoard(page)).toEqual(expected);
+  });
+
+  test('a touch that the system cancels returns its piece', async () => {
+    const page = await openUnit(ORDERING_UNIT);
+    const expected = await readBoard(page);
+    const {from, to, sendTouch} = await prepareTouches(page);
+    await sendTouch('touchStart', [from]);
+    await sendTouch('touchMove', [to]);
+    await waitForFirstSprite(findTarget(page));
+    await sendTouch('touchCancel', []);
+    await waitForReturnToTray(page);
     expect(await readBoard(page)).toEqual(expected);
   });
 
