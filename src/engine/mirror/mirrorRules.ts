@@ -12,8 +12,8 @@ import {matchMirrorMistakes, predictMirrorMistakes} from './mirrorMistakes';
 import {
   countCellsFromAxis,
   findUnmatchedSource,
+  findWrongCell,
   listMirrorSteps,
-  listWrongCells,
 } from './mirrorSteps';
 import {EMPTY_MIRROR_DRAFT} from './painting';
 import {createReflection, hasSlantedAxis} from './reflection';
@@ -24,8 +24,7 @@ function markDraft(question: MirrorQuestion, {cells}: MirrorDraft): Marking {
   }
   const {expectedCells} = createReflection(question);
   const unmatchedSource = findUnmatchedSource(question, cells);
-  const highlightedCell =
-    unmatchedSource ?? listWrongCells(question, cells).at(0);
+  const highlightedCell = unmatchedSource ?? findWrongCell(question, cells);
   if (!highlightedCell) {
     return {verdict: 'right'};
   }
@@ -57,10 +56,9 @@ function createCaption(
       };
     case 'complete':
       return {
-        key:
-          listWrongCells(question, draft.cells).length > 0
-            ? 'mirror.steps.compare'
-            : 'mirror.steps.complete',
+        key: findWrongCell(question, draft.cells)
+          ? 'mirror.steps.compare'
+          : 'mirror.steps.complete',
       };
   }
 }

@@ -38,10 +38,10 @@ export function findUnmatchedSource(
   );
 }
 
-/** The cells of `cells` that are not in the mirror image, or have another paint there. */
-export function listWrongCells(question: MirrorPicture, cells: PaintedCell[]) {
+/** The first of `cells` that is not in the mirror image, or has another paint there. */
+export function findWrongCell(question: MirrorPicture, cells: PaintedCell[]) {
   const {expectedCells} = createReflection(question);
-  return cells.filter(cell => !includesCell(expectedCells, cell));
+  return cells.find(cell => !includesCell(expectedCells, cell));
 }
 
 /** The path from `source` to the axis and on to its image. It turns at a slanted axis. */

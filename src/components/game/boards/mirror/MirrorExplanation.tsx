@@ -3,9 +3,9 @@ import {HUES} from '../../../../config/hues';
 import {PAINTS} from '../../../../config/puzzles/paints';
 import {COLORS} from '../../../../config/tokens';
 import {
+  findWrongCell,
   getCountingRoute,
   listMirrorSteps,
-  listWrongCells,
 } from '../../../../engine/mirror/mirrorSteps';
 import {
   getGridSize,
@@ -59,7 +59,7 @@ interface MirrorExplanationProps {
   cellSize: number;
 }
 
-/** One step of the worked answer. The child's own cells stay on show as small beads, and the last step frames the wrong ones. */
+/** One step of the worked answer. The child's own cells stay on show as small beads, and the last step frames a wrong one. */
 export function MirrorExplanation({
   question,
   draft,
@@ -68,6 +68,7 @@ export function MirrorExplanation({
 }: MirrorExplanationProps) {
   const steps = listMirrorSteps(question, draft);
   const step = steps[stepIndex];
+  const wrongCell = findWrongCell(question, draft.cells);
   const countedImages = steps
     .slice(0, stepIndex + 1)
     .flatMap(shown =>
@@ -89,8 +90,8 @@ export function MirrorExplanation({
       )}
       <AxisLine question={question} />
       <GridLayer gridSize={getGridSize(question)}>
-        {step.kind === 'complete' && (
-          <CellRings cells={listWrongCells(question, draft.cells)} />
+        {step.kind === 'complete' && wrongCell && (
+          <CellRings cells={[wrongCell]} />
         )}
         {draft.cells.map(cell => (
           <Circle
