@@ -1,8 +1,18 @@
 import type {Language} from '../types/language';
 
 export const NOTATION = {
-  el: {groupSeparator: '.', decimalSeparator: ',', divisionSign: ':'},
-  en: {groupSeparator: ',', decimalSeparator: '.', divisionSign: '÷'},
+  el: {
+    groupSeparator: '.',
+    decimalSeparator: ',',
+    divisionSign: ':',
+    isCurrencyFirst: false,
+  },
+  en: {
+    groupSeparator: ',',
+    decimalSeparator: '.',
+    divisionSign: '÷',
+    isCurrencyFirst: true,
+  },
 } as const;
 
 /** Groups a non-negative integer, or a string of digits, in thousands. */

@@ -30,6 +30,16 @@ test('the gate asks a new sum after a miss', async () => {
   expect(await readGateProduct(page)).not.toBe(firstProduct);
 });
 
+test("a digit clears the gate's request for an answer", async () => {
+  const page = await openApp({language: 'en', hasReducedMotion: true});
+  await tapElement(page, 'adult-open');
+  await tapElement(page, 'check');
+  const notice = page.getByText('Type the answer first.');
+  expect(await notice.count()).toBe(1);
+  await tapElement(page, 'key-1');
+  expect(await notice.count()).toBe(0);
+});
+
 test('leaving the app locks the adult screens', async () => {
   const page = await openAsAdult();
   await tapElement(page, 'settings-open');

@@ -39,11 +39,10 @@ export function GateScreen({navigation}: ScreenProps<'Gate'>) {
   const [notice, setNotice] = useState<string | null>(null);
   useAnnouncement(notice);
 
-  const handleKey = useCallback(
-    (key: InputKey) =>
-      setDigits(previous => editDigits(previous, key, MAX_DIGIT_COUNT)),
-    [],
-  );
+  const handleKey = useCallback((key: InputKey) => {
+    setDigits(previous => editDigits(previous, key, MAX_DIGIT_COUNT));
+    setNotice(null);
+  }, []);
 
   function submitAnswer() {
     if (digits === '') {

@@ -61,6 +61,9 @@ export const Keypad = memo(function KeypadKeys({
   }
 
   const hasCursorKeys = optionalKeys.includes('previous');
+  const carryKey = optionalKeys.find(
+    key => key === 'carry' || key === 'borrow',
+  );
   const hasSeparator = optionalKeys.includes('separator');
   return (
     <View style={{gap}}>
@@ -109,12 +112,12 @@ export const Keypad = memo(function KeypadKeys({
             {...getKeyProps('previous')}
             style={styles.stretched}
           />
-          {optionalKeys.includes('carry') && (
+          {carryKey && (
             <ActionButton
               isSmall
               tone="lilac"
-              label={translate('keys.carry')}
-              {...getKeyProps('carry')}
+              label={translate(`keys.${carryKey}`)}
+              {...getKeyProps(carryKey)}
               style={[styles.carry, {width: keySize * 2 + gap}]}
             />
           )}

@@ -44,7 +44,7 @@ export const columnRules: Required<GameRules<ColumnQuestion, ColumnDraft>> = {
     listOptionalKeys: ({operator}) =>
       operator === 'divide'
         ? ['previous', 'next']
-        : ['previous', 'carry', 'next'],
+        : ['previous', operator === 'subtract' ? 'borrow' : 'carry', 'next'],
     applyKey: (question, draft, key) =>
       applyKey(createWrittenMethod(question), draft, key),
   },

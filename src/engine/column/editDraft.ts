@@ -99,6 +99,7 @@ export function applyKey(
     case 'next':
       return moveRight(method, draft);
     case 'carry':
+    case 'borrow':
       return selectCarry(
         method,
         draft,

@@ -1,4 +1,5 @@
 import {describeCursor} from '../../../src/components/game/boards/column/describeCursor';
+import {columnRules} from '../../../src/engine/column/columnRules';
 import {createWrittenMethod} from '../../../src/engine/column/createWrittenMethod';
 import {parseQuestion, pressKeys} from './support';
 
@@ -30,4 +31,13 @@ test.each([
 ])('%s that is marked gets no note that suggests Check', (_, text, keys) => {
   expect(['done', 'lastRowEnd']).toContain(getNoteKey(text, keys));
   expect(['done', 'lastRowEnd']).not.toContain(getNoteKey(text, keys, true));
+});
+
+test.each([
+  ['52 + 48', 'carry'],
+  ['52 − 48', 'borrow'],
+])('the keypad of %s has the %s key', (text, expectedKey) => {
+  expect(columnRules.keypad.listOptionalKeys(parseQuestion(text))).toContain(
+    expectedKey,
+  );
 });

@@ -9,7 +9,7 @@ import type {Language} from '../../../../types/language';
 import type {Translate} from '../../../../types/message';
 import {formatEntry} from '../../../../utils/notation';
 import type {BoxTerm, Term} from './terms';
-import {createUnitTerm, listCurrencyTerms} from './unitTerms';
+import {createUnitTerm, listAmountTerms} from './unitTerms';
 
 /** Returns the right side of a task's equation, with `entries` in its boxes. */
 export function createAnswerTerms(
@@ -58,7 +58,7 @@ export function createAnswerTerms(
         createBox('remainder'),
       ];
     case 'decimal':
-      return [createBox('answer', 5), ...listCurrencyTerms(task)];
+      return listAmountTerms(createBox('answer', 5), task, language);
     case 'fraction':
       return [
         {

@@ -17,13 +17,13 @@ import {
   OPERATOR_SIGNS,
   type Term,
 } from './terms';
-import {createUnitTerm, listCurrencyTerms} from './unitTerms';
+import {createUnitTerm, listAmountTerms} from './unitTerms';
 
 function createDecimalTerms(task: DecimalTask, language: Language): Term[] {
   const createOperand = (hundredths: number, id: string) => {
     const minDecimals = task.isMoney && hundredths % 100 !== 0 ? 2 : 0;
     const text = formatHundredths(hundredths, language, minDecimals);
-    return [createSymbol(text, id), ...listCurrencyTerms(task)];
+    return listAmountTerms(createSymbol(text, id), task, language);
   };
   return [
     ...createOperand(task.left, 'left'),
