@@ -277,6 +277,19 @@ describe('tapping', () => {
       expect(await readBoard(page)).toEqual(expected);
     },
   );
+
+  test('undo reverts the last move after the method card was open', async () => {
+    const page = await openUnit(ORDERING_UNIT);
+    await tapCenter(findPiece(page));
+    await tapCenter(findVisible(page, 'slot-step').last());
+    const expected = await readBoard(page);
+    await tapCenter(findVisible(page, 'tray-card').last());
+    await tapCenter(findTarget(page));
+    await tapElement(page, 'method-open');
+    await tapElement(page, 'method-close');
+    await tapElement(page, 'undo');
+    expect(await readBoard(page)).toEqual(expected);
+  });
 });
 
 test.each([MATCH_UNIT, TILING_UNIT, ORDERING_UNIT])(

@@ -16,6 +16,7 @@ const openApp = setUpBrowser();
 describe.each([
   ['a 568×320 phone', {viewport: VIEWPORTS.smallestPhone}],
   ['an upright tablet', {viewport: VIEWPORTS.portraitTablet}],
+  ['a small upright tablet', {viewport: VIEWPORTS.smallPortraitTablet}],
   [
     'a notched phone with text at 200%',
     {

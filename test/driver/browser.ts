@@ -8,6 +8,7 @@ export const VIEWPORTS = {
   smallPhone: {width: 667, height: 375},
   smallestPhone: {width: 568, height: 320},
   portraitTablet: {width: 820, height: 1180},
+  smallPortraitTablet: {width: 600, height: 960},
 };
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];

@@ -3,7 +3,7 @@ import {COLORS, RADII} from '../../config/tokens';
 import {useHandedRowStyle} from '../../hooks/useHandedRowStyle';
 import {useMetrics} from '../../hooks/useMetrics';
 import {Card} from '../common/Card';
-import {BoardTextLimit} from './BoardTextLimit';
+import {FontScaleLimit} from '../common/FontScaleLimit';
 import type {WorkspaceProps} from './Workspace';
 
 /** Eight cells and a column of tools, all 44 pt wide. */
@@ -21,7 +21,7 @@ export function CompactWorkspace({
   const {spacing: gap} = useMetrics();
   const rowStyle = useHandedRowStyle();
   return (
-    <BoardTextLimit>
+    <FontScaleLimit>
       <View style={[styles.flexible, rowStyle, {gap}]}>
         <View style={styles.board}>{children}</View>
         <View style={[styles.flexible, {gap}]}>
@@ -34,7 +34,7 @@ export function CompactWorkspace({
           {controls}
         </View>
       </View>
-    </BoardTextLimit>
+    </FontScaleLimit>
   );
 }
 

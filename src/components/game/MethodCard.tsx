@@ -13,7 +13,7 @@ import {Card} from '../common/Card';
 import {MathText} from '../common/MathText';
 import {CoachCard} from '../feedback/CoachCard';
 import {StepControls} from '../feedback/StepControls';
-import {BoardTextLimit} from './BoardTextLimit';
+import {FontScaleLimit} from '../common/FontScaleLimit';
 import {BoardView} from './BoardView';
 import {PaperSheet} from './PaperSheet';
 import {QuestionPrompt} from './QuestionPrompt';
@@ -58,7 +58,7 @@ export function MethodCard({unitId, children}: MethodCardProps) {
   const methodKey = `lessons.${unitId}.method` as const;
 
   return (
-    <BoardTextLimit>
+    <FontScaleLimit>
       <View
         testID="method-card"
         style={[styles.card, !isPortrait && styles.row, {gap}]}>
@@ -104,7 +104,7 @@ export function MethodCard({unitId, children}: MethodCardProps) {
           {children}
         </View>
       </View>
-    </BoardTextLimit>
+    </FontScaleLimit>
   );
 }
 

@@ -3,7 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useHandedRowStyle} from '../../hooks/useHandedRowStyle';
 import {useKeypadSize} from '../../hooks/useKeypadSize';
 import {useMetrics} from '../../hooks/useMetrics';
-import {BoardTextLimit} from './BoardTextLimit';
+import {FontScaleLimit} from '../common/FontScaleLimit';
 import {PaperSheet} from './PaperSheet';
 
 export interface WorkspaceProps {
@@ -40,7 +40,7 @@ export function Workspace({
   const isCoachBelowPaper = hasKeypad || isPortrait;
 
   return (
-    <BoardTextLimit>
+    <FontScaleLimit>
       <View style={[styles.flexible, !isPortrait && rowStyle, {gap}]}>
         <View style={[styles.flexible, hasVerticalToolbar && rowStyle, {gap}]}>
           <View
@@ -69,7 +69,7 @@ export function Workspace({
           </View>
         </View>
       </View>
-    </BoardTextLimit>
+    </FontScaleLimit>
   );
 }
 

@@ -9,23 +9,24 @@ import {Typography} from '../common/Typography';
 
 interface ScreenHeaderProps {
   title: string;
-  /** Controls at the end of the row. */
+  /** Controls at the end of the row. On an upright screen they get a row of their own. */
   children?: ReactNode;
 }
 
 export function ScreenHeader({title, children}: ScreenHeaderProps) {
   const navigation = useNavigation();
   const {translate} = useMessages();
-  const {spacing} = useMetrics();
+  const {isPortrait, spacing} = useMetrics();
   return (
-    <View style={[styles.header, {gap: spacing}]}>
+    <View
+      style={[styles.header, isPortrait && styles.wrapping, {gap: spacing}]}>
       <IconButton
         testID="back"
         icon="back"
         label={translate('common.back')}
         onPress={() => navigation.goBack()}
       />
-      <View style={styles.titleArea}>
+      <View style={[styles.titleArea, isPortrait && styles.wholeTitle]}>
         <View style={[styles.titlePanel, {paddingHorizontal: spacing * 1.8}]}>
           <Typography
             variant="title"
@@ -44,7 +45,9 @@ export function ScreenHeader({title, children}: ScreenHeaderProps) {
 
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center'},
+  wrapping: {flexWrap: 'wrap', justifyContent: 'flex-end'},
   titleArea: {flex: 1, flexDirection: 'row'},
+  wholeTitle: {flexBasis: '70%'},
   titlePanel: {
     flexShrink: 1,
     paddingVertical: 6,

@@ -8,6 +8,7 @@ import type {Profile} from '../../../types/save';
 import {ActionButton} from '../../common/ActionButton';
 import {Card} from '../../common/Card';
 import {Deferred} from '../../common/Deferred';
+import {FontScaleLimit} from '../../common/FontScaleLimit';
 import {SegmentedControl} from '../../common/SegmentedControl';
 import type {AdultAction} from '../AdultDialog';
 import {Columns} from '../Columns';
@@ -95,7 +96,9 @@ export function ChildReport({
         </>
       )}
       {tab === 'units' && (
-        <UnitTable units={progress.units} onRequestAction={onRequestAction} />
+        <FontScaleLimit>
+          <UnitTable units={progress.units} onRequestAction={onRequestAction} />
+        </FontScaleLimit>
       )}
       {tab === 'tables' && (
         <Columns>

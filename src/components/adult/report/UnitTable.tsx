@@ -15,6 +15,8 @@ import type {AdultAction} from '../AdultDialog';
 
 const GRADES: Grade[] = [3, 4];
 const FIGURE_NAMES = ['attempts', 'abandoned', 'best', 'lastPlayed'] as const;
+/** Relative widths, so that a date and the longest heading stay whole on an upright tablet. */
+const FIGURE_FLEX = {attempts: 0.7, abandoned: 1.25, best: 1, lastPlayed: 1.25};
 const DASH = '–';
 
 const FIRST_PAINT_ROW_COUNT = 6;
@@ -58,7 +60,7 @@ function UnitRow({unit, onRequestAction}: UnitRowProps) {
             testID={`figure-${name}`}
             variant="caption"
             align="center"
-            style={styles.figure}>
+            style={{flex: FIGURE_FLEX[name]}}>
             {figures[name]}
           </Typography>
         ))}
@@ -137,7 +139,7 @@ export function UnitTable({units, onRequestAction}: UnitTableProps) {
                 variant="caption"
                 align="center"
                 color={COLORS.inkMuted}
-                style={styles.figure}>
+                style={{flex: FIGURE_FLEX[name]}}>
                 {translate(`adult.figures.${name}`)}
               </Typography>
             ))}
@@ -162,7 +164,6 @@ const styles = StyleSheet.create({
     borderTopColor: COLORS.paperBorder,
   },
   titleColumn: {flex: 2.4},
-  figures: {flex: 4, flexDirection: 'row', alignItems: 'center'},
-  figure: {flex: 1},
+  figures: {flex: 4.8, flexDirection: 'row', alignItems: 'center'},
   starColumn: {flex: 1.1, minWidth: 84, alignItems: 'flex-end'},
 });

@@ -16,6 +16,8 @@ import {RESULT_KEY_BY_STARS} from '../../../config/coachLines';
 const PHONE_RESERVED_HEIGHT = 210;
 const STARS_HEIGHT = 48;
 const BEST_LINE_HEIGHT = 24;
+/** An upright screen stacks two cards, which leaves the cast this share of its height. */
+const PORTRAIT_CAST_RATIO = 0.14;
 
 interface ScoreCardProps {
   round: Round;
@@ -23,7 +25,7 @@ interface ScoreCardProps {
 
 export function ScoreCard({round}: ScoreCardProps) {
   const {translate} = useMessages();
-  const {height, scaleSize} = useMetrics();
+  const {height, isPortrait, scaleSize} = useMetrics();
   const correctCount = countCorrect(round.outcomes);
   const starCount = countStars(correctCount);
   const isReview = round.mode === 'review';
@@ -45,11 +47,11 @@ export function ScoreCard({round}: ScoreCardProps) {
     (isBestKept ? BEST_LINE_HEIGHT : 0);
   const castHeight = Math.min(
     scaleSize(isReview ? 130 : 84, 250),
-    height - reservedHeight,
+    isPortrait ? height * PORTRAIT_CAST_RATIO : height - reservedHeight,
   );
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isPortrait && styles.fullWidth]}>
       <Typography
         variant="caption"
         role="heading"
@@ -109,5 +111,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  fullWidth: {flexBasis: '100%'},
   cast: {flexDirection: 'row', alignItems: 'flex-end'},
 });

@@ -57,7 +57,7 @@ export function StoryProgressCard({
   round: {unitId, previousStars},
 }: StoryProgressCardProps) {
   const {translate} = useMessages();
-  const {scaleSize} = useMetrics();
+  const {isPortrait, scaleSize} = useMetrics();
   const units = useAppSelector(selectActiveUnits);
   const {regionId} = getUnit(unitId);
   const regionIds = listCompletedRegions(units);
@@ -66,7 +66,10 @@ export function StoryProgressCard({
   const isCreatureNew =
     previousStars < MAX_STARS && hasCreature(units[unitId - 1]);
   const rewardCount = Number(isPartNew) + Number(isCreatureNew);
-  const shipWidth = scaleSize(210 - 50 * rewardCount, 430 - 40 * rewardCount);
+  const shipWidth = scaleSize(
+    210 - 50 * rewardCount,
+    (isPortrait ? 360 : 430) - 40 * rewardCount,
+  );
   const rewardSize = scaleSize(42, 92);
 
   return (

@@ -50,7 +50,8 @@ export const QuantityView = memo(function QuantityPicture({
       return (
         <HundredSquare
           hundredths={quantity.hundredths}
-          size={Math.min(height, width / Math.ceil(quantity.hundredths / 100))}
+          width={width}
+          height={height}
         />
       );
     case 'line':

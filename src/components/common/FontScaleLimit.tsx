@@ -5,12 +5,12 @@ import {useMetrics} from '../../hooks/useMetrics';
 const PHONE_MAX_FONT_SCALE = 1.3;
 const TABLET_MAX_FONT_SCALE = 1.6;
 
-interface BoardTextLimitProps {
+interface FontScaleLimitProps {
   children: ReactNode;
 }
 
-/** Limits the growth of text that shares the screen with a board, which cannot scroll. */
-export function BoardTextLimit({children}: BoardTextLimitProps) {
+/** Limits the growth of text in a layout that cannot reflow: beside a board, or in a table. */
+export function FontScaleLimit({children}: FontScaleLimitProps) {
   const {isPhone} = useMetrics();
   return (
     <MaxFontScaleContext
