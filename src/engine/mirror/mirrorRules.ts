@@ -55,10 +55,14 @@ function createCaption(
         values: {count: countCellsFromAxis(question, step.source)},
       };
     case 'complete':
+      if (findWrongCell(question, draft.cells)) {
+        return {key: 'mirror.steps.compareWrong'};
+      }
       return {
-        key: findWrongCell(question, draft.cells)
-          ? 'mirror.steps.compare'
-          : 'mirror.steps.complete',
+        key:
+          draft.cells.length > 0
+            ? 'mirror.steps.compare'
+            : 'mirror.steps.complete',
       };
   }
 }

@@ -4,7 +4,7 @@ import {createCoverageCheck} from './outline';
 
 /** In cells. Even spacing makes the fit independent of the finger's speed. */
 const SAMPLE_SPACING = 0.2;
-/** A further side must reduce the summed squared error by its cost. A side along a printed line is likelier, so it costs less. */
+/** An additional side must reduce the summed squared error by its cost. A side along a printed line is more probable, so it costs less. */
 const PRINTED_SIDE_COST = 0.3;
 const FREE_SIDE_COST = 0.9;
 /** In cells. A side that misses a sample by more than this is rejected. */

@@ -59,7 +59,7 @@ interface MirrorExplanationProps {
   cellSize: number;
 }
 
-/** One step of the worked answer. The child's own cells stay on show as small beads, and the last step frames a wrong one. */
+/** One step of the worked answer. The child's own cells remain visible as small beads, and the last step frames a wrong one. */
 export function MirrorExplanation({
   question,
   draft,
