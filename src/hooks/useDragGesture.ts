@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import type {Drag, DragPiece, Zone} from '../types/drag';
@@ -29,6 +29,7 @@ export function useDragGesture(
   const dropZones = useSharedValue<Zone[]>([]);
   const drag = useSharedValue<Drag | null>(null);
   const releaseTime = useSharedValue(0);
+  const isTouchConsumedRef = useRef(false);
   const [lastDraggedIndex, setLastDraggedIndex] = useState<number | null>(null);
   const [previewIndex, setPreviewIndex] = useState<number | null>(null);
   const [dropCount, setDropCount] = useState(0);
@@ -50,6 +51,12 @@ export function useDragGesture(
     setPreviewIndex(pieceIndex);
   }
 
+  function commitTap(pieceIndex: number) {
+    if (!isTouchConsumedRef.current) {
+      onTapPiece(pieceIndex);
+    }
+  }
+
   // The zone is found here, because a fast drag can end before `dropZones` reaches the UI thread.
   function commitDrop(pieceIndex: number, center: Point) {
     onDropPiece(pieceIndex, findZoneIndex(listDropZones(pieceIndex), center));
@@ -64,7 +71,7 @@ export function useDragGesture(
     drag,
     releaseTime,
     onDragStart: useLatestCallback(startDrag),
-    onTap: useLatestCallback(onTapPiece),
+    onTap: useLatestCallback(commitTap),
     onDrop: useLatestCallback(commitDrop),
   });
 
@@ -73,6 +80,7 @@ export function useDragGesture(
     drag,
     lastDraggedIndex,
     previewIndex,
+    isTouchConsumedRef,
     cancelDrag,
     isPressSuppressed,
   };

@@ -40,6 +40,16 @@ function getTouchOffset(
     : null;
 }
 
+/** A new touch takes over any shorter drag, which may be a palm that has slipped. */
+function isPastTapDistance(drag: Drag | null, pieces: DragPiece[]): boolean {
+  'worklet';
+  if (drag?.phase !== 'moving') {
+    return false;
+  }
+  const {x, y} = pieces[drag.pieceIndex].center;
+  return Math.hypot(drag.center.x - x, drag.center.y - y) >= MAX_TAP_DISTANCE;
+}
+
 function movePiece(piece: DragPiece, dropZones: Zone[], offset: Point) {
   'worklet';
   const center = {x: piece.center.x + offset.x, y: piece.center.y + offset.y};
@@ -66,7 +76,7 @@ interface DragPanOptions {
 
 /**
  * The UI thread's side of a drag: it writes `drag`, and calls back on the JS thread.
- * It follows only the touch that holds the piece, so a resting palm has no effect.
+ * It follows only the touch that holds the piece, so a palm can rest on the board.
  */
 export function useDragPan({
   isEnabled,
@@ -88,7 +98,10 @@ export function useDragPan({
         releaseTime.set(0);
         for (const touch of changedTouches) {
           const pieceIndex = findPieceIndex(pieces.get(), touch);
-          if (pieceIndex !== null && drag.get()?.phase !== 'moving') {
+          if (
+            pieceIndex !== null &&
+            !isPastTapDistance(drag.get(), pieces.get())
+          ) {
             dropZones.set([]);
             drag.set({
               pieceIndex,

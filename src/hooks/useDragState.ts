@@ -1,4 +1,4 @@
-import {createContext} from 'react';
+import {createContext, type RefObject} from 'react';
 import type {SharedValue} from 'react-native-reanimated';
 import type {Drag} from '../types/drag';
 import {useRequiredContext} from './useRequiredContext';
@@ -7,6 +7,8 @@ interface DragState {
   drag: SharedValue<Drag | null>;
   lastDraggedIndex: number | null;
   isLocked: boolean;
+  /** The current touch acted when it began, so its release is not a tap. */
+  isTouchConsumedRef: RefObject<boolean>;
   isPressSuppressed(): boolean;
 }
 

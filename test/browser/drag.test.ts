@@ -10,7 +10,12 @@ import {
   submitWrongAnswer,
   tapNext,
 } from '../driver/play';
-import {dragPiece, findSelected, readLabels} from '../driver/solvers/dragBoard';
+import {
+  dragPiece,
+  findSelected,
+  readLabels,
+  SELECTED_PATTERN,
+} from '../driver/solvers/dragBoard';
 import {readStacks} from '../driver/solvers/tilingReader';
 import {
   findVisible,
@@ -53,6 +58,13 @@ function findTarget(page: Page) {
 function readBoard(page: Page) {
   return readLabels(
     findVisible(page, /^(tray-card|tile-stack|slot-|cell-floor)/),
+  );
+}
+
+/** Like readBoard, but the same whether or not a piece is selected. */
+async function readPositions(page: Page) {
+  return (await readBoard(page)).map(label =>
+    label.replace(SELECTED_PATTERN, ''),
   );
 }
 
@@ -152,7 +164,7 @@ describe('dragging', () => {
         await interruptDrag(page);
         await waitForReturnToTray(page);
       });
-      expect(await readBoard(page)).toEqual(expected);
+      expect(await readPositions(page)).toEqual(expected);
       expect(await readLabel(page, 'tries')).toMatch(/^\D*2/);
     },
   );
@@ -176,23 +188,29 @@ describe('dragging', () => {
     expect(await readBoard(page)).toEqual(expected);
   });
 
-  test('a piece is dragged and dropped while a palm rests on the board', async () => {
-    const page = await openUnit(ORDERING_UNIT);
-    const expected = await readBoardAfterFirstDrag(page);
-    const {from, to, sendTouch} = await prepareTouches(page);
-    const palm = {
-      ...(await getCenter(findVisible(page, 'slot-step').last())),
-      id: 1,
-    };
-    const movedPalm = {...palm, x: palm.x + 20};
-    await sendTouch('touchStart', [palm]);
-    await sendTouch('touchMove', [movedPalm]);
-    await sendTouch('touchStart', [movedPalm, from]);
-    await sendTouch('touchMove', [movedPalm, to]);
-    await waitForFirstSprite(findTarget(page));
-    await sendTouch('touchEnd', [to]);
-    expect(await readBoard(page)).toEqual(expected);
-  });
+  test.each([
+    ['an empty slot', 'slot-step', 20],
+    ['another card', 'tray-card', 10],
+  ])(
+    'a piece is dragged and dropped while a palm rests on %s',
+    async (_name, palmTestID, slipDistance) => {
+      const page = await openUnit(ORDERING_UNIT);
+      const expected = await readBoardAfterFirstDrag(page);
+      const {from, to, sendTouch} = await prepareTouches(page);
+      const palm = {
+        ...(await getCenter(findVisible(page, palmTestID).last())),
+        id: 1,
+      };
+      const movedPalm = {...palm, x: palm.x + slipDistance};
+      await sendTouch('touchStart', [palm]);
+      await sendTouch('touchMove', [movedPalm]);
+      await sendTouch('touchStart', [movedPalm, from]);
+      await sendTouch('touchMove', [movedPalm, to]);
+      await waitForFirstSprite(findTarget(page));
+      await sendTouch('touchEnd', [to]);
+      expect(await readBoard(page)).toEqual(expected);
+    },
+  );
 
   test('a touch that the system cancels returns its piece', async () => {
     const page = await openUnit(ORDERING_UNIT);
@@ -203,7 +221,7 @@ describe('dragging', () => {
     await waitForFirstSprite(findTarget(page));
     await sendTouch('touchCancel', []);
     await waitForReturnToTray(page);
-    expect(await readBoard(page)).toEqual(expected);
+    expect(await readPositions(page)).toEqual(expected);
   });
 
   test('a drag held into the next question places nothing there', async () => {

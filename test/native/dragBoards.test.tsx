@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {StyleSheet} from 'react-native';
 import {DragSurface} from '../../src/components/game/boards/drag/DragSurface';
 import {StatusBadge} from '../../src/components/game/boards/drag/StatusBadge';
@@ -34,6 +34,18 @@ function findIndexAt(testID: string, {x, y}) {
 
 beforeEach(() => jest.useFakeTimers());
 
+const ONE_TOUCH = {nativeEvent: {touches: [{}]}};
+const TWO_TOUCHES = {nativeEvent: {touches: [{}, {}]}};
+const RELEASE = {nativeEvent: {touches: []}};
+
+function getFirstByTestID(testID: string) {
+  return screen.getAllByTestId(testID)[0];
+}
+
+function isAnyPieceSelected(): boolean {
+  return screen.queryByLabelText(/^Το διάλεξες/) !== null;
+}
+
 describe.each([
   [9, 'tray-card', 'slot-coins'],
   [11, 'tile-stack', 'cell-floor'],
@@ -48,6 +60,52 @@ describe.each([
     await renderFirstUse(unitId);
     await pressElement(pieceTestID);
     expect(queryDemo()).toBeNull();
+  });
+
+  test('a piece is selected when a finger lands on it', async () => {
+    await renderFirstUse(unitId);
+    fireEvent(getFirstByTestID(pieceTestID), 'touchStart', ONE_TOUCH);
+    expect(isAnyPieceSelected()).toBe(true);
+  });
+
+  test('the release of the selecting touch changes nothing', async () => {
+    await renderFirstUse(unitId);
+    fireEvent(getFirstByTestID(pieceTestID), 'touchStart', ONE_TOUCH);
+    const expected = getFirstByTestID(pieceTestID).props.accessibilityLabel;
+    fireEvent.press(getFirstByTestID(pieceTestID), RELEASE);
+    expect(getFirstByTestID(pieceTestID)).toHaveAccessibleName(expected);
+  });
+
+  test('a touch on the selected piece acts only on its release, because it may become a drag', async () => {
+    await renderFirstUse(unitId);
+    await pressElement(pieceTestID);
+    const label = getFirstByTestID(pieceTestID).props.accessibilityLabel;
+    fireEvent(getFirstByTestID(pieceTestID), 'touchStart', ONE_TOUCH);
+    expect(getFirstByTestID(pieceTestID)).toHaveAccessibleName(label);
+    fireEvent.press(getFirstByTestID(pieceTestID), RELEASE);
+    expect(getFirstByTestID(pieceTestID)).not.toHaveAccessibleName(label);
+  });
+
+  test('the selected piece is placed when a finger lands on an empty target', async () => {
+    await renderFirstUse(unitId);
+    await pressElement(pieceTestID);
+    fireEvent(getFirstByTestID(targetTestID), 'touchStart', ONE_TOUCH);
+    expect(getFirstByTestID(targetTestID)).not.toHaveAccessibleName(/κενό$/);
+  });
+
+  test('a second touch that lands on an empty target places nothing', async () => {
+    await renderFirstUse(unitId);
+    await pressElement(pieceTestID);
+    fireEvent(getFirstByTestID(targetTestID), 'touchStart', TWO_TOUCHES);
+    expect(getFirstByTestID(targetTestID)).toHaveAccessibleName(/κενό$/);
+  });
+
+  test('a second touch acts on its release, also after a touch that acted at its start', async () => {
+    await renderFirstUse(unitId);
+    fireEvent(getFirstByTestID(pieceTestID), 'touchStart', ONE_TOUCH);
+    fireEvent(getFirstByTestID(targetTestID), 'touchStart', TWO_TOUCHES);
+    fireEvent.press(getFirstByTestID(targetTestID), ONE_TOUCH);
+    expect(getFirstByTestID(targetTestID)).not.toHaveAccessibleName(/κενό$/);
   });
 
   test('two presses without touches place a piece, as a screen reader does', async () => {

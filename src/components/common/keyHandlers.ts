@@ -1,10 +1,17 @@
-import type {PressableProps} from 'react-native';
+import type {GestureResponderEvent, PressableProps} from 'react-native';
 import {isTouchPress} from '../../utils/pressEvents';
 
 type KeyHandlers = Pick<
   PressableProps,
   'onTouchStart' | 'onTouchEnd' | 'onPress'
 >;
+
+/** Cancels the mouse click that a platform may emulate after `touchEndEvent`. */
+export function preventEmulatedClick(touchEndEvent: GestureResponderEvent) {
+  if (touchEndEvent.cancelable) {
+    touchEndEvent.preventDefault();
+  }
+}
 
 /** Calls `onKeyDown` once when a finger lands, or once for a press by mouse, keyboard or screen reader. */
 export function createKeyHandlers(onKeyDown: () => void): KeyHandlers {
@@ -17,12 +24,7 @@ export function createKeyHandlers(onKeyDown: () => void): KeyHandlers {
         onKeyDown();
       }
     },
-    // Cancels the mouse click that a platform may emulate after a touch.
-    onTouchEnd(event) {
-      if (event.cancelable) {
-        event.preventDefault();
-      }
-    },
+    onTouchEnd: preventEmulatedClick,
     onPress(event) {
       if (!isTouchPress(event)) {
         onKeyDown();

@@ -2,6 +2,8 @@ import type {Locator, Page} from 'playwright-core';
 import type {Point} from '../../../src/types/geometry';
 import {dragThrough} from '../touch';
 
+export const SELECTED_PATTERN = /^(Selected|Το διάλεξες)\. /;
+
 export async function readLabels(locator: Locator): Promise<string[]> {
   return locator.evaluateAll(elements =>
     elements.map(element => element.getAttribute('aria-label') ?? ''),
@@ -18,5 +20,5 @@ export function dragPiece(
 }
 
 export function findSelected(page: Page): Locator {
-  return page.getByLabel(/^(Selected|Το διάλεξες)\./);
+  return page.getByLabel(SELECTED_PATTERN);
 }

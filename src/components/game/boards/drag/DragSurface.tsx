@@ -33,12 +33,19 @@ export function DragSurface({
     drag,
     lastDraggedIndex,
     previewIndex,
+    isTouchConsumedRef,
     cancelDrag,
     isPressSuppressed,
   } = useDragGesture(handlers, !isLocked);
   const dragState = useMemo(
-    () => ({drag, lastDraggedIndex, isLocked, isPressSuppressed}),
-    [drag, lastDraggedIndex, isLocked, isPressSuppressed],
+    () => ({
+      drag,
+      lastDraggedIndex,
+      isLocked,
+      isTouchConsumedRef,
+      isPressSuppressed,
+    }),
+    [drag, lastDraggedIndex, isLocked, isTouchConsumedRef, isPressSuppressed],
   );
 
   // The draft changes only on a drop, so a cancelled drag cannot lose or double a piece.

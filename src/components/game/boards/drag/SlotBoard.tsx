@@ -135,6 +135,7 @@ export function SlotBoard({
             {label: cardLabels[cardIndex]},
           )}
           isSelected={cardIndex === selectedIndex && !slots.includes(cardIndex)}
+          actsOnTouchStart={cardIndex !== selectedIndex}
           onPress={() => tapTray(cardIndex)}
         />
       ))}
@@ -153,6 +154,7 @@ export function SlotBoard({
                   : cardLabels[cardIndex],
             })}
             isSelected={cardIndex !== null && cardIndex === selectedIndex}
+            actsOnTouchStart={cardIndex === null || selectedIndex === null}
             onPress={() => tapSlot(slotIndex)}
           />
         );

@@ -1,21 +1,29 @@
 import isEqual from 'fast-deep-equal';
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type GestureResponderEvent} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {COLORS, MIN_TARGET_SIZE, RADII} from '../../../../config/tokens';
 import {useDragState} from '../../../../hooks/useDragState';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {Rectangle} from '../../../../types/geometry';
+import {isTouchPress} from '../../../../utils/pressEvents';
 import {createCenteredFrame, getFrameCenter} from '../../../../utils/zones';
 import {getFrameStyle} from '../../../common/frameStyle';
 import {HighlightButton} from '../../../common/HighlightButton';
+import {preventEmulatedClick} from '../../../common/keyHandlers';
 
-interface TapAreaProps {
+interface TapTarget {
   frame: Rectangle;
   label: string;
   testID: string;
   isSelected?: boolean;
-  onPress(): void;
+}
+
+interface TapButtonProps extends TapTarget {
+  isLocked: boolean;
+  onTouchStart(event: GestureResponderEvent): void;
+  onTouchEnd(event: GestureResponderEvent): void;
+  onPress(event: GestureResponderEvent): void;
 }
 
 const TapButton = memo(function TransparentButton({
@@ -24,8 +32,8 @@ const TapButton = memo(function TransparentButton({
   testID,
   isSelected = false,
   isLocked,
-  onPress,
-}: TapAreaProps & {isLocked: boolean}) {
+  ...handlers
+}: TapButtonProps) {
   const {translate} = useMessages();
   const targetFrame = createCenteredFrame(getFrameCenter(frame), {
     width: Math.max(frame.width, MIN_TARGET_SIZE),
@@ -37,23 +45,53 @@ const TapButton = memo(function TransparentButton({
       testID={testID}
       aria-label={isSelected ? translate('drag.selected', {label}) : label}
       disabled={isLocked}
-      onPress={onPress}
+      {...handlers}
       style={getFrameStyle(targetFrame)}
       pressedStyle={styles.pressed}
     />
   );
 }, isEqual);
 
+interface TapAreaProps extends TapTarget {
+  /** Set it unless `onPress` would conflict with a drag that starts here. */
+  actsOnTouchStart: boolean;
+  onPress(): void;
+}
+
 /** A transparent button over a piece or a target: the way to play by taps or by screen reader. */
-export function TapArea({onPress, ...buttonProps}: TapAreaProps) {
-  const {isLocked, isPressSuppressed} = useDragState();
-  const handlePress = useLatestCallback(() => {
-    if (!isPressSuppressed()) {
+export function TapArea({actsOnTouchStart, onPress, ...target}: TapAreaProps) {
+  const {isLocked, isTouchConsumedRef, isPressSuppressed} = useDragState();
+
+  function handleTouchStart({nativeEvent}: GestureResponderEvent) {
+    // An additional touch may be a palm, and Android reports it to the first touch's target.
+    const isOnlyTouch = nativeEvent.touches.length === 1;
+    isTouchConsumedRef.current = actsOnTouchStart && isOnlyTouch && !isLocked;
+    if (isTouchConsumedRef.current) {
       onPress();
     }
-  });
+  }
+
+  function handleTouchEnd(event: GestureResponderEvent) {
+    if (isTouchConsumedRef.current) {
+      preventEmulatedClick(event);
+    }
+  }
+
+  function handlePress(event: GestureResponderEvent) {
+    const isConsumed = isTouchPress(event) && isTouchConsumedRef.current;
+    if (!isConsumed && !isPressSuppressed()) {
+      onPress();
+    }
+  }
+
   return (
-    <TapButton {...buttonProps} isLocked={isLocked} onPress={handlePress} />
+    <TapButton
+      {...target}
+      isLocked={isLocked}
+      onTouchStart={useLatestCallback(handleTouchStart)}
+      onTouchEnd={useLatestCallback(handleTouchEnd)}
+      onPress={useLatestCallback(handlePress)}
+    />
   );
 }
 

@@ -45,6 +45,7 @@ const FloorCell = memo(function LabelledCell({
       testID="cell-floor"
       frame={frame}
       label={label}
+      actsOnTouchStart={tiles.length === 0}
       onPress={() => onPressCell(cell)}
     />
   ) : (

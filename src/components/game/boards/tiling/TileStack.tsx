@@ -56,6 +56,7 @@ export function TileStack({
           count: tileCount,
         })}
         isSelected={isSelected}
+        actsOnTouchStart={!isSelected}
         onPress={onPress}
       />
     </>
