@@ -13,7 +13,7 @@ import {EarnedStars} from './EarnedStars';
 import {RESULT_KEY_BY_STARS} from '../../../config/coachLines';
 
 /** What the texts and the buttons take of a phone's height. */
-const PHONE_RESERVED_HEIGHT = 210;
+const PHONE_RESERVED_HEIGHT = 218;
 const STARS_HEIGHT = 48;
 const BEST_LINE_HEIGHT = 24;
 /** An upright screen stacks two cards, which leaves the cast this share of its height. */

@@ -67,7 +67,7 @@ export function StoryProgressCard({
     previousStars < MAX_STARS && hasCreature(units[unitId - 1]);
   const rewardCount = Number(isPartNew) + Number(isCreatureNew);
   const shipWidth = scaleSize(
-    210 - 50 * rewardCount,
+    210 - 62 * rewardCount,
     (isPortrait ? 360 : 430) - 40 * rewardCount,
   );
   const rewardSize = scaleSize(42, 92);
