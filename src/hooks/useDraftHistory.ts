@@ -25,7 +25,7 @@ export function useDraftHistory<Draft>({
 
   return {
     canUndo: onUndo !== undefined,
-    commitDraft: useLatestCallback(commitDraft),
+    commitDraft,
     undoChange: useLatestCallback(undoChange),
   };
 }

@@ -48,22 +48,28 @@ function collectEdges(lines: Point[][]): Map<string, Edge> {
   );
 }
 
+function listMissingEdges(
+  lines: Point[][],
+  edgeByKey: Map<string, Edge>,
+): Edge[] {
+  return [...collectEdges(lines)]
+    .filter(([key]) => !edgeByKey.has(key))
+    .map(([, edge]) => edge);
+}
+
 /** The edges of `lines` that `otherLines` do not cover. */
 export function listUncoveredEdges(
   lines: Point[][],
   otherLines: Point[][],
 ): Edge[] {
-  const otherEdges = collectEdges(otherLines);
-  return [...collectEdges(lines)]
-    .filter(([key]) => !otherEdges.has(key))
-    .map(([, edge]) => edge);
+  return listMissingEdges(lines, collectEdges(otherLines));
 }
 
-/** Returns a predicate for whether `lines` cover the whole side from `start` to `end`. */
+/** Returns a predicate for whether `lines` cover the whole side from `start` to `end`. It indexes `lines` once. */
 export function createCoverageCheck(lines: Point[][]) {
-  const edges = collectEdges(lines);
+  const edgeByKey = collectEdges(lines);
   return (start: Point, end: Point) =>
-    [...collectEdges([[start, end]]).keys()].every(key => edges.has(key));
+    listMissingEdges([[start, end]], edgeByKey).length === 0;
 }
 
 function buildGraph(lines: Point[][]): GraphNode[] {
