@@ -39,7 +39,7 @@ interface ProfileRowProps {
 
 function ProfileRow({profile, isSelected, onPress}: ProfileRowProps) {
   const {translate} = useMessages();
-  const {scaleSize} = useMetrics();
+  const {isPortrait, scaleSize} = useMetrics();
   const records = useAppSelector(state => selectRecords(state, profile.id));
   const {units} = records.progress;
   const {kind, unitId} = recommendNextStep(records);
@@ -54,6 +54,7 @@ function ProfileRow({profile, isSelected, onPress}: ProfileRowProps) {
       style={({pressed}) => [
         styles.row,
         styles.profileRow,
+        isPortrait && styles.wrapping,
         (isSelected || pressed) && styles.selectedRow,
       ]}>
       <View style={styles.nameColumn}>
@@ -69,7 +70,7 @@ function ProfileRow({profile, isSelected, onPress}: ProfileRowProps) {
           </Typography>
         </View>
       </View>
-      <View style={styles.unitColumns}>
+      <View style={[styles.unitColumns, isPortrait && styles.ownLine]}>
         <StatusGrid rows={[units.map(getUnitStatus)]} />
       </View>
     </Pressable>
@@ -89,11 +90,11 @@ export function ClassOverview({
   onSelectProfile,
 }: ClassOverviewProps) {
   const {translate} = useMessages();
-  const {width} = useMetrics();
+  const {width, isPortrait} = useMetrics();
   return (
     <Card>
       <View>
-        <View aria-hidden style={styles.row}>
+        <View aria-hidden style={[styles.row, isPortrait && styles.wrapping]}>
           <View style={styles.nameColumn}>
             <Typography
               variant="caption"
@@ -103,7 +104,7 @@ export function ClassOverview({
               {translate('adult.overview')}
             </Typography>
           </View>
-          <View style={styles.unitColumns}>
+          <View style={[styles.unitColumns, isPortrait && styles.ownLine]}>
             {UNITS.map(({id, grade}) => (
               <Typography
                 key={id}
@@ -149,7 +150,15 @@ const styles = StyleSheet.create({
   },
   profileRow: {minHeight: MIN_TARGET_SIZE, borderRadius: RADII.small},
   selectedRow: {borderColor: COLORS.primary, backgroundColor: COLORS.white},
-  nameColumn: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6},
+  nameColumn: {
+    flex: 1,
+    minWidth: '25%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
   unitColumns: {flex: 3, flexDirection: 'row', alignItems: 'center'},
+  wrapping: {flexWrap: 'wrap', paddingVertical: 3},
+  ownLine: {flexBasis: '100%'},
   flexible: {flex: 1},
 });
