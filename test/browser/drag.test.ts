@@ -1,5 +1,4 @@
 import type {Locator, Page} from 'playwright-core';
-import type {Point} from '../../src/types/geometry';
 import {VIEWPORTS, type AppOptions} from '../driver/browser';
 import {listLayoutDefects} from '../driver/layoutAudit';
 import {
@@ -8,7 +7,7 @@ import {
   startUnit,
   submitRightAnswer,
   submitWrongAnswer,
-  tapNext,
+  pressNext,
 } from '../driver/play';
 import {
   dragPiece,
@@ -18,6 +17,7 @@ import {
 } from '../driver/solvers/dragBoard';
 import {readStacks} from '../driver/solvers/tilingReader';
 import {
+  createTouchSender,
   findVisible,
   getCenter,
   readLabel,
@@ -91,14 +91,10 @@ async function readBoardAfterFirstDrag(page: Page) {
 
 /** The ends of the first piece's drag, as touch 0, and a function that sends raw touch events. */
 async function prepareTouches(page: Page) {
-  const session = await page.context().newCDPSession(page);
   return {
     from: {...(await getCenter(findPiece(page))), id: 0},
     to: {...(await getCenter(findTarget(page))), id: 0},
-    sendTouch: (
-      type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
-      touchPoints: (Point & {id: number})[],
-    ) => session.send('Input.dispatchTouchEvent', {type, touchPoints}),
+    sendTouch: await createTouchSender(page),
   };
 }
 
@@ -315,7 +311,7 @@ test.each([MATCH_UNIT, TILING_UNIT, ORDERING_UNIT])(
   async unitId => {
     const page = await openUnit(unitId, {viewport: VIEWPORTS.smallestPhone});
     await submitRightAnswer(page);
-    await tapNext(page);
+    await pressNext(page);
     await submitWrongAnswer(page);
     await findVisible(page, 'hint').waitFor();
     await submitWrongAnswer(page);

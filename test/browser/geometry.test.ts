@@ -9,7 +9,7 @@ import {
   startUnit,
   submitRightAnswer,
   submitWrongAnswer,
-  tapNext,
+  pressNext,
 } from '../driver/play';
 import {dragPiece} from '../driver/solvers/dragBoard';
 import {
@@ -230,7 +230,7 @@ test('both kinds of chart can be solved from their English screen-reader labels'
   const page = await openUnit(15, {language: 'en'});
   for (let index = 0; index < 6; index++) {
     await submitRightAnswer(page);
-    await tapNext(page);
+    await pressNext(page);
   }
   expect(await findVisible(page, 'question-index').innerText()).toBe('7/10');
 });

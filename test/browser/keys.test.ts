@@ -1,5 +1,15 @@
-import {openFirstProfile, startUnit, submitRightAnswer} from '../driver/play';
-import {findVisible, getCenter, tapPoint} from '../driver/touch';
+import {
+  getSolver,
+  openFirstProfile,
+  startUnit,
+  submitRightAnswer,
+} from '../driver/play';
+import {
+  createTouchSender,
+  findVisible,
+  getCenter,
+  tapPoint,
+} from '../driver/touch';
 import {setUpBrowser} from './setUpBrowser';
 
 const openApp = setUpBrowser();
@@ -19,14 +29,10 @@ test('two overlapping fingers type both digits in order', async () => {
   const page = await openRound(1);
   const first = {id: 0, ...(await getCenter(findVisible(page, 'key-4')))};
   const second = {id: 1, ...(await getCenter(findVisible(page, 'key-2')))};
-  const session = await page.context().newCDPSession(page);
-  for (const [type, touchPoints] of [
-    ['touchStart', [first]],
-    ['touchStart', [first, second]],
-    ['touchEnd', []],
-  ]) {
-    await session.send('Input.dispatchTouchEvent', {type, touchPoints});
-  }
+  const sendTouches = await createTouchSender(page);
+  await sendTouches('touchStart', [first]);
+  await sendTouches('touchStart', [first, second]);
+  await sendTouches('touchEnd', []);
   expect(await readAnswer(page)).toBe('42');
 });
 
@@ -42,6 +48,21 @@ test.each([
   expect(await readAnswer(page)).toBe('73');
 });
 
+test('Check takes a tap while a palm rests on the paper', async () => {
+  const page = await openRound(1);
+  await (await getSolver(page)).enterRightAnswer(page);
+  // Waits until the double-tap guard of Play no longer covers Check.
+  await findVisible(page, 'check').tap({trial: true});
+  const palm = {id: 0, ...(await getCenter(findVisible(page, 'question')))};
+  const finger = {id: 1, ...(await getCenter(findVisible(page, 'check')))};
+  const sendTouches = await createTouchSender(page);
+  await sendTouches('touchStart', [palm]);
+  await sendTouches('touchStart', [palm, finger]);
+  await sendTouches('touchEnd', [finger]);
+  await findVisible(page, 'next').waitFor();
+  expect(await findVisible(page, 'cheer').count()).toBe(1);
+});
+
 test('a touch on a stone of a solved question changes nothing', async () => {
   const page = await openRound(2);
   await submitRightAnswer(page);
@@ -54,6 +75,8 @@ test('a touch on a stone of a solved question changes nothing', async () => {
 
 test('the focus stays on the button when Check becomes Next', async () => {
   const page = await openRound(1);
-  await submitRightAnswer(page);
+  await (await getSolver(page)).enterRightAnswer(page);
+  await findVisible(page, 'check').press('Space');
+  await findVisible(page, 'cheer').waitFor();
   expect(await page.locator(':focus').getAttribute('data-testid')).toBe('next');
 });

@@ -54,15 +54,15 @@ export async function submitWrongAnswer(page: Page) {
   await tapElement(page, 'check');
 }
 
-/** Taps Next away from its centre, where the double-tap guard of Check still lies. */
-export function tapNext(page: Page) {
-  return findVisible(page, 'next').tap({position: {x: 30, y: 22}});
+/** Uses the keyboard, because a touch this soon after Check counts as a double tap. */
+export function pressNext(page: Page) {
+  return findVisible(page, 'next').press('Space');
 }
 
 export async function solveQuestions(page: Page, questionCount: number) {
   for (let index = 0; index < questionCount; index++) {
     await submitRightAnswer(page);
-    await tapNext(page);
+    await pressNext(page);
   }
 }
 
@@ -72,7 +72,7 @@ export async function playRound(page: Page, correctCount = 10) {
   for (let index = correctCount; index < 10; index++) {
     await submitWrongAnswer(page);
     await submitWrongAnswer(page);
-    await tapNext(page);
+    await pressNext(page);
   }
   await findVisible(page, 'screen-results').waitFor();
 }

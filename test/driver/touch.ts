@@ -67,6 +67,15 @@ async function releaseTouch(page: Page, session: CDPSession) {
   await session.detach();
 }
 
+/** Returns a function that sends raw touch events. `touchEnd` lifts the given touches, or all of them. */
+export async function createTouchSender(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  return (
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    touchPoints: (Point & {id: number})[],
+  ) => session.send('Input.dispatchTouchEvent', {type, touchPoints});
+}
+
 export async function readLabel(page: Page, testID: string): Promise<string> {
   return (await findVisible(page, testID).getAttribute('aria-label')) ?? '';
 }

@@ -1,17 +1,7 @@
-import type {GestureResponderEvent, PressableProps} from 'react-native';
+import type {PressableProps} from 'react-native';
 import {isTouchPress} from '../../utils/pressEvents';
 
-type KeyHandlers = Pick<
-  PressableProps,
-  'onTouchStart' | 'onTouchEnd' | 'onPress'
->;
-
-/** Cancels the mouse click that a platform may emulate after `touchEndEvent`. */
-export function preventEmulatedClick(touchEndEvent: GestureResponderEvent) {
-  if (touchEndEvent.cancelable) {
-    touchEndEvent.preventDefault();
-  }
-}
+type KeyHandlers = Pick<PressableProps, 'onTouchStart' | 'onPress'>;
 
 /** Calls `onKeyDown` once when a finger lands, or once for a press by mouse, keyboard or screen reader. */
 export function createKeyHandlers(onKeyDown: () => void): KeyHandlers {
@@ -24,7 +14,6 @@ export function createKeyHandlers(onKeyDown: () => void): KeyHandlers {
         onKeyDown();
       }
     },
-    onTouchEnd: preventEmulatedClick,
     onPress(event) {
       if (!isTouchPress(event)) {
         onKeyDown();

@@ -10,7 +10,6 @@ import {isTouchPress} from '../../../../utils/pressEvents';
 import {createCenteredFrame, getFrameCenter} from '../../../../utils/zones';
 import {getFrameStyle} from '../../../common/frameStyle';
 import {HighlightButton} from '../../../common/HighlightButton';
-import {preventEmulatedClick} from '../../../common/keyHandlers';
 
 interface TapTarget {
   frame: Rectangle;
@@ -22,7 +21,6 @@ interface TapTarget {
 interface TapButtonProps extends TapTarget {
   isLocked: boolean;
   onTouchStart(event: GestureResponderEvent): void;
-  onTouchEnd(event: GestureResponderEvent): void;
   onPress(event: GestureResponderEvent): void;
 }
 
@@ -71,12 +69,6 @@ export function TapArea({actsOnTouchStart, onPress, ...target}: TapAreaProps) {
     }
   }
 
-  function handleTouchEnd(event: GestureResponderEvent) {
-    if (isTouchConsumedRef.current) {
-      preventEmulatedClick(event);
-    }
-  }
-
   function handlePress(event: GestureResponderEvent) {
     const isConsumed = isTouchPress(event) && isTouchConsumedRef.current;
     if (!isConsumed && !isPressSuppressed()) {
@@ -89,7 +81,6 @@ export function TapArea({actsOnTouchStart, onPress, ...target}: TapAreaProps) {
       {...target}
       isLocked={isLocked}
       onTouchStart={useLatestCallback(handleTouchStart)}
-      onTouchEnd={useLatestCallback(handleTouchEnd)}
       onPress={useLatestCallback(handlePress)}
     />
   );
