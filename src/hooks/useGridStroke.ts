@@ -1,19 +1,15 @@
-import {useCallback, useLayoutEffect, useMemo, useRef, useState} from 'react';
-import {
-  usePanGesture,
-  type PanGestureConfig,
-} from 'react-native-gesture-handler';
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import type {GestureResponderEvent} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import type {BoardProps} from '../types/board';
 import type {Point} from '../types/geometry';
 import type {StrokeRecorder} from '../types/stroke';
 import {createRange} from '../utils/numbers';
+import {isTouchPress} from '../utils/pressEvents';
 import {getDistance, interpolatePoint} from '../utils/vectors';
+import {useStrokePan} from './useStrokePan';
 
-/** In points. A touch that moves less is a tap. */
-const ACTIVATION_DISTANCE = 10;
 /** In cells. A fast swipe is resampled at this interval, so it skips no cell. */
 const SAMPLE_INTERVAL = 0.15;
 
@@ -28,8 +24,7 @@ interface GridStrokeOptions<Draft> {
 /**
  * Turns touches on a grid into taps and strokes, in grid coordinates (cell
  * centres are integers). A stroke is a preview from the finger's landing until
- * it lifts. A second finger, or a change of the board's draft, marking, size or
- * lock, discards it.
+ * it lifts. A change of the board's draft, marking, size or lock discards it.
  */
 export function useGridStroke<Draft>({
   board: {draft, marking, width, height, isLocked},
@@ -45,6 +40,7 @@ export function useGridStroke<Draft>({
     position: Point;
   } | null>(null);
   const isTouchConsumedRef = useRef(false);
+  const isOnlyTouchRef = useRef(true);
 
   const cancelStroke = useCallback(() => {
     strokeRef.current = null;
@@ -59,14 +55,16 @@ export function useGridStroke<Draft>({
     isLocked,
   ]);
 
-  const beginStroke = useLatestCallback((position: Point) => {
-    const recorder = startStroke(position);
-    isTouchConsumedRef.current = false;
-    strokeRef.current = {recorder, position};
-    if (recorder.getPreview() !== draft) {
-      setPreviewDraft(recorder.getPreview());
-    }
-  });
+  const beginStroke = useLatestCallback(
+    (position: Point, isOnlyTouch: boolean) => {
+      const recorder = startStroke(position);
+      const preview = recorder.getPreview();
+      isOnlyTouchRef.current = isOnlyTouch;
+      isTouchConsumedRef.current = false;
+      strokeRef.current = {recorder, position};
+      setPreviewDraft(preview === draft ? null : preview);
+    },
+  );
 
   const extendStroke = useCallback((position: Point) => {
     isTouchConsumedRef.current = true;
@@ -95,68 +93,30 @@ export function useGridStroke<Draft>({
     }
   });
 
-  // A new configuration would be sent to the native gesture on every edit.
-  const config = useMemo<PanGestureConfig>(() => {
-    const convertToGrid = ({x, y}: Point) => {
-      'worklet';
-      return {x: x / cellSize - 0.5, y: y / cellSize - 0.5};
-    };
-
-    const trackFinger = (event: Point & {numberOfPointers: number}) => {
-      'worklet';
-      if (event.numberOfPointers > 1) {
-        scheduleOnRN(cancelStroke);
-      }
-      const position = convertToGrid(event);
-      fingerPosition.set(position);
-      scheduleOnRN(extendStroke, position);
-    };
-
-    // maxPointers is not used: on iOS it ignores a second finger and does not cancel.
-    return {
-      enabled: !isLocked,
-      minDistance: ACTIVATION_DISTANCE,
-      onBegin: event => {
-        'worklet';
-        scheduleOnRN(beginStroke, convertToGrid(event));
-      },
-      onTouchesDown: event => {
-        'worklet';
-        if (event.numberOfTouches > 1) {
-          scheduleOnRN(cancelStroke);
-        }
-      },
-      onActivate: trackFinger,
-      onUpdate: trackFinger,
-      // A tap never activates the pan, so onFinalize reports it as canceled.
-      onTouchesUp: () => {
-        'worklet';
-        scheduleOnRN(finishStroke);
-      },
-      onFinalize: event => {
-        'worklet';
-        scheduleOnRN(event.canceled ? cancelStroke : finishStroke);
-      },
-    };
-  }, [
+  const gesture = useStrokePan({
+    isEnabled: !isLocked,
     cellSize,
-    isLocked,
     fingerPosition,
-    beginStroke,
-    extendStroke,
-    finishStroke,
-    cancelStroke,
-  ]);
-  const gesture = usePanGesture(config);
-
-  // A touch can end as both a stroke and a press, in either order; only the first counts.
-  const handlePress = useLatestCallback((cell: Point) => {
-    if (!isTouchConsumedRef.current && !isLocked) {
-      cancelStroke();
-      onCommit(applyTap(cell));
-    }
-    isTouchConsumedRef.current = false;
+    onBegin: beginStroke,
+    onExtend: extendStroke,
+    onFinish: finishStroke,
+    onCancel: cancelStroke,
   });
+
+  const handlePress = useLatestCallback(
+    (cell: Point, event: GestureResponderEvent) => {
+      // Among several touches, the press may be the palm's.
+      if (isTouchPress(event) && !isOnlyTouchRef.current) {
+        return;
+      }
+      // A touch can end as both a stroke and a press, in either order; only the first counts.
+      if (!isTouchConsumedRef.current && !isLocked) {
+        cancelStroke();
+        onCommit(applyTap(cell));
+      }
+      isTouchConsumedRef.current = false;
+    },
+  );
 
   return {gesture, previewDraft, fingerPosition, handlePress};
 }

@@ -1,5 +1,4 @@
 import type {Page} from 'playwright-core';
-import type {Point} from '../../src/types/geometry';
 import {VIEWPORTS, type AppOptions} from '../driver/browser';
 import {listLayoutDefects} from '../driver/layoutAudit';
 import {showLastStep} from '../driver/notebook';
@@ -19,10 +18,12 @@ import {
 } from '../driver/solvers/gridCells';
 import {findRightRoute} from '../driver/solvers/tracingSolver';
 import {
+  createTouchSender,
   dragThrough,
   findVisible,
   resizeViewport,
   tapElement,
+  tapPoint,
 } from '../driver/touch';
 import {setUpBrowser} from './setUpBrowser';
 
@@ -47,11 +48,15 @@ async function readEdgeCells(page: Page) {
   return cells.filter(cell => cell.x === maxX).slice(0, 3);
 }
 
-async function readEdgeContents(page: Page) {
-  // Two frames: a gesture's callbacks run in the first, and React commits by the second.
-  await page.evaluate(
+/** Two frames: a gesture's callbacks run in the first, and React commits by the second. */
+function waitForGestureCommit(page: Page) {
+  return page.evaluate(
     'new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)))',
   );
+}
+
+async function readEdgeContents(page: Page) {
+  await waitForGestureCommit(page);
   return (await readEdgeCells(page)).map(cell => cell.content);
 }
 
@@ -63,28 +68,38 @@ async function dragAlongEdge(
   await dragPiece(page, start.center, end.center, beforeRelease);
 }
 
-async function dragWithSecondFinger(page: Page) {
-  const [start, middle, end] = (await readEdgeCells(page)).map(
-    cell => cell.center,
-  );
-  const session = await page.context().newCDPSession(page);
-  const sendTouches = (
-    type: 'touchStart' | 'touchMove' | 'touchEnd',
-    points: Point[],
-  ) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: points.map((point, id) => ({...point, id})),
-    });
-  await sendTouches('touchStart', [start]);
-  await sendTouches('touchMove', [middle]);
-  await sendTouches('touchMove', [end]);
-  await sendTouches('touchStart', [end, start]);
-  await sendTouches('touchEnd', []);
+/** The ends of a stroke along the edge as touch 0, and a palm on the bottom row as touch 1. */
+async function prepareTouches(page: Page) {
+  const [start, , end] = await readEdgeCells(page);
+  const {center: palmCenter} = (await readGridCells(page)).at(-2);
+  return {
+    start: {...start.center, id: 0},
+    end: {...end.center, id: 0},
+    palm: {...palmCenter, id: 1},
+    sendTouches: await createTouchSender(page),
+  };
+}
+
+async function readContents(page: Page) {
+  await waitForGestureCommit(page);
+  return (await readGridCells(page)).map(cell => cell.content);
+}
+
+/** Returns the contents that `draw` leaves, then clears the grid. */
+async function readContentsAfter(page: Page, draw: () => Promise<unknown>) {
+  await draw();
+  const contents = await readContents(page);
+  await clearDrawing(page);
+  return contents;
 }
 
 const INTERRUPTED_DRAGS: Record<string, (page: Page) => Promise<void>> = {
-  'second finger': dragWithSecondFinger,
+  'system cancellation': async page => {
+    const {start, end, sendTouches} = await prepareTouches(page);
+    await sendTouches('touchStart', [start]);
+    await sendTouches('touchMove', [end]);
+    await sendTouches('touchCancel', []);
+  },
   Check: page =>
     dragAlongEdge(page, async () => {
       await page.keyboard.press('Enter');
@@ -116,6 +131,54 @@ describe.each([
     }
     await dragAlongEdge(page);
     expect(await readEdgeContents(page)).not.toEqual(emptyContents);
+  });
+
+  test('a palm that lands during a stroke does not disturb it', async () => {
+    const page = await openUnit(unitId);
+    const expected = await readContentsAfter(page, () => dragAlongEdge(page));
+    const {start, end, palm, sendTouches} = await prepareTouches(page);
+    await sendTouches('touchStart', [start]);
+    await sendTouches('touchMove', [end]);
+    await sendTouches('touchStart', [end, palm]);
+    await sendTouches('touchEnd', [end]);
+    await sendTouches('touchEnd', []);
+    expect(await readContents(page)).toEqual(expected);
+  });
+
+  test('a stroke draws while a palm that has slipped rests on the grid', async () => {
+    const page = await openUnit(unitId);
+    const expected = await readContentsAfter(page, () => dragAlongEdge(page));
+    const {start, end, palm, sendTouches} = await prepareTouches(page);
+    const movedPalm = {...palm, y: palm.y - 30};
+    await sendTouches('touchStart', [palm]);
+    await sendTouches('touchMove', [movedPalm]);
+    await sendTouches('touchStart', [movedPalm, start]);
+    await sendTouches('touchMove', [movedPalm, end]);
+    await sendTouches('touchEnd', [end]);
+    await sendTouches('touchEnd', []);
+    expect(await readContents(page)).toEqual(expected);
+  });
+
+  test('a tap acts once while a palm rests on the grid', async () => {
+    const page = await openUnit(unitId);
+    const {start, palm, sendTouches} = await prepareTouches(page);
+    const expected = await readContentsAfter(page, () => tapPoint(page, start));
+    await sendTouches('touchStart', [palm]);
+    await sendTouches('touchStart', [palm, start]);
+    await sendTouches('touchEnd', [start]);
+    await sendTouches('touchEnd', []);
+    expect(await readContents(page)).toEqual(expected);
+  });
+
+  test('a palm that lands after a finger and lifts after it draws nothing', async () => {
+    const page = await openUnit(unitId);
+    const expected = await readContents(page);
+    const {start, palm, sendTouches} = await prepareTouches(page);
+    await sendTouches('touchStart', [start]);
+    await sendTouches('touchStart', [start, palm]);
+    await sendTouches('touchEnd', [start]);
+    await sendTouches('touchEnd', []);
+    expect(await readContents(page)).toEqual(expected);
   });
 
   test('a stroke does not carry over into the next question', async () => {

@@ -14,11 +14,17 @@ const BOARD = {
   isLocked: false,
 };
 
+const TOUCH_EVENT = {
+  changedTouches: [{id: 0, x: 25, y: 25}],
+  numberOfTouches: 1,
+};
+
 const EVENTS = {
-  begin: ({gesture}) => gesture.onBegin({x: 25, y: 25}),
-  touchesUp: ({gesture}) => gesture.onTouchesUp({}),
+  begin: ({gesture}) => gesture.onTouchesDown(TOUCH_EVENT),
+  touchesUp: ({gesture}) => gesture.onTouchesUp(TOUCH_EVENT),
   fail: ({gesture}) => gesture.onFinalize({canceled: true}),
-  press: ({handlePress}) => handlePress({x: 0, y: 0}),
+  press: ({handlePress}) =>
+    handlePress({x: 0, y: 0}, {nativeEvent: {touches: []}}),
 };
 
 function playEvents(eventNames: string) {

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type GestureResponderEvent} from 'react-native';
 import {COLORS, RADII} from '../../../../config/tokens';
 import {useMessages} from '../../../../hooks/useMessages';
 import type {Point} from '../../../../types/geometry';
@@ -13,7 +13,7 @@ interface GridTargetProps extends Point {
   /** Further sentences of the label. */
   detail?: string;
   /** Absent for a cell that can only be read. */
-  onPress?(cell: Point): void;
+  onPress?(cell: Point, event: GestureResponderEvent): void;
 }
 
 /** The label and tap target of one cell. The SVG layers below it do the drawing. */
@@ -40,7 +40,7 @@ export const GridTarget = memo(function GridCellTarget({
     <HighlightButton
       testID={testID}
       aria-label={label}
-      onPress={() => onPress({x, y})}
+      onPress={event => onPress({x, y}, event)}
       style={frameStyle}
       pressedStyle={styles.pressed}
     />
