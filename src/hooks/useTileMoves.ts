@@ -138,7 +138,7 @@ export function useTileMoves(
     canUndo,
     dropTile,
     tapCell: useLatestCallback(tapCell),
-    tapStack,
+    tapStack: useLatestCallback(tapStack),
     tapTile,
     turnTiles: useLatestCallback(turnTiles),
     undoMove: useLatestCallback(undoMove),

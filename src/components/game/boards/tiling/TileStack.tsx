@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {COLORS} from '../../../../config/tokens';
 import {useMessages} from '../../../../hooks/useMessages';
@@ -10,15 +11,17 @@ import {TapArea} from '../drag/TapArea';
 import {describeTile} from './describeTiles';
 
 interface TileStackProps extends TileKind {
+  stackIndex: number;
   frame: Rectangle;
   turns: number;
   tileCount: number;
   isSelected: boolean;
-  onPress(): void;
+  onPress(stackIndex: number): void;
 }
 
 /** The button and the counter over one stack of the tray. */
-export function TileStack({
+export const TileStack = memo(function StackButton({
+  stackIndex,
   frame,
   tileCount,
   isSelected,
@@ -57,11 +60,11 @@ export function TileStack({
         })}
         isSelected={isSelected}
         actsOnTouchStart={!isSelected}
-        onPress={onPress}
+        onPress={() => onPress(stackIndex)}
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   counter: {

@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {COLORS, RADII} from '../../../../config/tokens';
+import {StyleSheet} from 'react-native';
 import {listHintQuarters} from '../../../../engine/tiling/defects';
 import {getMosaic} from '../../../../engine/tiling/mosaic';
 import {
@@ -15,7 +14,6 @@ import {useTileMoves} from '../../../../hooks/useTileMoves';
 import type {BoardProps} from '../../../../types/board';
 import type {TilingDraft, TilingQuestion} from '../../../../types/games/tiling';
 import {getFrameCenter} from '../../../../utils/zones';
-import {getFrameStyle} from '../../../common/frameStyle';
 import {GestureDemo} from '../../GestureDemo';
 import {DragSurface} from '../drag/DragSurface';
 import {SnapPreview} from '../drag/SnapPreview';
@@ -25,6 +23,7 @@ import {AttemptThumbnail} from './AttemptThumbnail';
 import {FloorCells} from './FloorCells';
 import {FloorOverlay} from './FloorOverlay';
 import {FloorPicture} from './FloorPicture';
+import {StackPanel} from './StackPanel';
 import {getTilePictureSize, TilePicture} from './TilePicture';
 import {createDropZone, listTilePieces} from './tilePieces';
 import {TileSprite} from './TileSprite';
@@ -105,13 +104,10 @@ export function TilingBoard(board: BoardProps<TilingQuestion, TilingDraft>) {
         <>
           <FloorPicture mosaic={mosaic} layout={layout} />
           {layout.stacks.map((frame, stackIndex) => (
-            <View
+            <StackPanel
               key={stackIndex}
-              style={[
-                styles.stack,
-                stackIndex === selectedStackIndex && styles.selectedStack,
-                getFrameStyle(frame),
-              ]}
+              frame={frame}
+              isSelected={stackIndex === selectedStackIndex}
             />
           ))}
         </>
@@ -147,13 +143,14 @@ export function TilingBoard(board: BoardProps<TilingQuestion, TilingDraft>) {
       {mosaic.puzzle.stacks.map(([shape, color], stackIndex) => (
         <TileStack
           key={stackIndex}
+          stackIndex={stackIndex}
           shape={shape}
           color={color}
           frame={layout.stacks[stackIndex]}
           turns={stackTurns[stackIndex]}
           tileCount={listTrayTileIndices(mosaic, draft, stackIndex).length}
           isSelected={stackIndex === selectedStackIndex}
-          onPress={() => moves.tapStack(stackIndex)}
+          onPress={moves.tapStack}
         />
       ))}
       {!step && (
@@ -198,16 +195,5 @@ export function TilingBoard(board: BoardProps<TilingQuestion, TilingDraft>) {
 }
 
 const styles = StyleSheet.create({
-  stack: {
-    backgroundColor: COLORS.white,
-    borderColor: COLORS.primaryLight,
-    borderRadius: RADII.small,
-    borderWidth: 2,
-  },
-  selectedStack: {
-    backgroundColor: COLORS.primaryLight,
-    borderColor: COLORS.primaryDark,
-    borderWidth: 4,
-  },
   badge: {position: 'absolute', left: 6, top: 6},
 });

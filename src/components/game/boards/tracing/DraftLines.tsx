@@ -11,7 +11,7 @@ import {
 import {getPointKey} from '../../../../utils/vectors';
 import {GridLayer} from '../drawing/GridLayer';
 import {GlowLine} from './GlowLine';
-import {StarLayer} from './StarLayer';
+import {Stars} from './Stars';
 
 const RING_RADIUS = 0.34;
 
@@ -31,37 +31,35 @@ export function DraftLines({question, draft, highlights}: DraftLinesProps) {
     .map(star => formatCircle(star, RING_RADIUS))
     .join('');
   return (
-    <>
-      <GridLayer gridSize={STAR_GRID_SIZE}>
-        {outline.kind === 'closed' && (
+    <GridLayer gridSize={STAR_GRID_SIZE}>
+      {outline.kind === 'closed' && (
+        <Path
+          d={formatPolygon(outline.corners)}
+          fill={COLORS.primaryTint}
+          fillOpacity={0.22}
+        />
+      )}
+      <GlowLine
+        testID="given-line"
+        path={formatPolyline(question.givenLine)}
+        color={COLORS.blue}
+      />
+      <GlowLine
+        testID="drawn-lines"
+        path={draft.lines.map(formatPolyline).join('')}
+        color={COLORS.primaryLight}
+      />
+      <G strokeWidth={0.06}>
+        {penStar && (
           <Path
-            d={formatPolygon(outline.corners)}
-            fill={COLORS.primaryTint}
-            fillOpacity={0.22}
+            d={formatCircle(penStar, RING_RADIUS)}
+            fill={COLORS.primary}
+            stroke={COLORS.white}
           />
         )}
-        <GlowLine
-          testID="given-line"
-          path={formatPolyline(question.givenLine)}
-          color={COLORS.blue}
-        />
-        <GlowLine
-          testID="drawn-lines"
-          path={draft.lines.map(formatPolyline).join('')}
-          color={COLORS.primaryLight}
-        />
-        <G strokeWidth={0.06}>
-          {penStar && (
-            <Path
-              d={formatCircle(penStar, RING_RADIUS)}
-              fill={COLORS.primary}
-              stroke={COLORS.white}
-            />
-          )}
-          <Path d={highlightPath} fill={COLORS.gold} stroke={COLORS.night} />
-        </G>
-      </GridLayer>
-      <StarLayer stars={joinedStars} hasDiscs />
-    </>
+        <Path d={highlightPath} fill={COLORS.gold} stroke={COLORS.night} />
+      </G>
+      <Stars stars={joinedStars} hasDiscs />
+    </GridLayer>
   );
 }

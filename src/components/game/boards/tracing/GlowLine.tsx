@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {G, Path} from 'react-native-svg';
 import {COLORS} from '../../../../config/tokens';
 
@@ -8,7 +9,11 @@ interface GlowLineProps {
 }
 
 /** A line of a constellation. Its dark edge separates it from a bright figure. */
-export function GlowLine({path, color, testID}: GlowLineProps) {
+export const GlowLine = memo(function ConstellationLine({
+  path,
+  color,
+  testID,
+}: GlowLineProps) {
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       <Path d={path} stroke={color} strokeOpacity={0.35} strokeWidth={0.32} />
@@ -21,4 +26,4 @@ export function GlowLine({path, color, testID}: GlowLineProps) {
       <Path testID={testID} d={path} stroke={color} strokeWidth={0.12} />
     </G>
   );
-}
+});

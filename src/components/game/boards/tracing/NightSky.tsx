@@ -9,9 +9,11 @@ import {
 import {STAR_GRID_SIZE} from '../../../../config/puzzles/shapes';
 import {COLORS} from '../../../../config/tokens';
 import type {FigureId} from '../../../../types/games/tracing';
+import type {Point} from '../../../../types/geometry';
 import {createRange} from '../../../../utils/numbers';
 import {GridLayer} from '../drawing/GridLayer';
 import {FigureArt} from './FigureArt';
+import {Stars} from './Stars';
 
 const {width, height} = STAR_GRID_SIZE;
 export const SKY_OUTLINE = [
@@ -30,10 +32,14 @@ const NEBULAS = [
 ];
 
 interface NightSkyProps {
+  stars: Point[];
   figureId?: FigureId;
 }
 
-export const NightSky = memo(function NightSkyLayer({figureId}: NightSkyProps) {
+export const NightSky = memo(function NightSkyLayer({
+  stars,
+  figureId,
+}: NightSkyProps) {
   const id = useId();
   return (
     <GridLayer gridSize={STAR_GRID_SIZE}>
@@ -64,6 +70,7 @@ export const NightSky = memo(function NightSkyLayer({figureId}: NightSkyProps) {
         strokeWidth={0.018}
       />
       {figureId && <FigureArt figureId={figureId} />}
+      <Stars stars={stars} hasDiscs={figureId !== undefined} />
     </GridLayer>
   );
 });

@@ -9,7 +9,7 @@ import {GridLayer} from '../drawing/GridLayer';
 import {GlowLine} from './GlowLine';
 import {SKY_OUTLINE} from './NightSky';
 import {PropertyMarks} from './PropertyMarks';
-import {StarLayer} from './StarLayer';
+import {Stars} from './Stars';
 
 interface SolvedShapeProps {
   corners: Point[];
@@ -21,19 +21,17 @@ interface SolvedShapeProps {
 export function SolvedShape({corners, properties}: SolvedShapeProps) {
   const path = formatPolygon(corners);
   return (
-    <>
-      <GridLayer gridSize={STAR_GRID_SIZE}>
-        <Path
-          d={SKY_OUTLINE + path}
-          fillRule="evenodd"
-          fill={COLORS.night}
-          fillOpacity={0.45}
-        />
-        <Path d={path} fill={COLORS.greenTint} fillOpacity={0.16} />
-        <GlowLine path={path} color={HUES.green.fill} />
-        <PropertyMarks corners={corners} properties={properties} />
-      </GridLayer>
-      <StarLayer stars={corners} hasDiscs />
-    </>
+    <GridLayer gridSize={STAR_GRID_SIZE}>
+      <Path
+        d={SKY_OUTLINE + path}
+        fillRule="evenodd"
+        fill={COLORS.night}
+        fillOpacity={0.45}
+      />
+      <Path d={path} fill={COLORS.greenTint} fillOpacity={0.16} />
+      <GlowLine path={path} color={HUES.green.fill} />
+      <PropertyMarks corners={corners} properties={properties} />
+      <Stars stars={corners} hasDiscs />
+    </GridLayer>
   );
 }

@@ -32,7 +32,6 @@ import {DraftLines} from './DraftLines';
 import {NightSky} from './NightSky';
 import {RubberBand} from './RubberBand';
 import {SolvedShape} from './SolvedShape';
-import {StarLayer} from './StarLayer';
 import {TracingExplanation} from './TracingExplanation';
 
 /** A side that is no part of the answer: of a figure's second piece, or along the top edge. */
@@ -118,8 +117,7 @@ export function TracingBoard(board: BoardProps<TracingQuestion, TracingDraft>) {
       onClear={() => history.commitDraft(EMPTY_TRACING_DRAFT)}
       isLocked={isLocked}
       isSolved={isSolved}>
-      <NightSky figureId={question.figureId} />
-      <StarLayer stars={stars} hasDiscs={question.figureId !== undefined} />
+      <NightSky stars={stars} figureId={question.figureId} />
       {bandOrigin && (
         <RubberBand
           origin={bandOrigin}
