@@ -50,7 +50,7 @@ export const RoundToolbar = memo(function RoundControls({
           <Typography
             isBold
             color={COLORS.white}
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.title}>
             {title}
           </Typography>
