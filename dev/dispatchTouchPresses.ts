@@ -1,3 +1,6 @@
+import type {Point} from '../src/types/geometry';
+import {getDistance} from '../src/utils/vectors';
+
 const PRESSABLE_SELECTOR = ['button', 'radio', 'checkbox', 'switch', 'tab']
   .map(role => `[role="${role}"]`)
   .join();
@@ -5,11 +8,12 @@ const PRESSABLE_SELECTOR = ['button', 'radio', 'checkbox', 'switch', 'tab']
 /** In pixels, as in Chromium's own tap detection. */
 const MAX_TAP_DISTANCE = 15;
 
-function isTap(start: Touch, end: Touch): boolean {
-  return (
-    Math.hypot(end.clientX - start.clientX, end.clientY - start.clientY) <=
-    MAX_TAP_DISTANCE
-  );
+/** `changedTouches` also lists touches on other targets. */
+function getTargetPosition({changedTouches, target}: TouchEvent): Point {
+  const touch = Array.from(changedTouches).find(
+    other => other.target === target,
+  )!;
+  return {x: touch.clientX, y: touch.clientY};
 }
 
 /**
@@ -18,29 +22,32 @@ function isTap(start: Touch, end: Touch): boolean {
  * `touches` and would repeat a key. This replaces them with one click that has.
  */
 export function dispatchTouchPresses() {
-  const startTouchById = new Map<number, Touch>();
+  const startByTarget = new WeakMap<EventTarget, Point>();
 
-  function handleTouchStart({changedTouches}: TouchEvent) {
-    for (const touch of Array.from(changedTouches)) {
-      startTouchById.set(touch.identifier, touch);
-    }
+  function handleTouchStart(event: TouchEvent) {
+    startByTarget.set(event.target!, getTargetPosition(event));
   }
 
   function handleTouchEnd(event: TouchEvent) {
-    const pressable = (event.target as Element).closest(PRESSABLE_SELECTOR);
+    const target = event.target as Element;
+    const pressable = target.closest(PRESSABLE_SELECTOR);
     // The end of a scroll is not cancelable.
     if (!pressable || !event.cancelable) {
       return;
     }
     event.preventDefault();
-    const [touch] = Array.from(event.changedTouches);
-    if (isTap(startTouchById.get(touch.identifier)!, touch)) {
-      const {clientX, clientY} = touch;
-      const click = new MouseEvent('click', {bubbles: true, clientX, clientY});
+    const end = getTargetPosition(event);
+    if (getDistance(startByTarget.get(target)!, end) <= MAX_TAP_DISTANCE) {
+      const click = new MouseEvent('click', {
+        bubbles: true,
+        clientX: end.x,
+        clientY: end.y,
+      });
       pressable.dispatchEvent(Object.assign(click, {touches: event.touches}));
     }
   }
 
-  addEventListener('touchstart', handleTouchStart);
+  // In the capture phase, because a disabled Pressable stops the event.
+  addEventListener('touchstart', handleTouchStart, {capture: true});
   addEventListener('touchend', handleTouchEnd);
 }

@@ -54,9 +54,9 @@ export async function submitWrongAnswer(page: Page) {
   await tapElement(page, 'check');
 }
 
-/** Uses the keyboard, because a touch this soon after Check counts as a double tap. */
+/** Activates Next as a screen reader does, because a touch this soon after Check counts as a double tap. */
 export function pressNext(page: Page) {
-  return findVisible(page, 'next').press('Space');
+  return findVisible(page, 'next').dispatchEvent('click');
 }
 
 export async function solveQuestions(page: Page, questionCount: number) {
