@@ -16,7 +16,7 @@ describe.each([12, 14] as const)('unit %i', unitId => {
   test('the gesture is demonstrated on first use, until the first tap', async () => {
     await renderBoard({question, isFirstUse: true});
     expect(isDemoShown()).toBe(true);
-    fireEvent.press(screen.getByTestId('cell-7-0'));
+    fireEvent.press(screen.getByTestId('cell-7-0'), {nativeEvent: {}});
     expect(isDemoShown()).toBe(false);
   });
 
