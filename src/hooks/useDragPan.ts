@@ -9,6 +9,7 @@ import type {SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import type {Drag, DragPiece, Zone} from '../types/drag';
 import type {Point} from '../types/geometry';
+import {findChangedTouch} from '../utils/touches';
 import {
   findNearestIndex,
   findZoneIndex,
@@ -34,7 +35,7 @@ function getTouchOffset(
   event: GestureTouchEvent,
 ): Point | null {
   'worklet';
-  const touch = event.changedTouches.find(({id}) => id === touchId);
+  const touch = findChangedTouch(event, touchId);
   return touch && phase !== 'released'
     ? {x: touch.absoluteX - touchOrigin.x, y: touch.absoluteY - touchOrigin.y}
     : null;

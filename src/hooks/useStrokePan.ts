@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
 import {
   usePanGesture,
-  type GestureTouchEvent,
   type PanGestureConfig,
 } from 'react-native-gesture-handler';
 import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import type {Point} from '../types/geometry';
+import {findChangedTouch} from '../utils/touches';
 
 /** In points. A touch that moves less is a tap. */
 const ACTIVATION_DISTANCE = 10;
@@ -17,11 +17,6 @@ interface StrokeTouch {
   origin: Point;
   /** In points: the farthest that it has been from `origin`. */
   maxDistance: number;
-}
-
-function findChangedTouch(event: GestureTouchEvent, touchId: number) {
-  'worklet';
-  return event.changedTouches.find(({id}) => id === touchId);
 }
 
 function convertToGrid({x, y}: Point, cellSize: number): Point {

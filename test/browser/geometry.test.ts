@@ -224,11 +224,8 @@ describe('a mirror cell', () => {
   test('is painted before the finger lifts', async () => {
     const page = await openUnit(12);
     const [{center, content: emptyContent}] = await readEdgeCells(page);
-    const session = await page.context().newCDPSession(page);
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchStart',
-      touchPoints: [center],
-    });
+    const sendTouches = await createTouchSender(page);
+    await sendTouches('touchStart', [{...center, id: 0}]);
     expect((await readEdgeContents(page))[0]).not.toBe(emptyContent);
   });
 
